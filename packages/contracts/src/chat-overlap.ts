@@ -1,0 +1,38 @@
+import { distance } from 'fastest-levenshtein';
+
+import { foldText } from './text';
+import type { Message } from './vocabulary';
+
+// Two readings of one bubble can differ by a letter, an emoji or punctuation.
+const MISREAD_SHARE = 0.08;
+
+function comparable({ sender, text }: Message): Message {
+  return { sender, text: foldText(text).replace(/[^\p{L}\p{N}]/gu, '') || text };
+}
+
+const digitsOf = (text: string) => text.replace(/\D/g, '');
+
+function isSameMessage(a: Message | undefined, b: Message): boolean {
+  if (a?.sender !== b.sender) return false;
+  if (a.text === b.text) return true;
+  // "at 7" and "at 8" are different messages, however alike they look.
+  if (digitsOf(a.text) !== digitsOf(b.text)) return false;
+  return distance(a.text, b.text) <= Math.min(a.text.length, b.text.length) * MISREAD_SHARE;
+}
+
+/** How many messages end `earlier` and also start `later`. */
+export function countOverlap(earlier: readonly Message[], later: readonly Message[]): number {
+  const most = Math.min(earlier.length, later.length);
+  const tail = earlier.slice(earlier.length - most).map(comparable);
+  const head = later.slice(0, most).map(comparable);
+  for (let size = most; size > 0; size -= 1) {
+    const lines = head.slice(0, size);
+    if (lines.every((line, index) => isSameMessage(tail[most - size + index], line))) return size;
+  }
+  return 0;
+}
+
+/** Joins two parts of one chat. A line repeated anywhere but at the seam stays repeated. */
+export function joinChats(earlier: readonly Message[], later: readonly Message[]): Message[] {
+  return [...earlier, ...later.slice(countOverlap(earlier, later))];
+}

@@ -1,0 +1,51 @@
+import { LIMITS } from './limits';
+import { countCharacters, takeCharacters } from './text';
+import type { Message } from './vocabulary';
+
+export function countChatCharacters(messages: readonly { text: string }[]): number {
+  return messages.reduce((total, message) => total + countCharacters(message.text), 0);
+}
+
+/** Splits a long message into rows within the limit, between words where there are any. */
+export function splitLongText(text: string): string[] {
+  const rows: string[] = [];
+  let rest = text.trim();
+  while (rest) {
+    const head = takeCharacters(rest, LIMITS.messageChars) || rest.slice(0, LIMITS.messageChars);
+    const lastSpace = Math.max(head.lastIndexOf(' '), head.lastIndexOf('\n'));
+    const cutsAWord = head.length < rest.length && lastSpace > head.length / 2;
+    const end = cutsAWord ? lastSpace : head.length;
+    rows.push(rest.slice(0, end).trimEnd());
+    rest = rest.slice(end).trimStart();
+  }
+  return rows;
+}
+
+export interface FittedChat<Row> {
+  messages: Row[];
+  /** Older messages that were left out, wholly or in part. */
+  leftOut: number;
+}
+
+/** Brings a chat within the caps: long messages become several rows and the newest are kept. */
+export function fitChat<Row extends { text: string }>(chat: readonly Row[]): FittedChat<Row> {
+  const newestFirst: Row[] = [];
+  let room: number = LIMITS.chatChars;
+  let leftOut = chat.length;
+  for (const message of [...chat].reverse()) {
+    for (const text of splitLongText(message.text).reverse()) {
+      room -= countCharacters(text);
+      if (room < 0) return { messages: newestFirst.reverse(), leftOut };
+      newestFirst.push({ ...message, text });
+    }
+    leftOut -= 1;
+  }
+  return { messages: newestFirst.reverse(), leftOut };
+}
+
+/** One message per line, for display. */
+export function toTranscript(messages: readonly Message[]): string {
+  return messages
+    .map(({ sender, text }) => `${sender === 'me' ? 'Me' : 'Them'}: ${text.replace(/\s+/g, ' ')}`)
+    .join('\n');
+}

@@ -1,0 +1,40 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+// Longer than any emoji. Without it, a letter under a pile of accents would count as one.
+const UNITS_PER_CHARACTER = 16;
+
+const weigh = (grapheme: string) => Math.ceil(grapheme.length / UNITS_PER_CHARACTER);
+
+/** Counts characters as a reader does: an emoji or an accented letter is one. */
+export function countCharacters(text: string): number {
+  let count = 0;
+  for (const grapheme of splitGraphemes(text)) count += weigh(grapheme);
+  return count;
+}
+
+/** The longest start of `text` within `max` characters. Never splits an emoji. */
+export function takeCharacters(text: string, max: number): string {
+  if (text.length <= max) return text;
+  let count = 0;
+  let end = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    count += weigh(grapheme);
+    if (count > max) break;
+    end += grapheme.length;
+  }
+  return text.slice(0, end);
+}
+
+/** Stops reading at `max`, so a huge text is turned down at once. */
+export function fitsIn(text: string, max: number): boolean {
+  return takeCharacters(text, max).length === text.length;
+}
+
+/** For comparing and searching: no case, accents or curly apostrophes. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'");
+}
