@@ -1,0 +1,3 @@
+export type * from './device';
+export type * from './persistence';
+export type * from './photos';

@@ -1,0 +1,16 @@
+import type { GenerationRequest, GenerationResponse, SuggestionLine } from '@wingline/contracts';
+
+export interface GenerationJob {
+  request: Omit<GenerationRequest, 'imageBase64' | 'moreImagesBase64'>;
+  /** The uploaded images in order, as `decodeImages` returns them. */
+  images: Buffer[];
+  /** Aborts when the client leaves. */
+  signal: AbortSignal;
+  /** Called with each suggestion once it has passed every check. */
+  onSuggestion?: (line: SuggestionLine) => void;
+}
+
+export type GenerationOutcome = Omit<GenerationResponse, 'requestId' | 'remaining'>;
+
+/** Settles within one deadline. Rejects with a `ServiceError` when we fail. */
+export type Generate = (job: GenerationJob) => Promise<GenerationOutcome>;

@@ -1,0 +1,16 @@
+import type { Message } from '@wingline/contracts';
+
+export type ScreenshotSubject = 'chat' | 'profile';
+
+export type Reading =
+  /** Joined across the images and within the caps. */
+  | { found: 'chat'; messages: Message[] }
+  | { found: 'profile'; text: string }
+  | { found: 'nothing' }
+  /** Clean JPEGs for the model to read in the call that also writes the suggestions. */
+  | { found: 'images'; images: Buffer[] };
+
+export interface ScreenshotReader {
+  read(images: Buffer[], subject: ScreenshotSubject, signal: AbortSignal): Promise<Reading>;
+  close(): Promise<void>;
+}
