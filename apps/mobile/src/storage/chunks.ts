@@ -1,0 +1,12 @@
+const CHUNK_SIZE = 50;
+
+/** Works through a long list a little at a time, letting the screen draw in between. */
+export async function inChunks<Item>(
+  items: readonly Item[],
+  work: (chunk: Item[]) => unknown
+): Promise<void> {
+  for (let start = 0; start < items.length; start += CHUNK_SIZE) {
+    if (start > 0) await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await work(items.slice(start, start + CHUNK_SIZE));
+  }
+}

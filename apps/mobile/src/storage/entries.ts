@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { draftKey, matchKey, sessionKey, SETTINGS_KEY, typeInKey } from './keys';
+import { withNewerFields } from './newerFields';
+import { draftSchema, matchSchema, sessionSchema, settingsSchema } from './records';
+
+export const entrySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('settings'), record: settingsSchema }),
+  z.object({ type: z.literal('draft'), record: draftSchema }),
+  z.object({ type: z.literal('match'), record: matchSchema }),
+  z.object({ type: z.literal('session'), record: sessionSchema }),
+]);
+export type Entry = z.infer<typeof entrySchema>;
+
+export const ABSENT = { type: 'absent' } as const;
+const DAMAGED = { type: 'damaged' } as const;
+
+/** What a key holds. */
+export type Slot = Entry | typeof ABSENT | typeof DAMAGED;
+
+export function keyOf({ type, record }: Entry): string {
+  switch (type) {
+    case 'settings':
+      return SETTINGS_KEY;
+    case 'draft':
+      return draftKey(record.kind);
+    case 'match':
+      return matchKey(record.id);
+    case 'session':
+      return sessionKey(record.id);
+  }
+}
+
+/** Undefined if the text is missing or is not JSON. */
+export function parseJson(text: string | null | undefined): unknown {
+  if (text == null) return undefined;
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+export function decode(key: string, text: string | null | undefined): Slot {
+  if (text == null) return ABSENT;
+  const { data } = entrySchema.safeParse({ type: typeInKey(key), record: parseJson(text) });
+  return data && keyOf(data) === key ? data : DAMAGED;
+}
+
+/** A record's JSON, with the fields that a newer release put in its `earlier` JSON. */
+export function encode({ type, record }: Entry, earlier: unknown): unknown {
+  if (earlier === undefined) return record;
+  const known = entrySchema.safeParse({ type, record: earlier }).data?.record;
+  return withNewerFields(record, known, earlier);
+}

@@ -1,0 +1,66 @@
+import type { KeyValueStore } from '../native';
+import { inChunks } from './chunks';
+import {
+  ABSENT,
+  decode,
+  encode,
+  type Entry,
+  entrySchema,
+  keyOf,
+  parseJson,
+  type Slot,
+} from './entries';
+import { setAsideKey } from './keys';
+import type { LaunchHint } from './launchHint';
+import type { Mirror } from './mirror';
+
+/** `source` is the JSON that an imported record was read from. */
+export type Write = Entry & { source?: unknown };
+
+interface WriterOptions {
+  keyValue: KeyValueStore;
+  mirror: Mirror;
+  hint: LaunchHint;
+  newId: () => string;
+}
+
+export type RecordWriter = ReturnType<typeof createRecordWriter>;
+
+/** Each call changes records in one transaction, and shows the change only once it is stored. */
+export function createRecordWriter({ keyValue, mirror, hint, newId }: WriterOptions) {
+  async function show(changes: { key: string; slot: Slot }[]) {
+    for (const { key, slot } of changes) mirror.set(key, slot);
+    mirror.publish();
+    await hint.refresh();
+  }
+
+  function rowsFor(write: Write, storedText?: string | null) {
+    // Parsing refuses a record that would not open again, and drops a caller's stray fields.
+    const entry = entrySchema.parse(write);
+    const key = keyOf(entry);
+    const json = encode(entry, write.source ?? parseJson(storedText));
+    const row = { key, slot: entry, text: JSON.stringify(json) };
+    const stored = decode(key, storedText);
+    if (storedText == null || stored.type !== 'damaged') return [row];
+    return [row, { key: setAsideKey(key, newId()), slot: stored, text: storedText }];
+  }
+
+  return {
+    async put(writes: Write[]) {
+      if (writes.length === 0) return;
+      const rows: { key: string; slot: Slot; text: string }[] = [];
+      await inChunks(writes, async chunk => {
+        const stored = await keyValue.getMany(chunk.map(keyOf));
+        rows.push(...chunk.flatMap(write => rowsFor(write, stored[keyOf(write)])));
+      });
+      await keyValue.setMany(Object.fromEntries(rows.map(({ key, text }) => [key, text])));
+      await show(rows);
+    },
+
+    async remove(keys: string[]) {
+      if (keys.length === 0) return;
+      await keyValue.removeMany(keys);
+      await show(keys.map(key => ({ key, slot: ABSENT })));
+    },
+  };
+}

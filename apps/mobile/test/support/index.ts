@@ -1,0 +1,3 @@
+export * from './builders';
+export * from './memoryDevice';
+export * from './testPhone';
