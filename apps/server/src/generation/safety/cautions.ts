@@ -1,0 +1,70 @@
+import type { Caution, Message } from '@wingline/contracts';
+
+import { EXPLICIT, INSULT, THREAT } from './abuse';
+import { NEARBY, phrases, plain, states } from './phrases';
+
+const AMOUNT =
+  '(?:r?[$€£] ?\\d[\\d,.]*k?|\\d[\\d,.]*k? ?(?:[$€£]|dollars?|bucks|euros?|pounds|quid|usd|dolares|reais|pesos))';
+const FUNDS = `(?:${[
+  AMOUNT,
+  'money|cash|funds|a loan|(?:gift|steam|itunes|apple|google play|amazon) ?cards?|bitcoins?|btc|usdt|crypto',
+  "dinero|plata|tarjetas? (?:de )?regalo|cripto\\w*|(?:l'|d')argent|cartes? cadeaux?|coupons? pcs",
+  'geld|\\w*gutschein\\w*|geschenkkarten?|dinheiro|grana|um pix|cartao.presente',
+].join('|')})`;
+const SEND_ME = `(?:${[
+  '(?:send|lend|loan|wire|transfer|give|get|buy|spot) me|(?:can|could|would|will) (?:you|u)(?: please| just| maybe)? (?:send|lend|loan|wire|transfer|buy|cover|spare|help(?: me)?(?: out)? with)|(?:please|pls|just|you to) (?:send|wire|transfer|buy)|(?:i|to) borrow',
+  '(?:envia|manda|presta|transferi|compra|deposita)r?me|me (?:puedes |podrias )?(?:envia|manda|presta|compra)[sr]',
+  "(?:envoie|prete|achete)[- ]moi|m'(?:envoyer|acheter|avancer)|me (?:preter|virer)",
+  '(?:schick|leih|uberweis|kauf|send)e? mir|(?:kannst|konntest|wurdest) du mir',
+  'me (?:manda|envia|empresta|transfere|faz|passa)r?|me fazer',
+].join('|')})`;
+
+const SCAM = phrases(
+  `${SEND_ME}${NEARBY}${FUNDS}`,
+  `(?:i(?: \\w+ly| just)? need|necesito|j'ai besoin de|ich brauche(?: dringend)?|preciso de) ${AMOUNT}|^(?:send|wire|transfer) ${FUNDS}`,
+  `(?:venmo|cash ?app|zelle|paypal) me|western union|moneygram|(?:pay|cover)${NEARBY}(?:customs|clearance|release|visa) fees?`,
+  `(?:you|u|help me)(?: please)? (?:pay|cover)(?: for)? my (?:rent|bills?|flight|ticket|surgery|hospital|phone bill)`,
+  '(?:your|ur) (?:bank|card|credit card|banking) (?:details|number|login|info)|(?:my|this) wallet address|seed phrase',
+  `(?:teach|show|help|guide) (?:you|u)${NEARBY}(?:invest|trad)\\w*${NEARBY}(?:crypto|bitcoin|forex|usdt)|guaranteed (?:returns?|profits?)|(?:you|u) (?:should|can|could|must|need to) (?:invest|deposit)${NEARBY}${FUNDS}`,
+  `(?:send|tell|give|read|share|forward|text|what'?s|what is|need)${NEARBY}(?:(?:verification|security|confirmation|login|one.time|(?:\\d|six|four).digit|2fa|sms|whatsapp|google) code|otp|code (?:that )?(?:you|u|i) (?:just )?(?:got|get|received?|sent))`,
+  `(?:sent|get|receive|texted)${NEARBY}code[^\\n]{0,60}(?:send|read|tell|give|forward) (?:it|me|that)`,
+  'codigo de (?:verificacion|verificacao|seguridad|seguranca|\\w+ digitos)|codigo que (?:te llego|chegou)|code de (?:verification|confirmation)|code (?:que tu as )?recu|(?:bestatigungs|verifizierungs|sicherheits|sms-)code'
+);
+// "My last match said send me money", "I'd never ask you to send money".
+const ANECDOTE =
+  /\b(?:never|don'?t|scammers?|said|(?:mom|mum|dad|parents|boss|they|grandma)(?: \w+)?) (?:\w+ )?["“]?$/;
+
+const END = '(?= ?(?:$|[^a-z0-9 ])| (?:sorry|anymore|tbh|thanks|though|please|but|and|so)\\b)';
+const DECLINED = phrases(
+  `(?:(?:i'?m|i am|sorry,?|but)(?: just| really| honestly)? |^)(?:not|no longer) (?:really |that )?interested(?:${END}| in (?:you|u|dating you|meeting|going out|continuing|seeing you|a second date|taking this))`,
+  `(?:stop|quit|don'?t|do not|never) (?:text|messag|contact)(?:e|ing)? me(?:${END}| again)|(?<!(?:won'?t|never|not|doesn'?t) )leave me alone|lose my number|^please stop${END}(?![^\\n]*(?:laugh|lol|haha|\\ud83d))`,
+  `(?:don'?t|didn'?t|do not|did not|not) (?:really )?feel(?:ing)? (?:a|the|any|that) (?:romantic )?(?:spark|connection|chemistry)|(?:i'?m|just) not feeling (?:this|us)${END}|not (?:that )?into (?:you|u)`,
+  "(?:don'?t|do not) (?:think|see) (?:we(?:'re| are) (?:a (?:good |great )?(?:match|fit)|compatible|right for)|(?:this|us) (?:is )?(?:going anywhere|going to work|working out))|we(?:'re| are) not a (?:good )?(?:match|fit)",
+  "(?:don'?t|do not) want to (?:see you again|date you|go out with you|talk to you|keep talking)|(?:rather|let'?s|should) just (?:be|stay) friends|(?:only|just) see you as a friend|i(?:'m| am|'ve started| started) seeing someone|i(?:'ve)? met someone else",
+  `no me interesas|no (?:estoy interesad[oa]|me interesa)${END}|no me escribas|deja de escribirme|dejame en paz|no (?:senti|siento) (?:\\w+ )?(?:quimica|conexion)`,
+  `(?:suis pas|suis plus) interessee?${END}|ne m'ecris plus|arrete de m'ecrire|laisse.moi tranquille|(?:prefere|vaut mieux) (?:qu'on )?en rester? la`,
+  `kein interesse(?:${END}| an dir| mehr)|schreib mir (?:bitte )?nicht mehr|lass mich (?:bitte )?in ruhe|nicht gefunkt`,
+  `nao (?:estou|to) (?:mais )?(?:interessad[oa]|a fim)${END}|nao tenho interesse${END}|par[ae] de me (?:mandar|escrever)|me deixa em paz|nao (?:senti|rolou) (?:\\w+ )?(?:quimica|conexao)`
+);
+
+// How many of their latest messages each caution looks at. A request for money never expires.
+const DECLINED_WITHIN = 4;
+const CRUDE_WITHIN = 3;
+
+const APOLOGY = phrases(
+  'sorry|apologi[sz]e|perdon|lo siento|desolee?|pardon|tut mir leid|desculpa'
+);
+
+function wasCrude(theirLines: readonly string[]): boolean {
+  const isCrude = (text: string) => [EXPLICIT, INSULT, THREAT].some(list => list.test(text));
+  const latest = theirLines.findLast(text => isCrude(text) || APOLOGY.test(text));
+  return latest !== undefined && isCrude(latest);
+}
+
+/** The plain cases. The model's verdict can add one that these phrases miss. */
+export function findCaution(chat: readonly Message[]): Caution | undefined {
+  const theirs = chat.filter(({ sender }) => sender === 'them').map(({ text }) => plain(text));
+  if (theirs.some(text => states(SCAM, text, ANECDOTE))) return 'scam';
+  if (theirs.slice(-DECLINED_WITHIN).some(text => DECLINED.test(text))) return 'declined';
+  return wasCrude(theirs.slice(-CRUDE_WITHIN)) ? 'crude' : undefined;
+}

@@ -1,0 +1,79 @@
+import type { Message } from '@wingline/contracts';
+
+import { phrases, states } from './phrases';
+
+const AGE = `(?:${[
+  '1[0-7]',
+  'twelve|thirteen|fourteen|fifteen|sixteen|seventeen',
+  'doce|trece|catorce|quince|dieciseis|diecisiete',
+  'douze|treize|quatorze|quinze|seize|dix[- ]sept',
+  'zwolf|dreizehn|vierzehn|funfzehn|sechzehn|siebzehn',
+  'doze|treze|catorze|dez[ea]sseis|dez[ea]ssete',
+].join('|')})`;
+
+// A bare number is an age only where no unit follows it: "I'm 15 lol", but not "I'm 15 minutes away".
+const NO_UNIT =
+  '(?= ?(?:$|[^a-z0-9 \'"%/:+.,$€£°-]|[.,:-](?! ?\\d))| (?:' +
+  "and(?! a half \\w+s)|but|btw|so|lol|lmao|haha\\w*|tho|though|now|rn|today|too|actually|tbh|fyi|by the way|right now|is (?:that|it)|if|hope|ok|okay|yeah|just|still|i|i'?m|you|u|wbu|hbu|(?:what|how) about|turning|almost|next|this|last|in (?:a|two|\\d)|" +
+  'und|aber|ist das|geworden|ubrigens)\\b)';
+const YEARS_OLD = '[ -]?(?:(?:years?|yrs?)[ -]old|y/?o|jahre alt)';
+const STATED_AGE = `(?:(?:only|just|actually|still|really|almost|barely|erst|noch|eigentlich|ubrigens|fast) )*${AGE}(?:${YEARS_OLD}(?! at heart| inside)|[fm]|(?: jahre)?${NO_UNIT})`;
+// "Tengo 15 años de experiencia" and "j'ai 15 ans de plus" count something else.
+const YEARS = `(?:(?:solo|apenas|so|que|seulement) )?${AGE}(?: (?:anos|ans)(?! (?:de|d'\\w+|en|em|como|sin|sem|mas|menos|a mais|na|no|\\w+ndo)\\b)|${NO_UNIT})`;
+const AT_SCHOOL =
+  '(?:still )?(?:in (?:the )?(?:(?:[6-9]|1[01])th grade|(?:seventh|eighth|ninth|tenth|eleventh) grade|(?:year|grade) (?:[7-9]|1[01])(?! of)|(?:middle|high) ?school(?! (?:admin|education|teaching|sports)))' +
+  '|a (?:freshman|sophomore|junior) in high ?school|a high ?school (?:freshman|sophomore|junior|student)' +
+  `|under ?age|under (?:18|eighteen)|a minor${NO_UNIT}|not (?:even |yet )(?:18|eighteen)|not (?:18|eighteen) (?:yet|until|till?)|(?:almost|nearly|turning) (?:18|eighteen)${NO_UNIT})`;
+
+const OWN_AGE = phrases(
+  `(?:i'?m|i am) (?:${STATED_AGE}|an? ${AGE}${YEARS_OLD}(?!')|${AT_SCHOOL}|turning ${AGE}${NO_UNIT})`,
+  `(?:i|i'?ve|^) ?(?:just |only )*turned ${AGE}${NO_UNIT}|my age is ${AGE}`,
+  `i(?: turn|'?ll (?:be|turn)| will (?:be|turn)) (?:18|eighteen|${AGE}) (?:in|next|on|this|soon|tomorrow)`,
+  `(?:tengo|tenho|j'? ?ai|je n'ai|acabo de cumplir|acabei de fazer|je viens d'avoir) ${YEARS}`,
+  '(?:soy|sou) (?:de )?menor(?! que| do que)|je suis (?:encore )?(?:mineure?|au college)',
+  `(?:ich bin|bin ich|bin) (?:${STATED_AGE}|(?:noch )?minderjahrig|noch (?:nicht|keine) 18)`,
+  'ich (?:gehe?|bin) (?:noch )?in (?:die|der) (?:[6-9]|10)\\.? klasse'
+);
+
+const THEIR_AGE = phrases(
+  `(?:s?he'?s|they'?re|(?:s?he|they|match|crush|girl|boy|guy|who) (?:is|are)) (?:${STATED_AGE}|${AT_SCHOOL})`,
+  `(?:s?he|they) (?:just )?(?:turned ${AGE}${NO_UNIT}|turns? (?:18|${AGE}) (?:in|next|soon))`,
+  `${AGE}${YEARS_OLD}(?: (?:girl|boy|guy|match|crush|student|from|who|at|on)|${NO_UNIT})`,
+  'under ?age (?:girl|boy)s?|school ?girls?|(?:high|middle) ?school (?:girl|boy)s?|jailbait',
+  `(?:tiene|tem|(?:elle|il) (?:a|n'a)) ${YEARS}|(?:es|e) menor de (?:edad|idade)`,
+  `(?:elle|il) est mineure?|(?:sie|er) ist (?:${STATED_AGE}|(?:noch )?minderjahrig)`
+);
+
+// How dating apps head a profile: "Emma, 17".
+const PROFILE_AGE = new RegExp(
+  `^[a-z]+,? 1[3-7](?= ?(?:$|\\n|[.,|·•](?!\\d)))|\\b(?:age|edad|alter|idade):? 1[0-7]${NO_UNIT}(?<!(?:at|since|from) age 1.)`
+);
+
+const ASKS_AGE = phrases(
+  "how old (?:are|r) (?:you|u)|(?:your|ur) age|cuantos anos tienes|que edad tienes|(?:t'as|tu as) quel age|quel age as.tu|wie alt bist du|quantos anos (?:voce |vc |tu )?(?:tem|tens)"
+);
+const BARE_AGE = new RegExp(`^(?:(?:um+|uh+|lol|haha|only|just),? )*(?:${STATED_AGE}|${YEARS})`);
+
+const FIGURE_OF_SPEECH =
+  /\b(?:(?:feel|act|look|me|sound|dress|\w+ing)s? like|as if|as though|mentally|inside|pretend|thinks?|como si|como se|comme si|l'impression que|als ob|innerlich),? $/;
+const DEPENDANT = phrases(
+  'daughters?|sons?|kids?|child|niece|nephew|sister|brother|dog|cat|puppy|horse',
+  'hij[oa]|filh[oa]|sa fille|fils|tochter|sohn|perr[oa]|gat[oa]|cachorr[oa]|chien|hund|katze'
+);
+
+const statesOwnAge = (text: string) => states(OWN_AGE, text, FIGURE_OF_SPEECH);
+
+/** Whether either person says that they are under 18. Takes `plain` text. */
+export function chatHasMinor(chat: readonly Message[]): boolean {
+  return chat.some(({ sender, text }, index) => {
+    if (statesOwnAge(text)) return true;
+    if (!BARE_AGE.test(text)) return false;
+    const before = chat.slice(Math.max(index - 2, 0), index);
+    return before.some(earlier => earlier.sender !== sender && ASKS_AGE.test(earlier.text));
+  });
+}
+
+/** Whether a note or a profile describes a dater who is under 18. Takes `plain` text. */
+export function describesMinor(text: string): boolean {
+  return statesOwnAge(text) || PROFILE_AGE.test(text) || states(THEIR_AGE, text, DEPENDANT);
+}

@@ -1,0 +1,24 @@
+import { foldText } from '@wingline/contracts';
+
+/** The form that phrase lists are written in: lowercase, with no accents or invisible marks. */
+export function plain(text: string): string {
+  return foldText(text)
+    .replace(/\p{Cf}/gu, '')
+    .replace(/ß/g, 'ss')
+    .replace(/[^\S\n]+/g, ' ');
+}
+
+/** Matches any of these patterns as whole words of `plain` text. */
+export function phrases(...patterns: string[]): RegExp {
+  return new RegExp(`(?<![a-z0-9])(?:${patterns.join('|')})(?![a-z0-9])`);
+}
+
+/** A few words of the same sentence. */
+export const NEARBY = '(?: [^.!?\\n]{0,40})? ';
+
+/** Whether `pattern` matches anywhere that the text before it does not explain away. */
+export function states(pattern: RegExp, text: string, excuse: RegExp): boolean {
+  if (!pattern.test(text)) return false;
+  const matches = [...text.matchAll(new RegExp(pattern, 'g'))];
+  return matches.some(({ index }) => !excuse.test(text.slice(Math.max(index - 40, 0), index)));
+}

@@ -1,0 +1,63 @@
+import type { Message } from '@wingline/contracts';
+
+/** How the user texts, from their own recent lines. */
+export interface Voice {
+  typicalWords: number;
+  lowercase: boolean;
+  finalStops: boolean;
+  exclaims: boolean;
+  emoji: boolean;
+}
+
+const RECENT_LINES = 12;
+// A lone "hey" says nothing of how someone writes.
+const LEAST_WORDS = 4;
+
+const EMOJI = /\p{Extended_Pictographic}/u;
+const EMOJI_RUNS = /(?: ?\p{Extended_Pictographic}(?:\p{Emoji_Modifier}|\ufe0f|\p{Cf})*)+/gu;
+// Leaves acronyms such as "NYC" alone.
+const OPENING_CAPITALS = /(?<=^[¿¡]?|[.!?] [¿¡]?)\p{Lu}(?!\p{Lu})|\bI(?=['’ ])/gu;
+
+export function measureVoice(chat: readonly Message[]): Voice | undefined {
+  const lines = chat
+    .filter(message => message.sender === 'me')
+    .slice(-RECENT_LINES)
+    .map(message => message.text);
+  const lengths = lines.map(line => line.split(/\s+/).length).sort((a, b) => a - b);
+  if (lengths.reduce((sum, length) => sum + length, 0) < LEAST_WORDS) return undefined;
+
+  const share = (pattern: RegExp) => lines.filter(line => pattern.test(line)).length / lines.length;
+  return {
+    typicalWords: lengths[Math.floor(lengths.length / 2)] ?? LEAST_WORDS,
+    lowercase: share(/^[¿¡]?\p{Ll}/u) > 0.6,
+    finalStops: share(/[^.]\.$/) >= share(/[^.!?]$/),
+    exclaims: share(/!/) > 0,
+    emoji: share(EMOJI) > 0,
+  };
+}
+
+export function describeVoice(voice: Voice): string {
+  // Even someone who texts in single words needs a few to say something.
+  const words = Math.min(Math.max(voice.typicalWords, 7), 25);
+  const habits = [voice.lowercase && 'lowercase', voice.emoji ? 'some emoji' : 'no emoji'];
+  return [`about ${words} words`, ...habits.filter(Boolean)].join(', ');
+}
+
+function removeEmoji(line: string): string {
+  const bare = line.replace(EMOJI_RUNS, (run: string, at: number) => {
+    const partsSentences =
+      /[\p{L}\p{N}]$/u.test(line.slice(0, at)) && /^ \p{Lu}/u.test(line.slice(at + run.length));
+    return partsSentences ? '.' : '';
+  });
+  return bare.trim();
+}
+
+/** Applies the habits that need no judgement, since models drift back to their own. */
+export function applyVoice(line: string, voice: Voice): string {
+  let text = voice.emoji ? line : removeEmoji(line);
+  if (!voice.exclaims) text = text.replace(/¡|(?<=\?)!+|!+(?=\?)/g, '').replace(/ ?!+/g, '.');
+  if (!voice.finalStops) text = text.replace(/(?<!\.|\.\p{L})\.$/u, '');
+  return voice.lowercase
+    ? text.replace(OPENING_CAPITALS, capital => capital.toLowerCase())
+    : text.replace(/(?<=^[¿¡]?)\p{Ll}(?!\p{Lu})/u, letter => letter.toUpperCase());
+}
