@@ -1,0 +1,67 @@
+import { conversation } from './chat-page';
+import { avatar, header, landscape, MATCH_NAME, screen } from './parts';
+import type { ChatStyle } from './styles';
+
+const titled = (style: ChatStyle, title: string, content: string[]) =>
+  screen(
+    style,
+    `${header(style, `<b>${title}</b>`)}<div style="padding:14px;display:grid;gap:14px">${content.join('')}</div>`
+  );
+
+const panel = (content: string, css = '') =>
+  `<div style="padding:12px 14px;border-radius:14px;background:#8882;${css}">${content}</div>`;
+
+const button = (label: string) =>
+  panel(label, 'padding:8px 16px;text-align:center;background:#d6336c;color:#fff');
+
+const PEOPLE = ['Priya', 'Jonas Weber', 'Chloe', 'Marcus', 'Ana Ruiz', 'Tom', 'Yuki', 'Noor'];
+
+/** Screens that hold text but no conversation. */
+export const OTHER_PAGES = {
+  profile: style =>
+    titled(style, `${MATCH_NAME}, 29`, [
+      `<div style="height:220px;border-radius:14px;overflow:hidden">${landscape()}</div>`,
+      panel(
+        '<b>About me</b><br>Nurse by day, very average potter by night. I will walk any distance for fish tacos.'
+      ),
+      panel(
+        '<b>A perfect Sunday</b><br>A coast trail, a flask of coffee and a secondhand bookshop.'
+      ),
+      `<div class="row" style="flex-wrap:wrap">${['Hiking', 'Pottery', 'Live music', 'Dogs', 'Cooking'].map(text => panel(text, 'padding:6px 14px')).join('')}</div>`,
+    ]),
+  inbox: style =>
+    titled(
+      style,
+      'Messages',
+      PEOPLE.map(
+        (name, index) =>
+          `<div class="row">${avatar(name, 48)}<div class="grow"><div class="row"><b class="grow">${name}</b><span class="small">${11 - index}:20 AM</span></div><div style="opacity:.65">${conversation('plans')[index]?.text}</div></div></div>`
+      )
+    ),
+  people: style =>
+    titled(
+      style,
+      'People nearby',
+      PEOPLE.map(
+        name =>
+          `<div class="row">${avatar(name, 44)}<span class="grow">${name}</span>${button('Say hello')}</div>`
+      )
+    ),
+  settings: style =>
+    titled(
+      style,
+      'Settings',
+      ['Notifications', 'Show my distance', 'Read receipts', 'Dark mode', 'Message sounds'].map(
+        name => panel(`<div class="row"><span class="grow">${name}</span>On</div>`)
+      )
+    ),
+  'sign-in': style =>
+    titled(style, 'Sign in', [
+      '<h1 style="margin-top:60px">Welcome back</h1><p>Sign in to see who has been thinking about you.</p>',
+      panel('sam@example.com'),
+      panel('Password'),
+      '<p style="text-align:right">Forgot your password?</p>',
+      button('Continue'),
+      `<div class="row">${button('Create an account')}</div>`,
+    ]),
+} satisfies Record<string, (style: ChatStyle) => string>;
