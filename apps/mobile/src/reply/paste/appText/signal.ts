@@ -1,0 +1,12 @@
+import { dropLeading } from '../lines';
+
+const ATTACHMENT = /!?\[[^[\]]{0,200}\]\(\.\/media\/[^()]{1,300}\)/g;
+const REACTIONS = /^\(- .{1,300} -\)$/;
+
+/** Drops what signal-export adds: links to attachments, reactions, and the quote above a reply. */
+export function withoutSignalMarkup(lines: readonly string[]): string[] {
+  const reply = lines[0] === '' ? dropLeading(lines, line => line.startsWith('>')) : [];
+  return (reply.length > 0 ? reply : lines)
+    .filter(line => !REACTIONS.test(line))
+    .map(line => (line.includes('](./media/') ? line.replace(ATTACHMENT, '').trim() : line));
+}

@@ -1,0 +1,97 @@
+import { anyOf, exactly } from '../patterns';
+
+/** What WhatsApp calls an attachment. */
+export const MEDIA = anyOf(String.raw`
+  (?:multi)?m[eéèí]di[aeáj]\S{0,6}|medya|mitjans|image[nm]?|immagine|photo|foto|v[ií]d[eé]o|[aá]udio|gif
+  sticker|figurinha|autocollant|do[ck]ument[oe]?|contact card|vcard|(?:video|voice) (?:note|message)
+  bild|afbeelding|kontaktkarte|videonachricht|tarjeta de contacto|cartão do contato|nota de v[ií]deo
+  archivo|arquivo|ficheiro|fichier|vedlegg|pliki|gambar|stiker|görüntü|ses|çıkartma|phương tiện
+  мед[иі]а\S{0,8}|файл|изображение|видео|аудио\S{0,4}|стикер|документ|πολυμέσ\S{1,2}
+  ה?מדיה|התמונה|סרטון הווידאו|השמע|סטיקר|الوسائط|الصورة|الفيديو|الملصق|المقطع الصوتي|رسانه|मीडिया
+  メディア|画像|媒[体體]|[图圖][片像]|视频|影片|音[频訊]|[贴貼][图圖]|미디어|สื่อ
+`);
+
+/** How it says that one was left out of the export. */
+export const OMITTED = anyOf(String.raw`
+  omitted|omitid[oa]s?|omitió|omise?s?|omess[oaie]|omesos|absente?|ocult[oa]|ocultad[oa]|não revelado
+  weggelassen|ausgeschlossen|weggelaten|utelämna\S{1,2}|udeladt|utelatt|uten|jätet\S{2,4} pois
+  pominięto|vynech\S{2,4}|hiányzó|elhagyva|izostavljen|dahil edilmedi|atlan\S{2,3}|tidak disertakan
+  dikecualikan|bỏ qua|без|пропущен\S?|отсутствует|опущен\S?|εξαίρεση|παραλείφθηκ\S{1,2}
+  לא נכללה|הושמטה?|تم استبعاد|لم يتم إدراج|حذف شد|के बिना|なし|含まれていません|省略|忽略|略去|제외됨|생략
+  ไม่มี|ถูกลบ
+`);
+
+/** How it says that one came with the export. */
+export const ATTACHED = anyOf(`
+  attached|adjunt|anexad|anexo|angehängt|anhang|joint|allegat|bijgevoegd|bifoga|vedh|vedlagt
+  załącz|ekli|terlampir|добавлен|прикреплен|מצורף|مرفق|添付|附件|첨부
+`);
+
+export const EDITED = anyOf(`
+  edited|editó|editad|bearbeitet|modifié|modificat|bewerkt|rediger|muokat|edytowan|upraven|editat
+  düzenlendi|diedit|изменено|отредактировано|змінено|נערכה|تعديل|編集|编辑|編輯|수정
+`);
+
+const CALL = anyOf(`
+  (?:Missed |Silenced )?(?:[Gg]roup )?(?:[Vv]oice|[Vv]ideo) call|(?:Verpasster )?(?:Sprach|Video)anruf
+  (?:Llamada|Videollamada)(?: de voz)?(?: perdida)?|Appel (?:vocal|vidéo)(?: manqué)?
+  (?:Chamada|Ligação) de (?:voz|vídeo)(?: perdida)?
+`);
+
+/** Whole messages that WhatsApp files under a person's name. Case counts, as it never varies. */
+export const STOCK_MESSAGE = exactly(String.raw`
+  (?:🚫 )?(?:This message was deleted(?: by admin.{0,70})?|You deleted this message(?: as admin)?)
+  Diese Nachricht wurde gelöscht|Du hast diese Nachricht gelöscht
+  Se eliminó este mensaje|Este mensaje fue eliminado|Eliminaste este mensaje
+  Ce message a été supprimé|Vous avez supprimé ce message
+  Mensagem apagada|Es[st]a mensagem foi apagada|(?:Você apagou|Apagou) es[st]a mensagem
+  Questo messaggio è stato eliminato|Hai eliminato questo messaggio
+  Dit bericht is verwijderd|(?:Je|U) (?:hebt|heeft) dit bericht verwijderd
+  Данное сообщение удалено|Это сообщение удалено|Вы удалили (?:данное|это) сообщение
+  Це повідомлення (?:було )?видалено|Ви видалили це повідомлення
+  Ta wiadomość została usunięta|Usun\S{4,10} tę wiadomość|Tato zpráva byla odstraněna
+  Bu mesaj silindi|Bu mesajı sildiniz|Pesan ini (?:telah )?dihapus|Anda (?:telah )?menghapus pesan ini
+  (?:Detta meddelande|Det här meddelandet) (?:har raderats|raderades)|Du raderade det.{2,16}
+  Denne (?:besked blev|meldingen ble) slettet|Tämä viesti (?:on poistettu|poistettiin)
+  Acest mesaj a fost șters|Αυτό το μήνυμα διαγράφηκε|הודעה זו נמחקה|מחקת את ההודעה הזו
+  تم حذف هذه الرسالة|(?:لقد|أنت) حذفت هذه الرسالة|این پیام حذف شد(?:ه است)?|यह मैसेज (?:मिटाया|डिलीट कर दिया) गया(?: है)?
+  このメッセージは削除されました|(?:此|这条)?[消信]息已删除|此訊息已刪除|삭제된 메시지입니다
+  Missed (?:group )?(?:voice|video) call|Verpasster (?:Sprach|Video)anruf|Appel (?:vocal|vidéo) manqué
+  (?:Llamada(?: de voz)?|Videollamada|(?:Chamada|Ligação) de (?:voz|vídeo)) perdida
+  (?:Chiamata vocale|Videochiamata) persa|Gemiste (?:spraak|video)-?oproep
+  Пропущенный (?:аудио|видео)звонок|Cevapsız (?:sesli|görüntülü) arama|Panggilan (?:suara|video) tak terjawab
+  مكالمة (?:صوتية|فيديو) فائتة|שיח(?:ה קולית|ת וידאו) שלא נענתה
+  ${CALL}[,.] {1,2}(?:\d{1,3} (?:sec|min|hr|Sek|Min|Std|s|h)\b.{0,20}|No answer|(?:Tap|Click) to call back|Answered on other device|Ended)
+  [Ll]ive location shared|Live-Standort wird geteilt|[Uu]bicación en tiempo real compartida
+  [Ll]ocalização em tempo real compartilhada|[Pp]osition en direct partagée
+  (?:[^\s:]{2,16} ?[:：] ?)https://maps\.google\.com/\?q=-?[\d.]{1,24},-?[\d.]{1,24}
+  Waiting for this message(?:\. This may take a while)?
+  You received a view once (?:message|photo|video)\..{0,100}
+`);
+
+/** Notices that an iPhone files under the chat's name, for pastes that have lost their marks. */
+export const CHAT_NOTICE = exactly(String.raw`
+  Messages and calls are end-to-end encrypted(?:\. (?:No one|Only people) .{1,160})?
+  Messages (?:you send )?to this (?:chat and calls|group) are (?:now )?secured with end-to-end encryption.{0,40}
+  Nachrichten und Anrufe sind Ende-zu-Ende-verschlüsselt\..{0,200}
+  Los mensajes y las llamadas están cifrados de extremo a extremo\..{0,200}
+  Les messages et les appels sont chiffrés de bout en bout\..{0,200}
+  As mensagens e (?:as )?(?:chamadas|ligações) são protegidas com a criptografia de ponta a ponta.{0,200}
+  I messaggi e le chiamate sono crittografati end-to-end\..{0,200}
+  Berichten en (?:gesprekken|oproepen) (?:worden|zijn) end-to-end.versleuteld\..{0,200}
+  Сообщения и звонки защищены сквозным шифрованием\..{0,200}
+  الرسائل والمكالمات مشفرة تمامًا.{0,200}|ה?הודעות וה?שיחות מוצפנות מקצה לקצה.{0,200}
+  Your security code with .{1,70} changed\.(?: Tap .{1,30})?
+  .{1,70} (?:is a contact\.|joined using (?:this group's invite|a group) link|created group [“"].{1,100}[”"])
+  .{1,70} changed (?:this group's icon|the (?:subject|group name) to [“"].{1,100}[”"])
+  .{1,70} changed their phone number to a new number\..{0,60}
+  .{1,70} turned (?:on|off) disappearing messages\.(?: (?:New|All new|Tap) .{1,200})?
+`);
+
+/** The start of a group notice that goes on to hold a colon, and so looks like a name. */
+export const GROUP_CHANGE = new RegExp(
+  anyOf(`
+    . (?:changed the (?:subject|group)|created (?:the )?group|changed this group|pinned a message)
+    . (?:hat den Betreff|cambió el (?:asunto|nombre)|a (?:modifié|changé) le|alterou o (?:assunto|nome))
+  `)
+);

@@ -1,0 +1,63 @@
+import type { Format, FormatFor, Heading } from './format';
+import { discordCopy, discordExport } from './formats/discord';
+import { labelledLines } from './formats/labelled';
+import { lineDesktop, linePhone } from './formats/line';
+import { nameThenStamp } from './formats/nameThenStamp';
+import { signalRecords } from './formats/signal';
+import { bracketedStamps, colonStamps, dashedStamps } from './formats/stampThenName';
+import { telegramDesktop } from './formats/telegram';
+import type { Line } from './lines';
+import type { ForEachSliced } from './slices';
+
+// Where two fit equally well, the earlier wins.
+const FORMATS: readonly FormatFor[] = [
+  dashedStamps,
+  bracketedStamps,
+  colonStamps,
+  () => telegramDesktop,
+  () => signalRecords,
+  () => linePhone,
+  () => discordExport,
+  () => discordCopy,
+  () => nameThenStamp,
+  lineDesktop,
+];
+
+const SAMPLED_AT_EACH_END = 150;
+
+/** The format that the paste is in, or null for plain lines. */
+export async function chooseFormat(
+  lines: readonly Line[],
+  forEach: ForEachSliced
+): Promise<Format | null> {
+  const sample = sampleOf(lines);
+  let best: Format | null = null;
+  let bestFit = 0;
+  await forEach(FORMATS, formatFor => {
+    const format = formatFor(sample);
+    const fit = fitOf(format, sample);
+    if (fit > bestFit) [best, bestFit] = [format, fit];
+  });
+  return best ?? labelledLines(sample);
+}
+
+function sampleOf(lines: readonly Line[]): readonly Line[] {
+  if (lines.length <= 2 * SAMPLED_AT_EACH_END) return lines;
+  return [...lines.slice(0, SAMPLED_AT_EACH_END), ...lines.slice(-SAMPLED_AT_EACH_END)];
+}
+
+function fitOf(format: Format, sample: readonly Line[]): number {
+  const cues = sample.flatMap(({ text }, index) =>
+    text ? [format.cueAt(text, index, sample)] : []
+  );
+  const headings = cues.filter(cue => cue?.kind === 'heading');
+  if (!headings.some(heading => heading.certain) && !takeTurns(headings)) return 0;
+  // A chat may quote a longer one from another app. The outer one is the one that opens the paste.
+  return headings.length + (cues[0] ? sample.length : 0);
+}
+
+/** People speak more than once, which the entries of a timetable do not. */
+function takeTurns(headings: readonly Heading[]): boolean {
+  const speakers = new Set(headings.map(heading => heading.speaker)).size;
+  return speakers > 1 && headings.length > speakers;
+}

@@ -1,0 +1,3 @@
+export type { PastedMessage } from './format';
+export { readPaste } from './readPaste';
+export { senderNamed } from './speakers';
