@@ -1,7 +1,7 @@
 import { inChunks } from './chunks';
 import { isExpired } from './expiry';
 import { ownerOf } from './keptImages';
-import { isHistoryKey, sessionKey } from './keys';
+import { isHistoryKey, isMatchKey, sessionKey } from './keys';
 import type { Session } from './records';
 import { removeSessions } from './sessionOperations';
 import type { Store } from './store';
@@ -59,7 +59,9 @@ export function historyOperations(parts: StoreParts) {
 
     clearAll: () =>
       inTurn(async () => {
-        await writer.remove((await keyValue.getAllKeys()).filter(isHistoryKey));
+        const keys = (await keyValue.getAllKeys()).filter(isHistoryKey);
+        // Matches go last, so an interruption leaves nothing pointing at a missing one.
+        await writer.remove([...keys.filter(key => !isMatchKey(key)), ...keys.filter(isMatchKey)]);
         await images.removeAll();
       }),
   } satisfies Partial<Store>;

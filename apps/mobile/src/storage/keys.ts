@@ -14,3 +14,4 @@ export const setAsideKey = (key: string, copyId: string) => `v1:damaged:${copyId
 export const isHistoryKey = (key: string) => /^v1:(session|match|draft|damaged):/.test(key);
 
 export const typeInKey = (key: string) => key.split(':')[1];
+export const isMatchKey = (key: string) => typeInKey(key) === 'match';

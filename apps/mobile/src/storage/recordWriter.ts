@@ -14,6 +14,9 @@ import { setAsideKey } from './keys';
 import type { LaunchHint } from './launchHint';
 import type { Mirror } from './mirror';
 
+// Before Android 12, SQLite refuses a statement that names more than 999 keys.
+const KEYS_PER_REMOVAL = 500;
+
 /** `source` is the JSON that an imported record was read from. */
 export type Write = Entry & { source?: unknown };
 
@@ -26,7 +29,7 @@ interface WriterOptions {
 
 export type RecordWriter = ReturnType<typeof createRecordWriter>;
 
-/** Each call changes records in one transaction, and shows the change only once it is stored. */
+/** Changes records, and shows a change only once it is stored. */
 export function createRecordWriter({ keyValue, mirror, hint, newId }: WriterOptions) {
   async function show(changes: { key: string; slot: Slot }[]) {
     for (const { key, slot } of changes) mirror.set(key, slot);
@@ -45,7 +48,13 @@ export function createRecordWriter({ keyValue, mirror, hint, newId }: WriterOpti
     return [row, { key: setAsideKey(key, newId()), slot: stored, text: storedText }];
   }
 
+  async function removeTogether(keys: string[]) {
+    await keyValue.removeMany(keys);
+    await show(keys.map(key => ({ key, slot: ABSENT })));
+  }
+
   return {
+    /** Stores all of the records or none. */
     async put(writes: Write[]) {
       if (writes.length === 0) return;
       const rows: { key: string; slot: Slot; text: string }[] = [];
@@ -57,10 +66,7 @@ export function createRecordWriter({ keyValue, mirror, hint, newId }: WriterOpti
       await show(rows);
     },
 
-    async remove(keys: string[]) {
-      if (keys.length === 0) return;
-      await keyValue.removeMany(keys);
-      await show(keys.map(key => ({ key, slot: ABSENT })));
-    },
+    /** Removes keys in the order given. A long list takes several transactions. */
+    remove: (keys: string[]) => inChunks(keys, removeTogether, KEYS_PER_REMOVAL),
   };
 }

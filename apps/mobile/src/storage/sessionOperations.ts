@@ -5,7 +5,7 @@ import { type Screenshot, type Session, sessionSchema } from './records';
 import type { Store } from './store';
 import type { StoreParts } from './storeParts';
 
-/** Removes the sessions and `otherKeys` in one transaction, then the sessions' images. */
+/** Removes the sessions, then `otherKeys`, then the sessions' images. */
 export async function removeSessions(
   { writer, images }: StoreParts,
   sessions: Session[],

@@ -1,13 +1,20 @@
 import type { ImageFolder, KeyValueStore } from '../../src/native';
 
+// The limit of SQLite before Android 12.
+function withinLimit(keys: string[]) {
+  if (keys.length > 999) throw new Error('too many SQL variables');
+  return keys;
+}
+
 /** `rows` is what is stored, for a test to look at or damage. */
 export function createMemoryKeyValue(initial: Record<string, string> = {}) {
   const rows = new Map(Object.entries(initial));
   const keyValue: KeyValueStore = {
     getAllKeys: async () => [...rows.keys()],
-    getMany: async keys => Object.fromEntries(keys.map(key => [key, rows.get(key) ?? null])),
+    getMany: async keys =>
+      Object.fromEntries(withinLimit(keys).map(key => [key, rows.get(key) ?? null])),
     setMany: async entries => Object.entries(entries).forEach(([key, text]) => rows.set(key, text)),
-    removeMany: async keys => keys.forEach(key => rows.delete(key)),
+    removeMany: async keys => withinLimit(keys).forEach(key => rows.delete(key)),
   };
   return { ...keyValue, rows };
 }
