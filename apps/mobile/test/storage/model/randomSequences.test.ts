@@ -1,0 +1,152 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { stateOf } from '../helpers';
+import { createOperations, isDue } from './operations';
+import { createUnreliableDevice } from './unreliableDevice';
+import { createStartingPhone, DAMAGED_IMAGE, describeWorld, EXPORT_FILE, inspect } from './world';
+
+const OFTEN = ['createSession', 'rename', 'deleteSession', 'loadHistory', 'saveDraft'];
+const DELETE_EVERY_IMAGE = ['deleteScreenshots', 'clearAll'];
+const OTHERS = [
+  ...['branchSession', 'favourite', 'assign', 'createMatch', 'updateMatch', 'deleteMatch'],
+  ...['clearDraft', 'keepScreenshots', 'autoDelete', 'deleteExpired'],
+  ...['importHistory', 'exportHistory'],
+];
+
+const call = fc.record({
+  name: fc.oneof(
+    { weight: 8, arbitrary: fc.constantFrom(...OFTEN) },
+    { weight: 11, arbitrary: fc.constantFrom(...OTHERS) },
+    { weight: 1, arbitrary: fc.constantFrom(...DELETE_EVERY_IMAGE) }
+  ),
+  target: fc.nat(59),
+  kind: fc.constantFrom('reply', 'opener'),
+  flag: fc.boolean(),
+  days: fc.constantFrom(7, 30, null),
+});
+
+/** Calls that are made together, without waiting for each other. */
+const burst = fc.record({
+  restartFirst: fc.boolean(),
+  daysPassed: fc.constantFrom(0, 0, 4, 20),
+  calls: fc.array(call, { minLength: 1, maxLength: 4 }),
+  delays: fc.array(fc.constantFrom(0, 1, 5, 30, 200), { minLength: 1, maxLength: 7 }),
+  fault: fc.option(
+    fc.record({ atCall: fc.nat(9), kind: fc.constantFrom('fail', 'killBefore', 'killAfter') })
+  ),
+});
+
+const distinct = worlds => [...new Map(worlds.map(one => [describeWorld(one), one])).values()];
+
+const withAnyExpired = (world, now) =>
+  world.sessions
+    .filter(session => isDue(session, world, now))
+    .reduce(
+      (worlds, due) =>
+        worlds.flatMap(one => [one, { ...one, sessions: one.sessions.filter(s => s !== due) }]),
+      [world]
+    );
+
+function possibleWorlds(start, outcomes, now) {
+  let expiring = false;
+  return outcomes.reduce(
+    (worlds, { operation: { done, halfDone, expires }, status }) => {
+      expiring ||= expires;
+      const next = worlds.flatMap(world => {
+        if (status === 'confirmed') return [done(world)];
+        return [world, halfDone?.(world) ?? world, status === 'unknown' ? done(world) : world];
+      });
+      return distinct(expiring ? next.flatMap(world => withAnyExpired(world, now)) : next);
+    },
+    [start]
+  );
+}
+
+function expectScreenToMatchPhone(state, { world, toWorld }) {
+  const shown = toWorld(state);
+  if (state.history === 'loaded') return expect(describeWorld(shown)).toBe(describeWorld(world));
+  expect(world.sessions).toEqual(expect.arrayContaining(shown.sessions));
+  expect(world.matches).toEqual(expect.arrayContaining(shown.matches));
+}
+
+async function settle(operation, { store, device }) {
+  const status = await operation.run(store).then(
+    () => 'confirmed',
+    error => {
+      if (!device.failedMethod) throw error;
+      return 'rejected';
+    }
+  );
+  return { operation, status: device.killed ? 'unknown' : status };
+}
+
+async function play(bursts, faultsSeen) {
+  const phone = createStartingPhone();
+  await (await phone.load()).updateSettings({ keepScreenshots: true });
+  const matchNames = new Map(EXPORT_FILE.matches.map(({ id, name }) => [id, name]));
+  const sessionIds = new Set();
+  let before = inspect(phone);
+  let app;
+
+  for (const [step, { restartFirst, daysPassed, calls, ...plan }] of bursts.entries()) {
+    phone.passDays(daysPassed);
+    const now = phone.now().toISOString();
+    if (!app || app.device.killed || restartFirst) {
+      const device = createUnreliableDevice(phone);
+      app = { device, store: null };
+    }
+    app.device.follow(plan);
+    app.store ??= await phone.open(app.device.storage).catch(() => null);
+
+    for (const { id, name } of before.records.matches) matchNames.set(id, name);
+    for (const { id } of before.records.sessions) sessionIds.add(id);
+    const operations = (app.store ? calls : []).map(({ name, target, ...choices }, index) => {
+      const [matchId, matchName] = [...matchNames][target % matchNames.size];
+      const operation = createOperations({
+        ...{ ...choices, now, matchNames, label: `${step}.${index}` },
+        sessionId: [...sessionIds][target % sessionIds.size],
+        match: { id: matchId, name: matchName },
+      })[name];
+      if (operation.newSessionId) sessionIds.add(operation.newSessionId);
+      return operation;
+    });
+    const outcomes = await Promise.all(operations.map(operation => settle(operation, app)));
+
+    const after = inspect(phone);
+    const { killed, failedMethod } = app.device;
+    if (failedMethod) faultsSeen.add(`${plan.fault.kind} ${failedMethod}`);
+    else expect(app.store).not.toBeNull();
+    expect(possibleWorlds(before.world, outcomes, now).map(describeWorld)).toContain(
+      describeWorld(after.world)
+    );
+    if (app.store && !killed) expectScreenToMatchPhone(stateOf(app.store), after);
+    if (!killed && failedMethod !== 'remove' && failedMethod !== 'list') {
+      expect(before.orphans).toEqual(expect.arrayContaining(after.orphans));
+    }
+    before = after;
+  }
+
+  const state = stateOf(await phone.load());
+  const end = inspect(phone);
+  const now = phone.now().toISOString();
+  const sessions = before.world.sessions.filter(session => !isDue(session, before.world, now));
+  expect(describeWorld(end.world)).toBe(describeWorld({ ...before.world, sessions }));
+  expect(state).toMatchObject({ history: 'loaded', damagedRecords: end.world.damaged.length });
+  expectScreenToMatchPhone(state, end);
+  expect(end.orphans).toEqual([]);
+  if (!bursts.some(({ calls }) => calls.some(({ name }) => DELETE_EVERY_IMAGE.includes(name)))) {
+    expect(phone.imageFolder.files.has(DAMAGED_IMAGE)).toBe(true);
+  }
+}
+
+test('random overlapping calls, failures and restarts lose no confirmed write and leave no orphan', async () => {
+  const faultsSeen = new Set();
+  const sequence = fc.noBias(fc.array(burst, { minLength: 1, maxLength: 8 }));
+  await fc.assert(
+    fc.asyncProperty(sequence, bursts => play(bursts, faultsSeen)),
+    { seed: 20260314, numRuns: 1000 }
+  );
+  // Each kind of fault struck each of the eight storage and file methods.
+  expect(faultsSeen.size).toBe(3 * 8);
+});
