@@ -1,0 +1,13 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'transform-inline-environment-variables',
+      { include: ['WINGLINE_API_URL', 'WINGLINE_AI_PROVIDER'] },
+    ],
+    // For zod.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must come last.
+    'react-native-worklets/plugin',
+  ],
+};

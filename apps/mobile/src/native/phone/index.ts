@@ -1,0 +1,1 @@
+export { createPhoneDevice } from './phoneDevice';
