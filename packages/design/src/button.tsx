@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from './icon';
+import { layout } from './layout';
+import { Text } from './text';
+import { useColors } from './theme-provider';
+import type { ColorName } from './themes';
+import { radius, size, space } from './tokens';
+import { Touchable, type TouchableProps } from './touchable';
+
+const LOOKS = {
+  primary: { fill: 'accent', ink: 'onAccent' },
+  secondary: { fill: 'raised', ink: 'text' },
+  soft: { fill: 'accentSoft', ink: 'accent' },
+  danger: { fill: 'danger', ink: 'onAccent' },
+  link: { fill: null, ink: 'accent' },
+  quiet: { fill: null, ink: 'muted' },
+} as const;
+
+interface ButtonProps extends TouchableProps {
+  /** The visible text, where it is shorter than the label. */
+  title?: string;
+  icon?: IconName;
+  look?: keyof typeof LOOKS;
+  large?: boolean;
+}
+
+export function Button({ title, icon, look = 'primary', large, style, ...rest }: ButtonProps) {
+  const colors = useColors();
+  const { fill, ink } = LOOKS[look];
+  return (
+    <Touchable
+      {...rest}
+      style={[
+        styles.button,
+        fill && { backgroundColor: colors[fill], paddingHorizontal: space.md },
+        large && styles.large,
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} color={ink} size="sm" />}
+      <Text variant={large ? 'subheading' : 'label'} color={ink} style={layout.shrink}>
+        {title ?? rest.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends TouchableProps {
+  icon: IconName;
+  color?: ColorName;
+}
+
+export function IconButton({ icon, color, style, ...rest }: IconButtonProps) {
+  return (
+    <Touchable {...rest} style={[styles.button, style]}>
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+  },
+  large: { minHeight: size.action, borderRadius: radius.row },
+});

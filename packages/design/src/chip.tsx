@@ -1,0 +1,101 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { Icon, type IconName } from './icon';
+import { layout } from './layout';
+import { Text } from './text';
+import { useColors } from './theme-provider';
+import { radius, size, space } from './tokens';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface ChipProps extends TouchableProps {
+  title?: string;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  selected?: boolean;
+}
+
+export function Chip({ title, icon, trailingIcon, selected, ...rest }: ChipProps) {
+  const colors = useColors();
+  const ink = selected ? 'onAccent' : 'text';
+  return (
+    <Touchable
+      {...rest}
+      style={[
+        styles.chip,
+        selected
+          ? { backgroundColor: colors.accent, borderColor: colors.accent }
+          : { backgroundColor: colors.surface, borderColor: colors.line },
+      ]}
+    >
+      {icon && <Icon name={icon} color="accent" size="sm" />}
+      <Text variant="label" color={ink} style={layout.shrink}>
+        {title ?? rest.label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} color={ink} size="sm" />}
+    </Touchable>
+  );
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Value[];
+  titleOf: (option: Value) => string;
+  value: Value;
+  onChange: (option: Value) => void;
+}
+
+/** One choice among several. `scrolls` keeps the chips on one line, out to the screen's edges. */
+export function ChipGroup<Value>(props: ChoiceProps<Value> & { scrolls?: boolean }) {
+  const { label, options, titleOf, value, onChange, scrolls } = props;
+  const scroller = useRef<ScrollView>(null);
+  const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
+    scroller.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - size.dialog / 2 - size.touch),
+      animated: false,
+    });
+
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={scrolls ? styles.line : layout.wrap}>
+      {options.map(option => (
+        <Chip
+          key={String(option)}
+          role="radio"
+          label={titleOf(option)}
+          aria-checked={option === value}
+          selected={option === value}
+          onLayout={scrolls && option === value ? reveal : undefined}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </View>
+  );
+  if (!scrolls) return chips;
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.full,
+    borderWidth: size.line,
+  },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
+  line: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.gutter },
+});
