@@ -1,0 +1,89 @@
+import {
+  errorResponseSchema,
+  generationResponseSchema,
+  LIMITS,
+  NDJSON,
+  suggestionLineSchema,
+  type GenerationRequest,
+  type GenerationResponse,
+  type SuggestionLine,
+} from '@wingline/contracts';
+import axios, { type AxiosProgressEvent } from 'axios';
+
+import { failureFrom, GenerationFailure } from './failure';
+
+export interface GenerateOptions {
+  signal: AbortSignal;
+  /** Called with every suggestion received so far. */
+  onLines?: (lines: SuggestionLine[]) => void;
+}
+
+/** Resolves with at least one suggestion, or rejects with a `GenerationFailure`. */
+export type GenerateClient = (
+  request: GenerationRequest,
+  options: GenerateOptions
+) => Promise<GenerationResponse>;
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function linesSoFar({ event }: AxiosProgressEvent): SuggestionLine[] {
+  const text = (event as { target?: { responseText?: string } } | undefined)?.target?.responseText;
+  return (text ?? '')
+    .split('\n')
+    .flatMap(line => suggestionLineSchema.safeParse(parseJson(line)).data ?? []);
+}
+
+function readAnswer(request: GenerationRequest, status: number, body: string): GenerationResponse {
+  const lastLine = parseJson(body) ?? parseJson(body.trimEnd().split('\n').pop() ?? '');
+  const problem = errorResponseSchema.safeParse(lastLine).data ?? {};
+  if (status !== 200 || problem.error) throw failureFrom(status, problem);
+
+  const response = generationResponseSchema.safeParse(lastLine).data;
+  if (!response) throw new GenerationFailure('connection');
+  if (response.refused) throw new GenerationFailure('refused');
+  if (response.noConversation) {
+    throw new GenerationFailure(request.kind === 'reply' ? 'noConversation' : 'noProfile');
+  }
+  if (response.suggestions.length === 0) throw new GenerationFailure('server');
+  return response;
+}
+
+export function createGenerateClient(baseURL: string): GenerateClient {
+  const http = axios.create({
+    baseURL,
+    headers: { Accept: NDJSON },
+    responseType: 'text',
+    validateStatus: null,
+  });
+
+  return async (request, { signal, onLines }) => {
+    // Our own timer, because Android reports axios's timeout as a network error.
+    const call = new AbortController();
+    const stop = () => call.abort();
+    const timer = setTimeout(stop, LIMITS.clientTimeoutMs);
+    signal.addEventListener('abort', stop);
+
+    const { status, data } = await http
+      .post<string>('/generate', request, {
+        signal: call.signal,
+        onDownloadProgress: progress => call.signal.aborted || onLines?.(linesSoFar(progress)),
+      })
+      .catch(() => {
+        const timedOut = call.signal.aborted && !signal.aborted;
+        throw new GenerationFailure(timedOut ? 'timeout' : 'connection');
+      })
+      .finally(() => {
+        clearTimeout(timer);
+        signal.removeEventListener('abort', stop);
+        // Progress is throttled, so an event can trail the end of the call.
+        stop();
+      });
+    return readAnswer(request, status, data);
+  };
+}

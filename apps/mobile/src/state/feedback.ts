@@ -1,0 +1,63 @@
+import { createStore } from 'zustand/vanilla';
+
+export interface Toast {
+  message: string;
+  failed: boolean;
+}
+
+export interface Question<Answer extends string = string> {
+  title: string;
+  detail?: string;
+  /** Each answer is its button's label. */
+  answers: readonly Answer[];
+  /** The label of the button that changes nothing. */
+  decline?: string;
+}
+
+interface FeedbackState {
+  toast: Toast | null;
+  question: (Question & { settle(answer: string | null): void }) | null;
+  openSheets: number;
+}
+
+/** Toasts and confirmations, which any layer may raise and one host draws. */
+export function createFeedback() {
+  const state = createStore<FeedbackState>(() => ({ toast: null, question: null, openSheets: 0 }));
+
+  const toast = (message: string) => state.setState({ toast: { message, failed: false } });
+  const warn = (message: string) => state.setState({ toast: { message, failed: true } });
+
+  /** Asks before something that can't be undone. Null if the user declines. */
+  function ask<Answer extends string>(question: Question<Answer>): Promise<Answer | null> {
+    state.getState().question?.settle(null);
+    return new Promise(resolve => {
+      const settle = (answer: Answer | null) => {
+        state.setState({ question: null });
+        resolve(answer);
+      };
+      state.setState({ question: { ...question, settle } });
+    });
+  }
+
+  /** Waits for a write, so that a failed one is always shown. */
+  async function saved(write: Promise<unknown>, done?: string): Promise<boolean> {
+    try {
+      await write;
+      if (done) toast(done);
+      return true;
+    } catch {
+      warn("Couldn't save that change. Free up some space and try again.");
+      return false;
+    }
+  }
+
+  /** Hides the screen under a sheet from screen readers, until the returned function is called. */
+  function coverScreen(): () => void {
+    const count = (step: number) =>
+      state.setState(({ openSheets }) => ({ openSheets: openSheets + step }));
+    count(1);
+    return () => count(-1);
+  }
+
+  return { state, toast, warn, ask, saved, coverScreen };
+}

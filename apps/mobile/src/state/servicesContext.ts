@@ -1,0 +1,27 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { StoredState } from '../storage';
+import type { Services } from './services';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices needs a ServicesContext above it');
+  return services;
+}
+
+export function useStored<Slice>(select: (state: StoredState) => Slice): Slice {
+  return useStore(useServices().store.state, select);
+}
+
+/** For a selector that builds a short list: it renders again only when an item changes. */
+export function useStoredList<Item>(select: (state: StoredState) => Item[]): Item[] {
+  return useStored(useShallow(select));
+}
+
+export function useOnline(): boolean {
+  return useStore(useServices().connection, connection => connection.online);
+}
