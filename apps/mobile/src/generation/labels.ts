@@ -1,0 +1,28 @@
+import type { BioLength, Goal, OpenerKind, Tone } from '@wingline/contracts';
+
+import type { SessionInput } from '../storage';
+
+export const capitalise = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
+
+export const toneLabel: (tone: Tone) => string = capitalise;
+
+export const bioLengthLabel: (length: BioLength) => string = capitalise;
+
+export const openerKindLabel = (kind: OpenerKind) => (kind === 'pickup' ? 'Pickup line' : 'Opener');
+
+const GOAL_LABELS: Record<Goal, string> = {
+  keepGoing: 'Keep it going',
+  newTopic: 'Start a new topic',
+  askOut: 'Ask them out',
+  revive: 'Revive a quiet chat',
+  letDown: 'Let them down kindly',
+};
+export const goalLabel = (goal: Goal) => GOAL_LABELS[goal];
+
+export function kindLabel({ kind, openerKind }: SessionInput): string {
+  return openerKind ? openerKindLabel(openerKind) : capitalise(kind);
+}
+
+export function countOf(count: number, one: string, many = `${one}s`): string {
+  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+}
