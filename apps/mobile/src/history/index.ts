@@ -1,0 +1,5 @@
+export * from './dates';
+export * from './search';
+export * from './sessionActions';
+export * from './useHistory';
+export * from './useKeptScreenshots';

@@ -1,0 +1,31 @@
+import { changeLine, EMPTY_ROW, inputOf, type LineChange, type Prefill } from '../generation';
+import type { Services } from '../state';
+import type { Screenshot, Session, Suggestion } from '../storage';
+
+/** With no kept screenshot, a chat comes back as rows and a profile as its text. */
+export function prefillForReuse(session: Session, screenshots: readonly Screenshot[]): Prefill {
+  const draft = { ...inputOf(session), inputMode: null, pendingText: '' };
+  if (session.kind !== 'reply') return { draft, screenshots };
+  const messages = session.messages.length > 0 ? session.messages : [EMPTY_ROW];
+  const inputMode = screenshots.length > 0 ? 'screenshot' : 'text';
+  return { draft: { ...draft, messages, inputMode }, screenshots };
+}
+
+export async function confirmDeleteSession({ store, feedback }: Services, session: Session) {
+  const answer = await feedback.ask({
+    title: 'Delete this session?',
+    detail: `“${session.title}” and its suggestions will be removed from this phone.`,
+    answers: ['Delete'],
+  });
+  return answer !== null && feedback.saved(store.deleteSession(session.id), 'Session deleted');
+}
+
+export function saveLineChange(
+  { store, feedback }: Services,
+  line: Suggestion,
+  change: LineChange
+) {
+  return feedback.saved(
+    store.updateSession(line.sessionId, session => changeLine(session, line.id, change))
+  );
+}

@@ -1,0 +1,3 @@
+export * from './deleteMatch';
+export * from './drafts';
+export * from './useMatch';

@@ -1,0 +1,3 @@
+export * from './historyData';
+export * from './notices';
+export * from './preferences';
