@@ -1,0 +1,20 @@
+import { Banner, Text } from '@wingline/design';
+
+import { useAllowanceNote } from '../../generation';
+import { useOnline } from '../../state';
+
+/** What stands between the user and generating, shown right above the button. */
+export function FooterNotes({ problem }: { problem: string | null }) {
+  const online = useOnline();
+  const allowance = useAllowanceNote();
+  if (!online) return <Banner look="warning" icon="cloud-offline" title="You're offline" />;
+
+  const note = problem ?? allowance;
+  return (
+    note && (
+      <Text aria-live="polite" variant="meta" color={problem ? 'muted' : 'warning'} centered>
+        {note}
+      </Text>
+    )
+  );
+}

@@ -1,0 +1,14 @@
+import { TONES, type Tone } from '@wingline/contracts';
+import { ChipGroup } from '@wingline/design';
+
+import { toneLabel } from '../../generation';
+
+interface TonePickerProps {
+  value: Tone;
+  onChange: (tone: Tone) => void;
+  scrolls?: boolean;
+}
+
+export function TonePicker(props: TonePickerProps) {
+  return <ChipGroup {...props} label="Tone" options={TONES} titleOf={toneLabel} />;
+}

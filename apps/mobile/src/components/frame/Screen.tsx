@@ -1,0 +1,116 @@
+import { IconButton, layout, size, space, Text, useColors } from '@wingline/design';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppNavigation } from '../../navigation/routes';
+
+/** The ground of every screen, clear of the status bar and any notch. */
+export function Page({ children }: { children: ReactNode }) {
+  const { top, left, right } = useSafeAreaInsets();
+  const clearance = { paddingTop: top, paddingLeft: left, paddingRight: right };
+  return (
+    <View style={[layout.fill, clearance, { backgroundColor: useColors().background }]}>
+      {children}
+    </View>
+  );
+}
+
+export function TabScreen({ children }: { children: ReactNode }) {
+  return (
+    <Page>
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+    </Page>
+  );
+}
+
+export function TabHeader({ children }: { children: ReactNode }) {
+  return <View style={styles.tabHeader}>{children}</View>;
+}
+
+function Header({ title }: { title: string }) {
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.header}>
+      <IconButton label="Back" icon="chevron-back" color="text" onPress={navigation.goBack} />
+      <Text role="heading" variant="subheading" centered numberOfLines={2} style={layout.fill}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+interface ScreenProps {
+  /** Without a title there is no header and no way back. */
+  title?: string;
+  /** Stays pinned under the header, so that it is seen however far the screen is scrolled. */
+  notice?: ReactNode;
+  /** Stays pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, notice, footer, children }: ScreenProps) {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <Page>
+      {title !== undefined && <Header title={title} />}
+      {!!notice && <View style={styles.notice}>{notice}</View>}
+      <KeyboardAwareScrollView
+        tabIndex={0}
+        bottomOffset={footerHeight + space.lg}
+        keyboardShouldPersistTaps="handled"
+        style={layout.fill}
+        contentContainerStyle={styles.scrolled}
+      >
+        <View style={[styles.content, !footer && { paddingBottom: bottom + space.xl }]}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {!!footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[
+              styles.footer,
+              { backgroundColor: colors.background, borderColor: colors.line },
+              { paddingBottom: bottom + space.md },
+            ]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.header,
+    paddingStart: space.sm,
+    paddingEnd: space.sm + size.touch,
+  },
+  tabHeader: { flexDirection: 'row', alignItems: 'center', minHeight: size.header },
+  notice: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  scrolled: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.xl,
+  },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.md,
+    borderTopWidth: size.line,
+  },
+});

@@ -1,0 +1,100 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { duration, IconButton, layout, space, Text } from '@wingline/design';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '../../state';
+import { SheetContext } from './sheetContext';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+
+const MOTION = { duration: duration.base };
+
+interface SheetProps {
+  title: string;
+  /** Called once it has slid away. Unmount it then: each opening mounts a new sheet. */
+  onClosed: () => void;
+  /** Keep text state in these children. State held above the sheet drops keystrokes. */
+  children: ReactNode | ((close: () => void) => ReactNode);
+}
+
+export function Sheet({ title, onClosed, children }: SheetProps) {
+  const { feedback } = useServices();
+  const insets = useSafeAreaInsets();
+  const modal = useRef<BottomSheetModal>(null);
+  const [unsaved, setUnsaved] = useState(false);
+  const controls = useMemo(() => ({ close: () => modal.current?.dismiss(), setUnsaved }), []);
+
+  // A ref keeps `leave` stable, or the backdrop would remount on the first keystroke.
+  const asksFirst = useRef(false);
+  useEffect(() => {
+    asksFirst.current = unsaved;
+  }, [unsaved]);
+
+  const leave = useCallback(() => {
+    if (!asksFirst.current) return controls.close();
+    void feedback
+      .ask({ title: 'Discard your changes?', answers: ['Discard'], decline: 'Keep editing' })
+      .then(answer => answer && controls.close());
+  }, [controls, feedback]);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modal.current?.present();
+    return feedback.coverScreen();
+  }, [feedback]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      leave();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [leave]);
+
+  const Backdrop = useCallback(() => <SheetBackdrop onPress={leave} />, [leave]);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      onDismiss={onClosed}
+      topInset={insets.top + space.xl}
+      enablePanDownToClose={!unsaved}
+      enableContentPanningGesture={false}
+      keyboardBlurBehavior="restore"
+      animationConfigs={MOTION}
+      backdropComponent={Backdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={leave}
+          style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}
+        >
+          <View style={layout.row}>
+            <Text role="heading" variant="heading" style={layout.fill}>
+              {title}
+            </Text>
+            <IconButton label="Close" icon="close" onPress={leave} style={styles.close} />
+          </View>
+          <SheetContext value={controls}>
+            {typeof children === 'function' ? children(controls.close) : children}
+          </SheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.lg, paddingHorizontal: space.gutter },
+  close: { marginEnd: -space.md },
+});

@@ -1,0 +1,71 @@
+import { radius, size, space, Text, useColors } from '@wingline/design';
+import { isSameDay } from 'date-fns/isSameDay';
+import { memo } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+
+import { dayLabel } from '../../history';
+import { useServices } from '../../state';
+import type { Session } from '../../storage';
+import { HistoryItem } from './HistoryItem';
+
+// Keyed by place, so that a new search refills the rows on screen instead of mounting new ones.
+const keyByPlace = (_: Session, index: number) => String(index);
+
+interface HistoryListProps {
+  sessions: readonly Session[];
+  showsFavourites: boolean;
+}
+
+export const HistoryList = memo(function HistoryList({
+  sessions,
+  showsFavourites,
+}: HistoryListProps) {
+  const { now } = useServices();
+  const { line: borderColor } = useColors();
+
+  function renderItem({ item, index }: ListRenderItemInfo<Session>) {
+    const [opensDay, closesDay] = [sessions[index - 1], sessions[index + 1]].map(
+      neighbour => !neighbour || !isSameDay(neighbour.createdAt, item.createdAt)
+    );
+    return (
+      <>
+        {opensDay && (
+          <Text role="heading" variant="label" color="muted" style={styles.day}>
+            {dayLabel(item.createdAt, now())}
+          </Text>
+        )}
+        <View
+          style={[styles.item, opensDay && styles.top, closesDay && styles.bottom, { borderColor }]}
+        >
+          <HistoryItem session={item} showsFavourites={showsFavourites} />
+        </View>
+      </>
+    );
+  }
+
+  return (
+    <FlatList
+      data={sessions}
+      renderItem={renderItem}
+      keyExtractor={keyByPlace}
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.gutter, paddingBottom: space.xl },
+  day: { paddingTop: space.lg, paddingBottom: space.sm },
+  item: { borderWidth: size.line, borderTopWidth: 0, overflow: 'hidden' },
+  top: {
+    borderTopWidth: size.line,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+  },
+  bottom: { borderBottomLeftRadius: radius.panel, borderBottomRightRadius: radius.panel },
+});

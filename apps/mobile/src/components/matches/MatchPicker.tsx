@@ -1,0 +1,80 @@
+import { Button, Icon, Row, RowGroup, Text } from '@wingline/design';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useMatch } from '../../matches';
+import { useStored } from '../../state';
+import type { Match } from '../../storage';
+import { Sheet } from '../frame/Sheet';
+import { useSheet } from '../frame/sheetContext';
+import { Avatar } from './Avatar';
+import { MatchForm } from './MatchForm';
+
+interface MatchPickerProps {
+  matchId: string | null;
+  /** Offered as the notes of a new match. */
+  suggestedNotes?: string;
+  onChange: (match: Match | null) => void;
+}
+
+function Choices({ matchId, suggestedNotes, onChange }: MatchPickerProps) {
+  const sheet = useSheet();
+  const matches = useStored(state => state.matches);
+  const [creating, setCreating] = useState(matches.length === 0);
+  const choose = (match: Match | null) => {
+    onChange(match);
+    sheet?.close();
+  };
+
+  if (creating) {
+    return (
+      <>
+        <Text color="muted">Save them once, and their notes and chat are ready next time.</Text>
+        <MatchForm suggestedNotes={suggestedNotes} onSaved={onChange} />
+      </>
+    );
+  }
+  return (
+    <>
+      <View role="radiogroup" aria-label="Matches">
+        <RowGroup>
+          {matches.map(match => (
+            <Row
+              key={match.id}
+              role="radio"
+              aria-checked={match.id === matchId}
+              label={match.name}
+              detail={match.app}
+              leading={<Avatar name={match.name} />}
+              trailing={match.id === matchId && <Icon name="checkmark" color="accent" />}
+              onPress={() => choose(match)}
+            />
+          ))}
+        </RowGroup>
+      </View>
+      <Button look="soft" icon="add" label="New match" onPress={() => setCreating(true)} />
+      {matchId && <Button look="quiet" label="No one in particular" onPress={() => choose(null)} />}
+    </>
+  );
+}
+
+/** A row that opens a sheet to pick or create a match. */
+export function MatchPicker(props: MatchPickerProps) {
+  const match = useMatch(props.matchId);
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Row
+        icon="person-outline"
+        label="Who is this?"
+        value={match?.name ?? 'Optional'}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title="Who is this?" onClosed={() => setOpen(false)}>
+          <Choices {...props} />
+        </Sheet>
+      )}
+    </>
+  );
+}

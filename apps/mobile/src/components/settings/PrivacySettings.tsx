@@ -1,0 +1,76 @@
+import { ChipGroup, Row, RowGroup, Section, SwitchRow, Text } from '@wingline/design';
+
+import {
+  AUTO_DELETE_CHOICES,
+  autoDeleteLabel,
+  confirmClearAll,
+  exportHistory,
+  importHistory,
+  setAppLock,
+  setAutoDelete,
+  setKeepScreenshots,
+} from '../../settings';
+import { useServices, useStored } from '../../state';
+
+/** What is kept on the phone, for how long, and who can see it. */
+export function PrivacySettings() {
+  const services = useServices();
+  const settings = useStored(state => state.settings);
+  return (
+    <>
+      <Section title="On this phone">
+        <RowGroup>
+          <SwitchRow
+            icon="image-outline"
+            label="Keep screenshots in history"
+            detail="When off, only the text that was read is saved"
+            on={settings.keepScreenshots}
+            onChange={on => void setKeepScreenshots(services, on)}
+          />
+          <SwitchRow
+            icon="lock-closed-outline"
+            label="App lock"
+            detail="Ask for your face, fingerprint or passcode"
+            on={settings.appLock}
+            onChange={on => void setAppLock(services, on)}
+          />
+        </RowGroup>
+      </Section>
+      <Section title="Auto-delete sessions after">
+        <ChipGroup
+          label="Auto-delete sessions after"
+          options={AUTO_DELETE_CHOICES}
+          titleOf={autoDeleteLabel}
+          value={settings.autoDeleteDays}
+          onChange={days => void setAutoDelete(services, days)}
+        />
+        <Text variant="detail" color="muted">
+          Sessions with a favourite always stay.
+        </Text>
+      </Section>
+      <Section title="Your history">
+        <RowGroup>
+          <Row
+            icon="share-outline"
+            label="Export history"
+            detail="Sessions and matches, in one file"
+            onPress={() => void exportHistory(services)}
+          />
+          <Row
+            icon="download-outline"
+            label="Import history"
+            detail="Adds to what is already here"
+            onPress={() => void importHistory(services)}
+          />
+          <Row
+            destructive
+            icon="trash-outline"
+            label="Clear all history"
+            trailing={null}
+            onPress={() => void confirmClearAll(services)}
+          />
+        </RowGroup>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { BIO_LENGTHS, LIMITS } from '@wingline/contracts';
+import { Disclosure, Section, SegmentedControl } from '@wingline/design';
+
+import { addInterests, bioProblem } from '../bio';
+import { FormFrame } from '../components/form/FormFrame';
+import { InterestsField } from '../components/form/InterestsField';
+import { DraftField } from '../components/form/LimitedField';
+import { bioLengthLabel, useDraft } from '../generation';
+import type { ScreenProps } from '../navigation/routes';
+
+export function BioScreen({ route }: ScreenProps<'Bio'>) {
+  const form = useDraft('bio', route.params?.prefill?.draft);
+  const { draft, update } = form;
+  const length = draft.bioLength ?? 'short';
+  const hasStartingPoint = Boolean(draft.currentBio || draft.profilePrompt);
+
+  const extras = (
+    <Disclosure
+      icon="color-wand-outline"
+      label="Start from a bio or prompt"
+      value={hasStartingPoint ? 'Added' : undefined}
+      startsOpen={hasStartingPoint}
+    >
+      <DraftField
+        form={form}
+        field="currentBio"
+        label="A bio to improve"
+        placeholder="Paste the one you have now"
+      />
+      <DraftField
+        form={form}
+        field="profilePrompt"
+        label="A profile prompt to answer"
+        placeholder="A perfect Sunday looks like…"
+      />
+    </Disclosure>
+  );
+
+  return (
+    <FormFrame
+      title="Profile bio"
+      form={form}
+      problem={bioProblem(draft)}
+      finish={({ interests, pendingText }) => addInterests(interests, pendingText)}
+      extras={extras}
+    >
+      <InterestsField form={form} />
+      <DraftField
+        form={form}
+        field="lookingFor"
+        label="What you're looking for"
+        placeholder="Optional: someone to cook for"
+      />
+      <Section title={`Length: up to ${LIMITS.bioChars[length]} characters`}>
+        <SegmentedControl
+          label="Length"
+          options={BIO_LENGTHS}
+          titleOf={bioLengthLabel}
+          iconOf={option => (option === 'short' ? 'reorder-two-outline' : 'reorder-four-outline')}
+          value={length}
+          onChange={bioLength => update({ bioLength })}
+        />
+      </Section>
+    </FormFrame>
+  );
+}

@@ -1,0 +1,111 @@
+import {
+  Button,
+  ChipGroup,
+  EmptyState,
+  IconButton,
+  layout,
+  space,
+  Text,
+  TextField,
+} from '@wingline/design';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Page, TabHeader } from '../components/frame/Screen';
+import { FilterSheet } from '../components/history/FilterSheet';
+import { HistoryList } from '../components/history/HistoryList';
+import { StorageNotices } from '../components/history/StorageNotices';
+import { NO_FILTER, shelfLabel, SHELVES, useHistory } from '../history';
+import { useAppNavigation } from '../navigation/routes';
+import { useStored } from '../state';
+
+function NothingToShow({ isEmpty, onClear }: { isEmpty: boolean; onClear: () => void }) {
+  const navigation = useAppNavigation();
+  const loading = useStored(state => state.history === 'loading');
+  if (loading) return <ActivityIndicator aria-label="Loading history" style={layout.fill} />;
+  return isEmpty ? (
+    <EmptyState icon="time-outline" title="Nothing saved yet — generate your first reply.">
+      <Button label="Reply to a chat" onPress={() => navigation.navigate('Reply')} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="search" title="No results" detail="Try other words, or fewer filters.">
+      <Button look="soft" label="Clear search and filters" onPress={onClear} />
+    </EmptyState>
+  );
+}
+
+export function HistoryScreen() {
+  const navigation = useAppNavigation();
+  const { filter, narrow, found, shelf, isEmpty } = useHistory();
+  const [filtering, setFiltering] = useState(false);
+  const narrowed = Boolean(filter.tone ?? filter.matchId);
+
+  return (
+    <Page>
+      <View style={styles.controls}>
+        <TabHeader>
+          <Text role="heading" variant="title" style={layout.fill}>
+            History
+          </Text>
+          <IconButton
+            label="Matches"
+            icon="people-outline"
+            onPress={() => navigation.navigate('Matches')}
+          />
+          <IconButton
+            label={narrowed ? 'Filters, on' : 'Filters'}
+            icon={narrowed ? 'funnel' : 'options-outline'}
+            color={narrowed ? 'accent' : 'muted'}
+            onPress={() => setFiltering(true)}
+          />
+        </TabHeader>
+        <TextField
+          icon="search"
+          role="searchbox"
+          label="Search history"
+          placeholder="Search chats and suggestions"
+          autoCorrect={false}
+          autoCapitalize="none"
+          returnKeyType="search"
+          value={filter.query}
+          onChangeText={query => narrow({ query })}
+          trailing={
+            filter.query !== '' && (
+              <IconButton
+                label="Clear search"
+                icon="close-circle"
+                onPress={() => narrow({ query: '' })}
+              />
+            )
+          }
+        />
+        <ChipGroup
+          scrolls
+          label="Show"
+          options={SHELVES}
+          titleOf={shelfLabel}
+          value={filter.shelf}
+          onChange={chosen => narrow({ shelf: chosen })}
+        />
+        <StorageNotices />
+      </View>
+      {found.length > 0 ? (
+        <HistoryList sessions={found} showsFavourites={shelf === 'favourites'} />
+      ) : (
+        <NothingToShow isEmpty={isEmpty} onClear={() => narrow(NO_FILTER)} />
+      )}
+      {filtering && (
+        <FilterSheet
+          filter={filter}
+          found={found.length}
+          onChange={narrow}
+          onClosed={() => setFiltering(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+});

@@ -1,0 +1,34 @@
+import { Button, EmptyState, useColors } from '@wingline/design';
+import { useCallback, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '../state';
+
+/** Covers the app while it is locked or out of view. What is under it keeps its state. */
+export function LockScreen() {
+  const { appLock, feedback } = useServices();
+  const { locked, away } = useStore(appLock.state);
+  const asked = useRef(false);
+
+  const unlock = useCallback(() => {
+    asked.current = true;
+    Keyboard.dismiss();
+    void appLock.unlock().then(result => {
+      if (result === 'unavailable')
+        feedback.warn('App lock is paused: this phone has no passcode.');
+    });
+  }, [appLock, feedback]);
+
+  useEffect(() => {
+    if (locked && !away && !asked.current) unlock();
+  }, [away, locked, unlock]);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: useColors().background }]}>
+      <EmptyState icon="lock-closed" title={locked ? 'Wingline is locked' : 'Wingline'}>
+        {locked && <Button large label="Unlock" onPress={unlock} />}
+      </EmptyState>
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import { Button, Panel, Row, RowGroup, Section, Text } from '@wingline/design';
+import { useState } from 'react';
+
+import { ChatBubbles } from '../components/chat/ChatBubbles';
+import { Screen } from '../components/frame/Screen';
+import { Sheet } from '../components/frame/Sheet';
+import { SessionGroup } from '../components/history/SessionGroup';
+import { MatchForm } from '../components/matches/MatchForm';
+import { countOf } from '../generation';
+import { confirmDeleteMatch, continueWithMatch, useChatSoFar, useMatch } from '../matches';
+import { Leave } from '../navigation/Leave';
+import type { ScreenProps } from '../navigation/routes';
+import { useOpenForm } from '../navigation/useOpenForm';
+import { useServices, useStored } from '../state';
+import type { Match } from '../storage';
+
+const SESSIONS_PER_PAGE = 10;
+
+function MatchPage({ match }: { match: Match }) {
+  const services = useServices();
+  const openForm = useOpenForm();
+  const defaultTone = useStored(state => state.settings.defaultTone);
+  const { rounds, thread } = useChatSoFar(match.id);
+  const [editing, setEditing] = useState(false);
+  const [shown, setShown] = useState(SESSIONS_PER_PAGE);
+
+  const footer = (
+    <Button
+      large
+      icon="chatbubbles"
+      label={thread.length > 0 ? 'Continue this chat' : 'Reply to a chat'}
+      onPress={() => openForm(continueWithMatch(match, rounds.at(-1)?.tone ?? defaultTone))}
+    />
+  );
+
+  return (
+    <Screen title={[match.name, match.app].filter(Boolean).join(' · ')} footer={footer}>
+      <Section title="Notes">
+        <Panel>
+          <Text color={match.notes ? 'text' : 'muted'}>
+            {match.notes || 'Nothing yet. Notes fill in what you know each time you write to them.'}
+          </Text>
+          <Button
+            look="soft"
+            icon="create-outline"
+            label="Edit match"
+            onPress={() => setEditing(true)}
+          />
+        </Panel>
+      </Section>
+      {thread.length > 0 && (
+        <Section title="The chat so far">
+          <Panel>
+            <ChatBubbles messages={thread} />
+          </Panel>
+        </Section>
+      )}
+      {rounds.length > 0 && (
+        <Section title={countOf(rounds.length, 'session')}>
+          <SessionGroup sessions={rounds.slice(-shown).reverse()} />
+          {rounds.length > shown && (
+            <Button
+              look="link"
+              label="Show older"
+              onPress={() => setShown(shown + SESSIONS_PER_PAGE)}
+            />
+          )}
+        </Section>
+      )}
+      <RowGroup>
+        <Row
+          destructive
+          icon="trash-outline"
+          label="Delete match"
+          trailing={null}
+          onPress={() => void confirmDeleteMatch(services, match)}
+        />
+      </RowGroup>
+      {editing && (
+        <Sheet title="Edit match" onClosed={() => setEditing(false)}>
+          <MatchForm match={match} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+export function MatchScreen({ route }: ScreenProps<'Match'>) {
+  const match = useMatch(route.params.matchId);
+  return match ? <MatchPage match={match} /> : <Leave />;
+}

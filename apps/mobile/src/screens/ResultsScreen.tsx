@@ -1,0 +1,89 @@
+import { Banner, Button, useAnnouncement } from '@wingline/design';
+import { useEffect, useState } from 'react';
+
+import { FooterNotes } from '../components/form/FooterNotes';
+import { TonePicker } from '../components/form/TonePicker';
+import { Screen } from '../components/frame/Screen';
+import { ContinueButton } from '../components/matches/ContinueButton';
+import { CautionBanner, CoachNote } from '../components/results/Advice';
+import { FailureNotice } from '../components/results/FailureNotice';
+import { ResultCards } from '../components/results/ResultCards';
+import { WhatIRead } from '../components/results/WhatIRead';
+import { kindLabel, useGeneration } from '../generation';
+import type { ScreenProps } from '../navigation/routes';
+import { useCorrections } from '../reply';
+import { useOnline } from '../state';
+
+export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
+  const { input } = route.params;
+  const generation = useGeneration(route.params);
+  const { session, busy, failure, coach, caution, saveFailed, start, retry } = generation;
+  const corrections = useCorrections(generation);
+  const [tone, setTone] = useState(input.tone);
+  const online = useOnline();
+  const canGenerate = online && !busy && !corrections.problem;
+  const isReply = input.kind === 'reply';
+  const title = isReply ? 'Your replies' : `Your ${kindLabel(input).toLowerCase()}s`;
+
+  const noConversation = failure?.reason === 'noConversation' && !session;
+  useEffect(() => {
+    if (noConversation) navigation.popTo('Reply', { noConversation }, { merge: true });
+  }, [navigation, noConversation]);
+  useAnnouncement(busy || failure ? undefined : `${title} are ready`);
+
+  const notice = failure && !noConversation && (
+    <FailureNotice failure={failure} besideCards={session !== null} onRetry={retry} />
+  );
+  if (failure && !session) {
+    return (
+      <Screen title={title} footer={!online && <FooterNotes problem={null} />}>
+        {notice}
+      </Screen>
+    );
+  }
+
+  const unsaved = saveFailed && (
+    <Banner look="danger" title="Couldn't save to History" detail="You can still copy from here.">
+      <Button label="Save again" onPress={() => void generation.run.saveAgain()} />
+    </Banner>
+  );
+  const footer = (
+    <>
+      <FooterNotes problem={corrections.problem} />
+      <TonePicker scrolls value={tone} onChange={setTone} />
+      <Button
+        large
+        look="secondary"
+        icon="refresh"
+        label="Regenerate"
+        disabled={!canGenerate}
+        onPress={() => start({ tone })}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={title} notice={notice || unsaved} footer={footer}>
+      {session?.inputMode === 'screenshot' && (
+        <WhatIRead session={session} corrections={corrections} />
+      )}
+      {caution && <CautionBanner caution={caution} />}
+      <ResultCards
+        generation={generation}
+        canGenerate={canGenerate}
+        onMoreLike={likeThis => start({ tone, likeThis })}
+      />
+      {session && <ContinueButton session={session} />}
+      {coach && <CoachNote coach={coach} />}
+      {isReply && !busy && !caution && (
+        <Button
+          look="soft"
+          icon="shuffle"
+          label="Start a new topic"
+          disabled={!canGenerate}
+          onPress={() => start({ tone, goal: 'newTopic' })}
+        />
+      )}
+    </Screen>
+  );
+}

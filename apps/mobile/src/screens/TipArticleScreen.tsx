@@ -1,0 +1,37 @@
+import { Button, layout, Text } from '@wingline/design';
+import { View } from 'react-native';
+
+import { Screen } from '../components/frame/Screen';
+import { ArticleBody } from '../components/tips/ArticleBody';
+import { blankDraft } from '../generation';
+import { Leave } from '../navigation/Leave';
+import type { ScreenProps } from '../navigation/routes';
+import { useOpenForm } from '../navigation/useOpenForm';
+import { useStored } from '../state';
+import { findArticle, readingMinutes, TIP_CATEGORIES, type TipArticle } from '../tips';
+
+function TryIt({ label, ...choices }: NonNullable<TipArticle['action']>) {
+  const openForm = useOpenForm();
+  const tone = useStored(state => state.settings.defaultTone);
+  const draft = { ...blankDraft(choices.kind, tone), ...choices };
+  return <Button large icon="sparkles" label={label} onPress={() => openForm({ draft })} />;
+}
+
+export function TipArticleScreen({ route }: ScreenProps<'TipArticle'>) {
+  const article = findArticle(route.params.articleId);
+  if (!article) return <Leave />;
+  return (
+    <Screen title={TIP_CATEGORIES.find(({ id }) => id === article.category)?.title ?? 'Tips'}>
+      <View style={layout.tight}>
+        <Text role="heading" variant="title">
+          {article.title}
+        </Text>
+        <Text variant="meta" color="muted">
+          {`${readingMinutes(article)} min read`}
+        </Text>
+        <ArticleBody markdown={article.bodyMd} />
+      </View>
+      {article.action && <TryIt {...article.action} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { IconTile, layout, Panel, Row, Text, type IconName } from '@wingline/design';
+import { View } from 'react-native';
+
+import { TabHeader, TabScreen } from '../components/frame/Screen';
+import { useAppNavigation } from '../navigation/routes';
+import { TIP_CATEGORIES, type TipCategory } from '../tips';
+
+const ICONS: Record<TipCategory['id'], IconName> = {
+  openers: 'flash-outline',
+  conversation: 'chatbubbles-outline',
+  asking: 'cafe-outline',
+  profile: 'person-outline',
+  confidence: 'heart-outline',
+};
+
+export function TipsScreen() {
+  const navigation = useAppNavigation();
+  return (
+    <TabScreen>
+      <View>
+        <TabHeader>
+          <Text role="heading" variant="title">
+            Tips
+          </Text>
+        </TabHeader>
+        <Text color="muted">Short reads with examples. They work offline.</Text>
+      </View>
+      <View style={layout.tight}>
+        {TIP_CATEGORIES.map(category => (
+          <Panel key={category.id} flush>
+            <Row
+              label={category.title}
+              detail={category.summary}
+              leading={<IconTile name={ICONS[category.id]} large />}
+              onPress={() => navigation.navigate('TipCategory', { category })}
+            />
+          </Panel>
+        ))}
+      </View>
+    </TabScreen>
+  );
+}
