@@ -2,9 +2,14 @@ import { decodedBytes, LIMITS } from '@wingline/contracts';
 import sharp, { type Sharp } from 'sharp';
 
 import { ServiceError } from '../service-error';
+import type { Pixels } from './scan/raster';
 
 // Room for a 16-megapixel photo from a client that skips the resize.
 const MAX_PIXELS = 4096 * 4096;
+// Above the app's own quality, so that encoding a second time blurs no text.
+const JPEG_QUALITY = 85;
+const SMALL_WIDTH = 560;
+const ENLARGED = { width: 640, height: 1600 };
 
 // libvips would otherwise keep users' pixels in its cache, and parse formats that we don't accept.
 sharp.cache(false);
@@ -42,24 +47,31 @@ export async function decodeImages(base64: string[]): Promise<Buffer[]> {
   return images;
 }
 
-/** Hands each image to `output` upright, opaque and within the size rule, one at a time. */
-export async function convertImages<Output>(
-  images: Buffer[],
-  signal: AbortSignal,
-  output: (image: Sharp) => Promise<Output>
-): Promise<Output[]> {
-  const outputs: Output[] = [];
-  for (const [index, image] of images.entries()) {
-    signal.throwIfAborted();
-    const fitted = sharp(image, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXELS })
-      .resize(LIMITS.imageSide, LIMITS.imageSide, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .toColourspace('srgb');
-    try {
-      outputs.push(await output(fitted));
-    } catch {
-      throw new ServiceError('invalid_request', `${fieldAt(index)}: is damaged or cut short`);
-    }
-  }
-  return outputs;
+/** Hands the image to `output` upright, opaque and within the size rule. */
+async function convert<Output>(
+  image: Buffer,
+  index: number,
+  output: (fitted: Sharp) => Promise<Output>
+): Promise<Output> {
+  const fitted = sharp(image, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXELS })
+    .resize(LIMITS.imageSide, LIMITS.imageSide, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .toColourspace('srgb');
+  return output(fitted).catch(() => {
+    throw new ServiceError('invalid_request', `${fieldAt(index)}: is damaged or cut short`);
+  });
 }
+
+/** Encoding afresh drops all metadata. */
+export const toCleanJpeg = (image: Buffer, index: number): Promise<Buffer> =>
+  convert(image, index, fitted => fitted.jpeg({ quality: JPEG_QUALITY }).toBuffer());
+
+/** Small screenshots are enlarged, so that text has about the same size in all of them. */
+export const toPixels = (image: Buffer, index: number): Promise<Pixels> =>
+  convert(image, index, async fitted => {
+    if ((await fitted.metadata()).autoOrient.width < SMALL_WIDTH) {
+      fitted.resize({ ...ENLARGED, fit: 'inside', withoutEnlargement: false });
+    }
+    const { data, info } = await fitted.raw().toBuffer({ resolveWithObject: true });
+    return { data, width: info.width, height: info.height };
+  });

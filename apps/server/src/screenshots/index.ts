@@ -1,4 +1,6 @@
+import { findLanguages } from './languages';
 import { createModelReader } from './model-reader';
+import { createOcrReader, createScanPool } from './ocr-reader';
 import type { ScreenshotReader } from './reader';
 
 export { decodeImages } from './images';
@@ -10,7 +12,7 @@ export interface ScreenshotReaderOptions {
   languageDir?: string;
 }
 
-export function createScreenshotReader({ kind }: ScreenshotReaderOptions): ScreenshotReader {
-  if (kind === 'ocr') throw new Error('SCREENSHOT_READER=ocr is not built yet');
-  return createModelReader();
+export function createScreenshotReader(options: ScreenshotReaderOptions): ScreenshotReader {
+  if (options.kind === 'model') return createModelReader();
+  return createOcrReader(createScanPool(findLanguages(options.languages, options.languageDir)));
 }

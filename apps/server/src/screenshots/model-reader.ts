@@ -1,17 +1,17 @@
-import { convertImages } from './images';
+import { toCleanJpeg } from './images';
 import type { ScreenshotReader } from './reader';
 
-// Above the app's own quality, so that encoding a second time blurs no text.
-const JPEG_QUALITY = 85;
-
-/** Leaves the reading to the vision model. Encoding afresh drops all metadata. */
+/** Leaves the reading to the vision model. */
 export function createModelReader(): ScreenshotReader {
   return {
-    async read(images, _subject, signal) {
-      const jpegs = await convertImages(images, signal, image =>
-        image.jpeg({ quality: JPEG_QUALITY }).toBuffer()
-      );
-      return { found: 'images', images: jpegs };
+    async read(uploads, _subject, signal) {
+      const images: Buffer[] = [];
+      // One at a time, since a decoded image is far larger than its upload.
+      for (const [index, upload] of uploads.entries()) {
+        signal.throwIfAborted();
+        images.push(await toCleanJpeg(upload, index));
+      }
+      return { found: 'images', images };
     },
     close: () => Promise.resolve(),
   };

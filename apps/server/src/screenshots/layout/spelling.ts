@@ -1,0 +1,13 @@
+/** In sans-serif type a capital I, a small L and a bar are one shape. */
+const LOOK_ALIKES: [RegExp, string][] = [
+  [/(?<=^|\s)[|l1[!]?['’]?[|lI1]['’](?:[lI|1]{2})(?=\s|$)/g, "I'll"],
+  [/(?<=^|\s)[|l1[](?=['’](?:m|d|ve)\b)/g, 'I'],
+  [/(?<=^|\s)[|l](?=\s|$)/g, 'I'],
+  [/(?<=^|\s)[|l](?=(?:t|t['’]s|f|s|n)(?:\s|$))/g, 'I'],
+  [/(?<=\p{Ll})\|/gu, 'l'],
+  [/\|(?=\p{L})/gu, 'I'],
+  [/[‘’]/g, "'"],
+];
+
+export const mendLookAlikes = (text: string) =>
+  LOOK_ALIKES.reduce((mended, [pattern, letter]) => mended.replace(pattern, letter), text);

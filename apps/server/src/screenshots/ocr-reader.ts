@@ -1,0 +1,74 @@
+import { availableParallelism } from 'node:os';
+import { extname } from 'node:path';
+
+import { LIMITS } from '@wingline/contracts';
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+
+import { ServiceError } from '../service-error';
+import { toPixels } from './images';
+import type { Language } from './languages';
+import { readChat, readProfile } from './layout';
+import type { Page } from './page';
+import type { Reading, ScreenshotReader, ScreenshotSubject } from './reader';
+import type { Pixels } from './scan/raster';
+
+const THREADS = Math.min(2, availableParallelism());
+/** About ten seconds of work, which leaves the model its share of the deadline. */
+const MOST_WAITING_IMAGES = 3 * LIMITS.imagePieces;
+const RETRY_AFTER_SECONDS = 10;
+
+export type ScanPool = Pick<Piscina<Pixels, Page>, 'run' | 'destroy'>;
+
+export function createScanPool(languages: Language[]): ScanPool {
+  const extension = extname(import.meta.url);
+  return new Piscina<Pixels, Page>({
+    filename: new URL(`./ocr-worker${extension}`, import.meta.url).href,
+    execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
+    workerData: languages,
+    minThreads: 1,
+    maxThreads: THREADS,
+    idleTimeout: 60_000,
+  });
+}
+
+function interpret(pages: Page[], subject: ScreenshotSubject): Reading {
+  if (subject === 'profile') {
+    const text = readProfile(pages);
+    return text ? { found: 'profile', text } : { found: 'nothing' };
+  }
+  const messages = readChat(pages);
+  return messages.length > 0 ? { found: 'chat', messages } : { found: 'nothing' };
+}
+
+/** Reads on this server, so any text-only model will do and no image is sent on. */
+export function createOcrReader(pool: ScanPool): ScreenshotReader {
+  // Images wait here still compressed, and are decoded only once a thread is free.
+  const queue = pLimit(THREADS);
+
+  async function scan(image: Buffer, index: number, signal: AbortSignal): Promise<Page> {
+    signal.throwIfAborted();
+    const pixels = await toPixels(image, index);
+    return pool.run(pixels, { signal }).catch(() => {
+      signal.throwIfAborted();
+      throw new ServiceError('unavailable', 'The screenshot could not be read. Try again.', {
+        hint: 'An OCR worker failed: check free memory and the files in OCR_LANGUAGE_DIR.',
+      });
+    });
+  }
+
+  return {
+    async read(images, subject, signal) {
+      if (queue.activeCount + queue.pendingCount + images.length > MOST_WAITING_IMAGES) {
+        throw new ServiceError('busy', 'Too many screenshots are being read. Try again shortly.', {
+          retryAfter: RETRY_AFTER_SECONDS,
+        });
+      }
+      return interpret(
+        await queue.map(images, (image, index) => scan(image, index, signal)),
+        subject
+      );
+    },
+    close: () => pool.destroy(),
+  };
+}

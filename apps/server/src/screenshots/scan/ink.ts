@@ -1,0 +1,81 @@
+import { clip, grow, heightOf, widthOf, type Box } from '../geometry';
+import { chromaOf, type Colour } from '../page';
+import { mean, quantile } from '../statistics';
+import type { Raster } from './raster';
+import type { Strip } from './strips';
+
+/** A strip without its colours: how far each pixel's luma is from the ground, towards the text's. */
+export interface Ink extends Box {
+  depths: Uint8ClampedArray;
+  contrast: number;
+}
+
+const DARKEST_SHARE = 0.03;
+const EMOJI = { strayChroma: 40, rimShare: 0.15, fillShare: 0.5, leastAspect: 0.6, margin: 2 };
+
+/** Black or white text only pales the ground's colour. Any other hue is stray. */
+function strayChroma(blue: number, red: number, ground: Colour): number {
+  const along = (blue * ground[1] + red * ground[2]) / (chromaOf(ground) ** 2 || 1);
+  const share = Math.min(1, Math.max(0, along));
+  return Math.sqrt((blue - ground[1] * share) ** 2 + (red - ground[2] * share) ** 2);
+}
+
+/** Runs of columns that are solid colour, which coloured letters are too thin to be. */
+function emojiColumns(raster: Raster, area: Box, ground: Colour): [number, number][] {
+  const shares = Array.from({ length: widthOf(area) }, (_, x) => {
+    let stray = 0;
+    for (let y = area.top; y < area.bottom; y += 1) {
+      const at = y * raster.width + area.left + x;
+      if (strayChroma(raster.blue[at] ?? 0, raster.red[at] ?? 0, ground) > EMOJI.strayChroma)
+        stray += 1;
+    }
+    return stray / heightOf(area);
+  });
+  const runs: [number, number][] = [];
+  for (let x = 0, start = 0; x <= shares.length; x += 1) {
+    if ((shares[x] ?? 0) > EMOJI.rimShare) continue;
+    if (
+      x - start > heightOf(area) * EMOJI.leastAspect &&
+      mean(shares.slice(start, x)) > EMOJI.fillShare
+    ) {
+      runs.push([Math.max(0, start - EMOJI.margin), Math.min(shares.length, x + EMOJI.margin)]);
+    }
+    start = x + 1;
+  }
+  return runs;
+}
+
+/** Light on dark comes out the same as dark on light, and emoji are left blank. */
+export function liftInk(raster: Raster, strip: Strip): Ink {
+  const area = clip(grow(strip, 1), raster);
+  const width = widthOf(area);
+  const emoji = emojiColumns(raster, area, strip.ground);
+  const offsets = new Int16Array(width * heightOf(area));
+  for (let y = 0; y < heightOf(area); y += 1) {
+    const from = (area.top + y) * raster.width + area.left;
+    const row = raster.luma.subarray(from, from + width).map(luma => luma - strip.ground[0]);
+    for (const [start, end] of emoji) row.fill(0, start, end);
+    offsets.set(row, y * width);
+  }
+  const [darker, lighter] = [
+    -quantile(offsets, DARKEST_SHARE),
+    quantile(offsets, 1 - DARKEST_SHARE),
+  ];
+  const depths = new Uint8ClampedArray(darker > lighter ? offsets.map(offset => -offset) : offsets);
+  return { ...area, depths, contrast: Math.max(darker, lighter) };
+}
+
+/** The rows that hold ink between two columns of the page, and how strong that ink is. */
+export function measureInk(ink: Ink, left: number, right: number) {
+  const width = widthOf(ink);
+  const peaks = Array.from({ length: heightOf(ink) }, (_, y) =>
+    Math.max(0, ...ink.depths.subarray(y * width + left - ink.left, y * width + right - ink.left))
+  );
+  const contrast = Math.max(...peaks);
+  const isInked = (peak: number) => peak >= contrast / 2;
+  return {
+    top: ink.top + peaks.findIndex(isInked),
+    bottom: ink.top + peaks.findLastIndex(isInked) + 1,
+    contrast,
+  };
+}

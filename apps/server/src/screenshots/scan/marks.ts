@@ -1,0 +1,81 @@
+import type { Box } from '../geometry';
+import type { Raster } from './raster';
+
+/** A connected patch of sharp edges: a letter, a word, an emoji, an icon or an outline. */
+export interface Mark extends Box {
+  /** The strongest step in colour within it. */
+  sharpness: number;
+  edgePixels: number;
+}
+
+const FAINTEST_EDGE = 22;
+// JPEG rings around strong edges, so an edge counts only beside ones of similar strength.
+const SHARE_OF_NEARBY_EDGE = 0.33;
+const TILE = 4;
+
+function edgeStrengths({ width, height, luma, blue, red }: Raster): Uint8ClampedArray {
+  const strengths = new Uint8ClampedArray(width * height);
+  for (const plane of [luma, blue, red]) {
+    for (let y = 1; y < height - 1; y += 1) {
+      for (let at = y * width + 1; at < (y + 1) * width - 1; at += 1) {
+        const across = Math.abs((plane[at + 1] ?? 0) - (plane[at - 1] ?? 0));
+        const down = Math.abs((plane[at + width] ?? 0) - (plane[at - width] ?? 0));
+        strengths[at] = Math.max(strengths[at] ?? 0, across, down);
+      }
+    }
+  }
+  return strengths;
+}
+
+function clearWeakEdges(strengths: Uint8ClampedArray, { width, height }: Raster) {
+  const columns = Math.ceil(width / TILE) + 2;
+  const peaks = new Uint8Array(columns * (Math.ceil(height / TILE) + 2));
+  const tileOf = (at: number) =>
+    (Math.floor(at / width / TILE) + 1) * columns + Math.floor((at % width) / TILE) + 1;
+  const rowPeak = (tile: number) =>
+    Math.max(peaks[tile - 1] ?? 0, peaks[tile] ?? 0, peaks[tile + 1] ?? 0);
+  for (let at = 0; at < strengths.length; at += 1) {
+    const strength = strengths[at] ?? 0;
+    if (strength < FAINTEST_EDGE) strengths[at] = 0;
+    else peaks[tileOf(at)] = Math.max(peaks[tileOf(at)] ?? 0, strength);
+  }
+  for (let at = 0; at < strengths.length; at += 1) {
+    const strength = strengths[at];
+    if (!strength) continue;
+    const tile = tileOf(at);
+    const nearby = Math.max(rowPeak(tile - columns), rowPeak(tile), rowPeak(tile + columns));
+    if (strength < nearby * SHARE_OF_NEARBY_EDGE) strengths[at] = 0;
+  }
+}
+
+export function findMarks(raster: Raster): Mark[] {
+  const { width } = raster;
+  const unvisited = edgeStrengths(raster);
+  clearWeakEdges(unvisited, raster);
+  const marks: Mark[] = [];
+  for (let start = 0; start < unvisited.length; start += 1) {
+    if (!unvisited[start]) continue;
+    const mark = {
+      left: width,
+      top: Math.floor(start / width),
+      right: 0,
+      bottom: 0,
+      sharpness: 0,
+      edgePixels: 0,
+    };
+    const pending = [start];
+    for (let at = pending.pop(); at !== undefined; at = pending.pop()) {
+      const strength = unvisited[at];
+      if (!strength) continue;
+      unvisited[at] = 0;
+      mark.left = Math.min(mark.left, at % width);
+      mark.right = Math.max(mark.right, (at % width) + 1);
+      mark.bottom = Math.max(mark.bottom, Math.floor(at / width) + 1);
+      mark.sharpness = Math.max(mark.sharpness, strength);
+      mark.edgePixels += 1;
+      pending.push(at - 1, at + 1, at - width, at + width);
+    }
+    marks.push(mark);
+  }
+  return marks;
+}

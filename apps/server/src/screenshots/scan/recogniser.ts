@@ -1,0 +1,93 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+
+import { createOCREngine } from 'tesseract-wasm';
+
+import { heightOf, widthOf } from '../geometry';
+import { confidenceOf, type Word } from '../page';
+import { measureInk, type Ink } from './ink';
+
+export type Recogniser = (ink: Ink) => Word[];
+
+interface Attempt {
+  /** Tesseract's page segmentation mode. */
+  mode: string;
+  /** Pixels. */
+  textHeight: number;
+  margin: number;
+}
+
+const FITTED_LINE: Attempt = { mode: '7', textHeight: 36, margin: 10 };
+// Skips the search for a baseline, which goes wrong on a word or two.
+const RAW_LINE: Attempt = { mode: '13', textHeight: 32, margin: 8 };
+const SURE = 0.8;
+/** Ink fainter than this share of the text's contrast is JPEG noise. */
+const NOISE_FLOOR = 0.12;
+/** In font sizes, for the usual sans-serif faces. */
+const EXTENT = { xHeight: 0.55, ascender: 0.75, descender: 0.2 };
+
+function toBlackOnWhite(ink: Ink, { textHeight, margin }: Attempt) {
+  const [columns, rows] = [widthOf(ink), heightOf(ink)];
+  const scale = textHeight / rows;
+  const width = Math.ceil(columns * scale) + 2 * margin;
+  const height = textHeight + 2 * margin;
+  const data = new Uint8ClampedArray(width * height * 4).fill(255);
+  const depthAt = (x: number, y: number) =>
+    x < 0 || y < 0 || x >= columns || y >= rows ? 0 : (ink.depths[y * columns + x] ?? 0);
+  const blend = (from: number, to: number, share: number) => from + (to - from) * share;
+  for (let y = margin; y < height - margin; y += 1) {
+    const sourceY = (y - margin + 0.5) / scale - 0.5;
+    const row = Math.floor(sourceY);
+    for (let x = margin; x < width - margin; x += 1) {
+      const sourceX = (x - margin + 0.5) / scale - 0.5;
+      const column = Math.floor(sourceX);
+      const above = blend(depthAt(column, row), depthAt(column + 1, row), sourceX - column);
+      const below = blend(depthAt(column, row + 1), depthAt(column + 1, row + 1), sourceX - column);
+      const darkness = blend(above, below, sourceY - row) / ink.contrast;
+      const at = (y * width + x) * 4;
+      data[at] = data[at + 1] = data[at + 2] = (255 * (1 - darkness)) / (1 - NOISE_FLOOR);
+    }
+  }
+  return { data, width, height, scale };
+}
+
+function extentOf(text: string): number {
+  const above = /^[acegmnopqrsuvwxyz.,:-]+$/.test(text) ? EXTENT.xHeight : EXTENT.ascender;
+  return above + (/[gjpqyç,;()@¿¡]/.test(text) ? EXTENT.descender : 0);
+}
+
+/** Loads Tesseract with one language's `.traineddata` file, gzipped or not. */
+export async function createRecogniser(modelFile: string): Promise<Recogniser> {
+  const library = dirname(createRequire(import.meta.url).resolve('tesseract-wasm'));
+  const engine = await createOCREngine({
+    wasmBinary: await readFile(join(library, 'tesseract-core.wasm')),
+  });
+  const model = await readFile(modelFile);
+  engine.loadModel(modelFile.endsWith('.gz') ? gunzipSync(model) : model);
+  engine.setVariable('tessedit_do_invert', '0');
+
+  function read(ink: Ink, attempt: Attempt): Word[] {
+    const image = toBlackOnWhite(ink, attempt);
+    const onPage = (x: number) =>
+      ink.left +
+      Math.min(widthOf(ink), Math.max(0, Math.round((x - attempt.margin) / image.scale)));
+    engine.loadImage(image);
+    engine.setVariable('tessedit_pageseg_mode', attempt.mode);
+    const found = engine.getTextBoxes('word').filter(({ text }) => text.trim());
+    engine.clearImage();
+    return found.map(({ text, confidence, rect }) => {
+      const [left, right] = [onPage(rect.left), onPage(rect.right)];
+      const word = { text, confidence, left, right, ...measureInk(ink, left, right) };
+      return { ...word, size: heightOf(word) / extentOf(text) };
+    });
+  }
+
+  return ink => {
+    const first = read(ink, FITTED_LINE);
+    if (confidenceOf(first) >= SURE) return first;
+    const second = read(ink, RAW_LINE);
+    return confidenceOf(second) > confidenceOf(first) ? second : first;
+  };
+}

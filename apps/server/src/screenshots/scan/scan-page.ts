@@ -1,0 +1,71 @@
+import { enclose, heightOf, widthOf, type Box } from '../geometry';
+import { confidenceOf, type Page } from '../page';
+import { median, perCharacter } from '../statistics';
+import { findScreen } from './device-frame';
+import { liftInk, type Ink } from './ink';
+import { findKeyboardTop } from './keyboard';
+import { findMarks } from './marks';
+import type { LinesReader } from './polyglot';
+import { toRaster, type Pixels } from './raster';
+import { findLetters, findStrips } from './strips';
+import { createSurfaceFinder } from './surfaces';
+
+/** Bounds the time that one image can take. */
+const MOST_LINES = 90;
+const FAINTEST_TEXT = 32;
+/** Width over height. Narrower strips are icons, tails and scraps of photos. */
+const NARROWEST_TEXT = 0.6;
+const LEAST_CONFIDENCE = 0.3;
+/** In font sizes: emoji and ticks are smaller, bubbles and avatars larger. */
+const TALLEST_ORNAMENT = 1.5;
+const FAINTEST_ORNAMENT = 45;
+/** Shares of the screen's width. */
+const ICON_SIDE = { least: 0.025, most: 0.2 };
+
+const prominence = (ink: Ink) => widthOf(ink) * ink.contrast;
+
+export async function scanPage(pixels: Pixels, readLines: LinesReader): Promise<Page> {
+  const raster = toRaster(pixels, findScreen(pixels));
+  const { width, height } = raster;
+  const marks = findMarks(raster);
+  const letters = findLetters(raster, marks);
+  const keyboardTop = findKeyboardTop(
+    letters.filter(letter => letter.sharpness > FAINTEST_ORNAMENT),
+    width
+  );
+
+  const isWhole = (strip: Box) => strip.top > 1 && strip.bottom < (keyboardTop ?? height - 1);
+  const inks = findStrips(raster, letters, marks)
+    .filter(strip => isWhole(strip) && widthOf(strip) > heightOf(strip) * NARROWEST_TEXT)
+    .map(strip => ({ ...liftInk(raster, strip), ground: strip.ground }))
+    .filter(ink => ink.contrast >= FAINTEST_TEXT)
+    .sort((a, b) => prominence(b) - prominence(a))
+    .slice(0, MOST_LINES);
+  const readings = await readLines(inks);
+  const lines = inks
+    .map((ink, index) => ({ ...enclose([ink]), ground: ink.ground, words: readings[index] ?? [] }))
+    .filter(line => confidenceOf(line.words) >= LEAST_CONFIDENCE);
+
+  const fontSize = median(
+    perCharacter(
+      lines.flatMap(line => line.words),
+      word => word.size
+    )
+  );
+  const ornaments = marks.filter(
+    mark =>
+      mark.sharpness > FAINTEST_ORNAMENT &&
+      heightOf(mark) < fontSize * TALLEST_ORNAMENT &&
+      (heightOf(mark) > fontSize / 2 || widthOf(mark) < fontSize)
+  );
+  const surfaceOf = createSurfaceFinder(raster, [...lines, ...ornaments]);
+  const isIconSide = (side: number) =>
+    side > width * ICON_SIDE.least && side < width * ICON_SIDE.most;
+  return {
+    width,
+    height,
+    keyboardTop,
+    lines: lines.map(line => ({ ...line, surface: surfaceOf(line, line.ground) })),
+    icons: marks.filter(mark => isIconSide(widthOf(mark)) && isIconSide(heightOf(mark))),
+  };
+}
