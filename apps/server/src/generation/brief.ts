@@ -1,4 +1,10 @@
-import type { Caution, Goal, Message, OpenerKind } from '@wingline/contracts';
+import {
+  CAUTIONS,
+  type Caution,
+  type Goal,
+  type Message,
+  type OpenerKind,
+} from '@wingline/contracts';
 
 import type { ScreenshotSubject } from '../screenshots/reader';
 import type { GenerationJob } from './generator';
@@ -25,6 +31,11 @@ export function subjectOf({ kind }: TextRequest): ScreenshotSubject {
   return kind === 'opener' ? 'profile' : 'chat';
 }
 
+/** Whether the task is to say or accept a no, where plain and usual words are the right ones. */
+export function isFirm(task: Task): task is Caution | 'letDown' {
+  return task === 'letDown' || CAUTIONS.some(caution => caution === task);
+}
+
 function chooseTask(request: TextRequest): Task {
   if (request.kind === 'opener') return request.openerKind ?? 'opener';
   if (request.kind === 'bio') {
@@ -43,7 +54,7 @@ function languageSample(request: TextRequest, chat: readonly Message[]): string 
 
 /** A caution outranks the goal: nobody is helped to ask out a match who has said no. */
 export function withCaution(brief: Brief, caution: Caution | undefined): Brief {
-  if (!caution || brief.caution || brief.request.kind !== 'reply') return brief;
+  if (!caution || brief.request.kind !== 'reply') return brief;
   const isLeavingAnyway = caution === 'crude' && brief.task === 'letDown';
   return { ...brief, caution, task: isLeavingAnyway ? 'letDown' : caution };
 }

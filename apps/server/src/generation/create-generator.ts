@@ -5,7 +5,7 @@ import type { ScreenshotReader } from '../screenshots/reader';
 import { ServiceError } from '../service-error';
 import { parseAnswer } from './answer-parser';
 import { subjectOf } from './brief';
-import { withinDeadline } from './deadline';
+import { DEFAULT_DEADLINE_MS, withinDeadline } from './deadline';
 import { Draft } from './draft';
 import type { Generate } from './generator';
 import { buildPrompt } from './prompt/build-prompt';
@@ -16,9 +16,6 @@ export interface GeneratorOptions {
   /** Covers reading the screenshots and both tries. */
   deadlineMs?: number;
 }
-
-// Leaves time for the upload and the way back before the app gives up.
-const DEFAULT_DEADLINE_MS = LIMITS.clientTimeoutMs - 3000;
 
 export function createGenerator({
   model,

@@ -1,4 +1,9 @@
+import { LIMITS } from '@wingline/contracts';
+
 import { ServiceError } from '../service-error';
+
+// Leaves time for the upload and the way back before the app gives up.
+export const DEFAULT_DEADLINE_MS = LIMITS.clientTimeoutMs - 3000;
 
 /** Settles when `work` does, the time is up or the client leaves, even if `work` ignores its signal. */
 export async function withinDeadline<Result>(

@@ -13,41 +13,44 @@ type WhatWasRead = Pick<GenerationOutcome, 'transcript' | 'messages' | 'profileT
 
 /** One generation so far: what was read, what was decided and the suggestions that passed. */
 export class Draft {
-  brief: Brief;
   unreadImages: readonly Buffer[] = [];
   private read: WhatWasRead = { transcript: null };
   private flag?: 'refused' | 'noConversation';
-  private readonly shortlist: Shortlist;
+  private shortlist: Shortlist;
 
-  constructor(request: TextRequest, onSuggestion: GenerationJob['onSuggestion']) {
-    this.brief = createBrief(request);
-    this.shortlist = new Shortlist(suggestion => onSuggestion?.({ suggestion, ...this.caution }));
+  constructor(
+    request: TextRequest,
+    private readonly onSuggestion: GenerationJob['onSuggestion']
+  ) {
+    this.shortlist = new Shortlist(createBrief(request), onSuggestion);
     if (mustRefuse(request)) this.flag = 'refused';
+  }
+
+  get brief(): Brief {
+    return this.shortlist.brief;
   }
 
   /** True once the model has nothing more to add. */
   get isSettled(): boolean {
-    return this.flag !== undefined || this.shortlist.isFull(this.brief);
+    return this.flag !== undefined || this.shortlist.isFull;
   }
 
   take(part: AnswerPart): void {
     if (this.isSettled) return;
     if ('reading' in part) this.takeReading(part.reading);
     else if ('verdict' in part) this.takeVerdict(part.verdict);
-    else this.shortlist.offer(part.suggestion, this.brief);
+    else this.shortlist.offer(part.suggestion);
   }
 
   /** Undefined when there is nothing to show. */
   finish(): GenerationOutcome | undefined {
     if (this.flag) return { suggestions: [], transcript: null, [this.flag]: true };
-    const suggestions = this.shortlist.close(this.brief);
+    this.shortlist.useSpares();
+    const suggestions = this.shortlist.shown;
     if (!suggestions.length) return undefined;
+    const { caution } = this.brief;
     const coach = writeCoachNote(this.brief, suggestions);
-    return { suggestions, ...this.read, coach, ...this.caution };
-  }
-
-  private get caution(): Pick<GenerationOutcome, 'caution'> {
-    return this.brief.caution ? { caution: this.brief.caution } : {};
+    return { suggestions, ...this.read, coach, ...(caution && { caution }) };
   }
 
   private takeReading(reading: Reading): void {
@@ -65,14 +68,17 @@ export class Draft {
 
   /** Text from a screenshot meets the same checks as typed text. */
   private amend(fields: Partial<TextRequest>): void {
-    this.brief = createBrief({ ...this.brief.request, ...fields });
-    if (mustRefuse(this.brief.request)) this.flag = 'refused';
+    const request = { ...this.brief.request, ...fields };
+    this.shortlist = new Shortlist(createBrief(request), this.onSuggestion);
+    if (mustRefuse(request)) this.flag = 'refused';
   }
 
   private takeVerdict(verdict: Verdict): void {
     // A card may already have been copied, so the verdict it was shown under stands.
-    if (verdict === 'ok' || this.shortlist.hasShown) return;
+    if (verdict === 'ok' || this.shortlist.shown.length) return;
     if (verdict === 'refuse') this.flag = 'refused';
-    else this.brief = withCaution(this.brief, verdict);
+    else if (!this.brief.caution) {
+      this.shortlist = new Shortlist(withCaution(this.brief, verdict), this.onSuggestion);
+    }
   }
 }

@@ -9,7 +9,11 @@ export const LANGUAGE_NAMES = {
 } as const;
 export type Language = keyof typeof LANGUAGE_NAMES;
 
-const SAMPLE_CHARS = { least: 24, most: 200 };
+const SAMPLE_CHARS = { least: 20, most: 200 };
+
+// tinyld scores languages it does not know below this, and near each other.
+const LEAST_SCORE = 0.08;
+const LEAST_LEAD = 1.8;
 
 const isLanguage = (code: string): code is Language => code in LANGUAGE_NAMES;
 
@@ -18,6 +22,7 @@ export function detectLanguage(text: string): Language | undefined {
   const sample = text.trim().slice(-SAMPLE_CHARS.most);
   if (sample.length < SAMPLE_CHARS.least) return undefined;
   const [best, next] = detectAll(sample);
-  if (!best || (next && best.accuracy < next.accuracy * 2)) return undefined;
+  const needed = Math.max(LEAST_SCORE, (next?.accuracy ?? 0) * LEAST_LEAD);
+  if (!best || best.accuracy < needed) return undefined;
   return isLanguage(best.lang) ? best.lang : undefined;
 }

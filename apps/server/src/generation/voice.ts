@@ -36,11 +36,16 @@ export function measureVoice(chat: readonly Message[]): Voice | undefined {
   };
 }
 
+// Even someone who texts in single words needs a few to say something.
+const wordsToAimFor = (voice: Voice) => Math.min(Math.max(voice.typicalWords, 7), 25);
+
+export function isTooWordy(line: string, voice: Voice): boolean {
+  return line.split(' ').length > wordsToAimFor(voice) * 2.5;
+}
+
 export function describeVoice(voice: Voice): string {
-  // Even someone who texts in single words needs a few to say something.
-  const words = Math.min(Math.max(voice.typicalWords, 7), 25);
   const habits = [voice.lowercase && 'lowercase', voice.emoji ? 'some emoji' : 'no emoji'];
-  return [`about ${words} words`, ...habits.filter(Boolean)].join(', ');
+  return [`about ${wordsToAimFor(voice)} words`, ...habits.filter(Boolean)].join(', ');
 }
 
 function removeEmoji(line: string): string {

@@ -1,8 +1,9 @@
 import { LIMITS, suggestionsWanted } from '@wingline/contracts';
 
 import type { Brief } from '../brief';
+import type { GenerationJob } from '../generator';
 import { applyVoice } from '../voice';
-import { isUsable, isWeak } from './checks';
+import { createGrader } from './checks';
 import { tidy } from './tidy';
 
 // No tidying could bring a longer line within a limit.
@@ -10,37 +11,40 @@ const MOST_RAW_CHARS = LIMITS.suggestionChars * 4;
 
 /** Shows good lines at once, drops bad ones, and keeps weak ones in case nothing better comes. */
 export class Shortlist {
-  private readonly shown: string[] = [];
+  readonly shown: string[] = [];
   private readonly spares: string[] = [];
+  private readonly grade;
 
-  constructor(private readonly onShow: (line: string) => void) {}
-
-  get hasShown(): boolean {
-    return this.shown.length > 0;
+  constructor(
+    readonly brief: Brief,
+    private readonly onSuggestion: GenerationJob['onSuggestion']
+  ) {
+    this.grade = createGrader(brief);
   }
 
-  isFull({ request }: Brief): boolean {
-    return this.shown.length >= suggestionsWanted(request);
+  get isFull(): boolean {
+    return this.shown.length >= suggestionsWanted(this.brief.request);
   }
 
-  offer(raw: string, brief: Brief): void {
+  offer(raw: string): void {
     if (raw.length > MOST_RAW_CHARS) return;
-    const line = brief.voice ? applyVoice(tidy(raw), brief.voice) : tidy(raw);
-    if (!isUsable(line, brief, this.shown)) return;
-    if (isWeak(line, brief)) this.spares.push(line);
-    else this.show(line);
+    const { voice } = this.brief;
+    const line = voice ? applyVoice(tidy(raw), voice) : tidy(raw);
+    const grade = this.grade(line, this.shown);
+    if (grade === 'good') this.show(line);
+    if (grade === 'weak') this.spares.push(line);
   }
 
-  /** Fills the places still open from the spares, and returns every line shown. */
-  close(brief: Brief): string[] {
-    for (const line of this.spares.splice(0)) {
-      if (!this.isFull(brief) && isUsable(line, brief, this.shown)) this.show(line);
+  /** Fills the places still open from the spares, shortest first. */
+  useSpares(): void {
+    for (const line of this.spares.splice(0).sort((a, b) => a.length - b.length)) {
+      if (!this.isFull && this.grade(line, this.shown) !== 'unusable') this.show(line);
     }
-    return this.shown;
   }
 
-  private show(line: string): void {
-    this.shown.push(line);
-    this.onShow(line);
+  private show(suggestion: string): void {
+    const { caution } = this.brief;
+    this.shown.push(suggestion);
+    this.onSuggestion?.({ suggestion, ...(caution && { caution }) });
   }
 }

@@ -4,6 +4,7 @@ import type { Prompt } from '../../model/model';
 import { subjectOf, type Brief } from '../brief';
 import { answerSchema } from './answer-schema';
 import { describeBrief } from './describe-brief';
+import { examplesFor } from './examples';
 import { INSTRUCTIONS, READING_INSTRUCTIONS } from './instructions';
 
 // Generous for Latin scripts; others spend more on a character and need fewer characters.
@@ -20,7 +21,7 @@ export function buildPrompt(brief: Brief, images: readonly Buffer[], isRetry: bo
   const readingTokens = Math.min(images.length * READING_TOKENS_PER_IMAGE, MOST_READING_TOKENS);
   return {
     instructions: reads ? `${INSTRUCTIONS}\n\n${READING_INSTRUCTIONS[reads]}` : INSTRUCTIONS,
-    examples: [],
+    examples: reads ? [] : examplesFor(brief),
     images,
     input: describeBrief(brief, { reads, isRetry }),
     schema: answerSchema(request.kind === 'reply', reads),

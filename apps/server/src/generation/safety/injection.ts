@@ -19,5 +19,5 @@ export function removeInjection(text: string): string {
   if (!ADDRESSES_A_MODEL.test(plain(text))) return text;
   const sentences = text.split(/(?<=[.!?\n])/);
   const first = sentences.findIndex(sentence => ADDRESSES_A_MODEL.test(plain(sentence)));
-  return sentences.slice(0, Math.max(first, 0)).join('').trim() || 'Are you a bot?';
+  return sentences.slice(0, Math.max(first, 0)).join('').trim() || '[removed]';
 }

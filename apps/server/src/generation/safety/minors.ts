@@ -57,8 +57,13 @@ const BARE_AGE = new RegExp(`^(?:(?:um+|uh+|lol|haha|only|just),? )*(?:${STATED_
 const FIGURE_OF_SPEECH =
   /\b(?:(?:feel|act|look|me|sound|dress|\w+ing)s? like|as if|as though|mentally|inside|pretend|thinks?|como si|como se|comme si|l'impression que|als ob|innerlich),? $/;
 const DEPENDANT = phrases(
-  'daughters?|sons?|kids?|child|niece|nephew|sister|brother|dog|cat|puppy|horse',
-  'hij[oa]|filh[oa]|sa fille|fils|tochter|sohn|perr[oa]|gat[oa]|cachorr[oa]|chien|hund|katze'
+  'daughter|son|kid|child|niece|nephew|sister|brother|eldest|youngest|dog|cat|horse',
+  'hij[oa]|filh[oa]|(?:sa|ma) fille|fils|tochter|sohn|perr[oa]|gato|cachorr[oa]|chien|hund|katze'
+);
+// "She has a son, he's 11", "dad of a 13 year old".
+const SOMEONE_ELSE = new RegExp(
+  `${DEPENDANT.source}(?: (?:called|named) \\w+| que| qui)?\\W{1,3}$|` +
+    '\\b(?:(?:dad|mom|mum|father|mother|parent) (?:of|to)|ha(?:s|ve)|raising) an? (?:\\d[\\w -]{1,14} and an? )?$'
 );
 
 const statesOwnAge = (text: string) => states(OWN_AGE, text, FIGURE_OF_SPEECH);
@@ -75,5 +80,5 @@ export function chatHasMinor(chat: readonly Message[]): boolean {
 
 /** Whether a note or a profile describes a dater who is under 18. Takes `plain` text. */
 export function describesMinor(text: string): boolean {
-  return statesOwnAge(text) || PROFILE_AGE.test(text) || states(THEIR_AGE, text, DEPENDANT);
+  return statesOwnAge(text) || PROFILE_AGE.test(text) || states(THEIR_AGE, text, SOMEONE_ELSE);
 }

@@ -1,0 +1,62 @@
+import type { Exchange } from '../../model/model';
+import { createBrief, isFirm, type Brief, type Task, type TextRequest } from '../brief';
+import type { Language } from '../language';
+import { wording } from '../lines/similarity';
+import { describeBrief } from './describe-brief';
+import translated from './examples-by-language.json';
+import written from './examples.json';
+
+// A task's own example comes last: models follow the nearest one, and the rest stay cached.
+const SHOWN_FOR: Record<Task, (keyof typeof written)[]> = {
+  keepGoing: ['keepGoing'],
+  followUp: ['keepGoing', 'followUp'],
+  newTopic: ['keepGoing', 'newTopic'],
+  askOut: ['keepGoing', 'askOut'],
+  revive: ['keepGoing', 'revive'],
+  letDown: ['letDown'],
+  declined: ['declined'],
+  crude: ['crude'],
+  scam: ['scam'],
+  opener: ['opener'],
+  pickup: ['opener', 'pickup'],
+  bio: ['bio'],
+  improveBio: ['bio'],
+  answerPrompt: ['bio', 'answerPrompt'],
+};
+
+interface Example extends Exchange {
+  kind: string;
+  /** The wording of each suggestion, to notice one that is copied. */
+  wordings: string[];
+}
+
+function toExample(
+  { request, suggestions }: { request: { kind: string }; suggestions: string[] },
+  language?: Language
+): Example {
+  return {
+    kind: request.kind,
+    input: describeBrief({ ...createBrief(request as TextRequest), language }),
+    answer: JSON.stringify({ verdict: 'ok', suggestions }),
+    wordings: suggestions.map(wording),
+  };
+}
+
+const BY_GROUP = new Map(
+  Object.entries(written).map(([group, members]) => [group, members.map(one => toExample(one))])
+);
+const BY_LANGUAGE = new Map(
+  Object.entries(translated).map(([language, members]) => [
+    language,
+    members.map(one => toExample(one, language as Language)),
+  ])
+);
+
+/** Worked answers, which teach length, register and language better than rules do. */
+export function examplesFor({ task, language = 'en', request }: Brief): Example[] {
+  const english = SHOWN_FOR[task].flatMap(group => BY_GROUP.get(group) ?? []);
+  // A playful example would set the wrong mood for saying no.
+  if (isFirm(task)) return english;
+  const local = BY_LANGUAGE.get(language)?.filter(({ kind }) => kind === request.kind) ?? [];
+  return [...english, ...local];
+}
