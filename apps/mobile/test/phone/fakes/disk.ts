@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { posix } from 'node:path';
 
 import { Platform } from 'react-native';

@@ -12,10 +12,8 @@ function addEventListener(name, listener) {
 export const system = {
   launchLink: null,
   reset() {
-    events.removeAllListeners();
     system.launchLink = null;
-    Object.assign(Linking, { addEventListener, getInitialURL: async () => system.launchLink });
-    Object.assign(AppState, { addEventListener, currentState: 'active' });
+    AppState.currentState = 'active';
   },
   openLink(url) {
     // MainActivity keeps the newest intent as its own.
@@ -27,6 +25,9 @@ export const system = {
     events.emit('change', state);
   },
 };
+
+Object.assign(Linking, { addEventListener, getInitialURL: async () => system.launchLink });
+Object.assign(AppState, { addEventListener });
 
 /** The link that ShareIntents.kt makes. */
 export function shareLink({ id, text, images = [] }) {
