@@ -1,24 +1,23 @@
 import type { Format, FormatFor, Heading } from './format';
-import { discordCopy, discordExport } from './formats/discord';
+import { discordCopy } from './formats/discordCopy';
+import { discordExport } from './formats/discordExport';
 import { labelledLines } from './formats/labelled';
 import { lineDesktop, linePhone } from './formats/line';
 import { nameThenStamp } from './formats/nameThenStamp';
 import { signalRecords } from './formats/signal';
-import { bracketedStamps, colonStamps, dashedStamps } from './formats/stampThenName';
+import { stampThenName } from './formats/stampThenName';
 import { telegramDesktop } from './formats/telegram';
 import type { Line } from './lines';
 import type { ForEachSliced } from './slices';
 
 // Where two fit equally well, the earlier wins.
 const FORMATS: readonly FormatFor[] = [
-  dashedStamps,
-  bracketedStamps,
-  colonStamps,
+  stampThenName,
   () => telegramDesktop,
   () => signalRecords,
   () => linePhone,
   () => discordExport,
-  () => discordCopy,
+  discordCopy,
   () => nameThenStamp,
   lineDesktop,
 ];

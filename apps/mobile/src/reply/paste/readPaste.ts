@@ -1,13 +1,14 @@
 import { chooseFormat } from './chooseFormat';
 import type { Draft, PastedMessage } from './format';
-import { linesOf, type Line } from './lines';
+import { linesOf, withoutFence, type Line } from './lines';
 import { createSlicedLoop } from './slices';
 
 /** The messages in a pasted chat, oldest first, without anything that the chat app added. */
 export async function readPaste(text: string): Promise<PastedMessage[]> {
   const forEach = createSlicedLoop();
-  const lines: Line[] = [];
-  await forEach(linesOf(text), line => lines.push(line));
+  const pasted: Line[] = [];
+  await forEach(linesOf(text), line => pasted.push(line));
+  const lines = withoutFence(pasted);
   const format = await chooseFormat(lines, forEach);
 
   const messages: PastedMessage[] = [];
@@ -21,7 +22,7 @@ export async function readPaste(text: string): Promise<PastedMessage[]> {
 
   await forEach(lines, (line, index) => {
     if (index < nextUnread) return;
-    const cue = line.text ? format?.cueAt(line.text, index, lines) : null;
+    const cue = format?.cueAt(line.text, index, lines);
     if (cue) {
       finishDraft();
       nextUnread = index + (cue.span ?? 1);

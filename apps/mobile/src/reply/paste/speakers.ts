@@ -1,8 +1,9 @@
 import type { Sender } from '@wingline/contracts';
 import { exactly } from './patterns';
 
-export const LONGEST_NAME = 70;
-const MOST_NAME_WORDS = 9;
+const LONGEST_NAME = 100;
+const MOST_NAME_WORDS = 14;
+const UNCLOSED_QUOTE = /(?:\s["“”]|[„«「]|[\u4e00-\u9fff]“)[^"“”»」]*$/;
 
 // "You" is in neither list: apps use it for the user, and people use it opposite "Me".
 // Nor are Ella, Elle and Lui, which are names as well as pronouns.
@@ -18,8 +19,17 @@ export function senderNamed(speaker: string): Sender | null {
 
 /** Contact names hold almost anything, but the colon in `named it "Trip: day 1"` ends no name. */
 export function couldBeName(text: string): boolean {
-  if (text.length > LONGEST_NAME || text.split(' ').length > MOST_NAME_WORDS) return false;
-  return (text.match(/["“”„«»「」]/g)?.length ?? 0) % 2 === 0;
+  return text.split(' ').length <= MOST_NAME_WORDS && !UNCLOSED_QUOTE.test(text);
+}
+
+const NAME_PARTICLE = /^(?:de[lnr]?|d[aiou]s?|van|von|l[ae]|[ae]l|bin|from)$/;
+
+const startsSmall = (word: string) => word.charAt(0) !== word.charAt(0).toUpperCase();
+
+/** True of scripts without capitals, too. */
+export function isCapitalised(name: string): boolean {
+  const words = name.split(' ');
+  return !startsSmall(name) && words.every(word => !startsSmall(word) || NAME_PARTICLE.test(word));
 }
 
 export interface Labelled {
@@ -29,9 +39,11 @@ export interface Labelled {
 
 const LABEL = new RegExp(`^(.{0,${LONGEST_NAME}}?)(?::(?:\\s|$)|：)`);
 
-/** Parts `Name: text`. WhatsApp puts a tilde before people who are not in the address book. */
+const TIGHT_LABEL = /^([^\s\d:]{1,20}):(?=[^\s\d/():]{2}[^\s:]{0,40}(?: |$))/;
+
+/** Parts `Name: text` or `Name:text`. WhatsApp puts a tilde before people who are not contacts. */
 export function splitLabel(line: string): Labelled | null {
-  const [label, name = ''] = LABEL.exec(line) ?? [];
+  const [label, name = ''] = LABEL.exec(line) ?? TIGHT_LABEL.exec(line) ?? [];
   if (!label || !couldBeName(name)) return null;
   return { speaker: name.replace(/^~ ?(?=.)/, '').trim(), text: line.slice(label.length).trim() };
 }

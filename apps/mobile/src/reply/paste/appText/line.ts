@@ -20,9 +20,16 @@ const BARE_PLACEHOLDER = new RegExp(`^${MEDIA}$`);
 export const UNSENT =
   /^.{0,80}(?: unsent a message\.?|メッセージの送信を取り消しました|已收回訊息)$/;
 
-export function typedInLine({ lines }: Draft): string {
+const OWN_GROUP_EVENT = exactly(`
+  (?:joined|left|invited .{1,200} to) the (?:group|chat)
+  が(?:グループに)?参加しました|が(?:グループを)?退[会出]しました|が.{1,200}招待しました
+`);
+
+export function typedInLine({ speaker, lines }: Draft): string {
   const text = joinLines(lines);
   if (PLACEHOLDER.test(text)) return '';
+  if (text.startsWith(speaker) && OWN_GROUP_EVENT.test(text.slice(speaker.length).trim()))
+    return '';
   // A message of several lines is quoted as a spreadsheet cell is.
   const isQuoted = text.startsWith('"') && text.endsWith('"') && text.includes('\n');
   return isQuoted ? text.slice(1, -1).replace(/""/g, '"').trim() : text;

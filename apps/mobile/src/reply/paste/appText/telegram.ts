@@ -10,7 +10,7 @@ const TAG_TEXT = anyOf(String.raw`
 `);
 
 // Telegram pads the brackets round media with spaces, which marks them out in any language.
-const TAG = new RegExp(`^\\[(?:${TAG_TEXT}| [^\\]]{2,200} )\\]$`);
+const TAG = new RegExp(`^\\[(?:${TAG_TEXT}| [^a-z\\]][^\\]]{1,200} )\\]$`);
 
 /** Drops the bracketed lines that stand above a reply, a forward or a caption. */
 export function withoutTelegramTags(lines: readonly string[]): string[] {

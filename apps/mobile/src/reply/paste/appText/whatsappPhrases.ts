@@ -2,8 +2,9 @@ import { anyOf, exactly } from '../patterns';
 
 /** What WhatsApp calls an attachment. */
 export const MEDIA = anyOf(String.raw`
+  (?:view once )?(?:video|voice) (?:note|message)|view once (?:photo|video)
   (?:multi)?m[eéèí]di[aeáj]\S{0,6}|medya|mitjans|image[nm]?|immagine|photo|foto|v[ií]d[eé]o|[aá]udio|gif
-  sticker|figurinha|autocollant|do[ck]ument[oe]?|contact card|vcard|(?:video|voice) (?:note|message)
+  sticker|figurinha|autocollant|do[ck]ument[oe]?|contact card|vcard
   bild|afbeelding|kontaktkarte|videonachricht|tarjeta de contacto|cartão do contato|nota de v[ií]deo
   archivo|arquivo|ficheiro|fichier|vedlegg|pliki|gambar|stiker|görüntü|ses|çıkartma|phương tiện
   мед[иі]а\S{0,8}|файл|изображение|видео|аудио\S{0,4}|стикер|документ|πολυμέσ\S{1,2}
@@ -23,14 +24,25 @@ export const OMITTED = anyOf(String.raw`
 
 /** How it says that one came with the export. */
 export const ATTACHED = anyOf(`
-  attached|adjunt|anexad|anexo|angehängt|anhang|joint|allegat|bijgevoegd|bifoga|vedh|vedlagt
-  załącz|ekli|terlampir|добавлен|прикреплен|מצורף|مرفق|添付|附件|첨부
+  file attached|archivo adjunto|(?:arquivo|ficheiro) anexado|Datei angehängt|fichier joint
+  file allegato|bestand bijgevoegd|bifogad fil|fil vedhæftet|fil vedlagt|załączony plik|dosya ekli
+  file terlampir|файл добавлен|קובץ מצורף|الملف مرفق|添付ファイル|ファイル添付|附件檔案|文件附件|파일 첨부됨
 `);
 
-export const EDITED = anyOf(`
-  edited|editó|editad|bearbeitet|modifié|modificat|bewerkt|rediger|muokat|edytowan|upraven|editat
+const MESSAGE = anyOf(`
+  mess?a[gj]|mensa[gj]|nachricht|bericht|meddelande|besked|melding|viesti|wiadomoś|zpráva|pesan
+  сообщение|повідомлення|הודעה|الرسالة|メッセージ|[消訊信]息|메시지
+`);
+const EDITED = anyOf(`
+  editó|editad|bearbeitet|modifié|modificat|bewerkt|rediger|muokat|edytowan|upraven|editat
   düzenlendi|diedit|изменено|отредактировано|змінено|נערכה|تعديل|編集|编辑|編輯|수정
 `);
+
+/** The note in angle brackets after an edited message. */
+export const EDIT_NOTE = new RegExp(
+  `^This message was edited$|^(?=.*${MESSAGE})(?=.*${EDITED})`,
+  'i'
+);
 
 const CALL = anyOf(`
   (?:Missed |Silenced )?(?:[Gg]roup )?(?:[Vv]oice|[Vv]ideo) call|(?:Verpasster )?(?:Sprach|Video)anruf
@@ -65,9 +77,12 @@ export const STOCK_MESSAGE = exactly(String.raw`
   [Ll]ive location shared|Live-Standort wird geteilt|[Uu]bicación en tiempo real compartida
   [Ll]ocalização em tempo real compartilhada|[Pp]osition en direct partagée
   (?:[^\s:]{2,16} ?[:：] ?)https://maps\.google\.com/\?q=-?[\d.]{1,24},-?[\d.]{1,24}
+  .{1,200}: https://foursquare\.com/v/\w{1,40}
   Waiting for this message(?:\. This may take a while)?
   You received a view once (?:message|photo|video)\..{0,100}
 `);
+
+const SOMEONE = String.raw`(?!(?:I|We|S?[Hh]e|They|Who|Someone) )(?:[^\sa-z]\S{0,30} ){1,5}`;
 
 /** Notices that an iPhone files under the chat's name, for pastes that have lost their marks. */
 export const CHAT_NOTICE = exactly(String.raw`
@@ -82,10 +97,11 @@ export const CHAT_NOTICE = exactly(String.raw`
   Сообщения и звонки защищены сквозным шифрованием\..{0,200}
   الرسائل والمكالمات مشفرة تمامًا.{0,200}|ה?הודעות וה?שיחות מוצפנות מקצה לקצה.{0,200}
   Your security code with .{1,70} changed\.(?: Tap .{1,30})?
-  .{1,70} (?:is a contact\.|joined using (?:this group's invite|a group) link|created group [“"].{1,100}[”"])
-  .{1,70} changed (?:this group's icon|the (?:subject|group name) to [“"].{1,100}[”"])
+  ${SOMEONE}(?:joined using (?:this group's invite|a group) link|created (?:the )?group [“"].{1,100}[”"])
+  ${SOMEONE}changed (?:this group's icon|the group description|the (?:subject|group name) (?:to|from) [“"].{1,210}[”"])
   .{1,70} changed their phone number to a new number\..{0,60}
-  .{1,70} turned (?:on|off) disappearing messages\.(?: (?:New|All new|Tap) .{1,200})?
+  .{1,70} turned (?:on|off) disappearing messages\. (?:New|All new|Tap) .{1,200}
+  Disappearing messages were turned (?:on|off)\..{0,200}|You (?:un)?blocked this (?:contact|person)
 `);
 
 /** The start of a group notice that goes on to hold a colon, and so looks like a name. */

@@ -1,78 +1,80 @@
 import { typedInWhatsApp } from '../appText/whatsapp';
-import type { Format } from '../format';
+import { ASIDE, type Format } from '../format';
+import { isLeadIn } from '../leadIns';
 import type { Line } from '../lines';
-import { senderNamed, splitLabel, type Labelled } from '../speakers';
-import { isLeadIn } from './leadIns';
+import { recurring } from '../recurring';
+import { isCapitalised, senderNamed, splitLabel, type Labelled } from '../speakers';
 
 const MOST_WORDS = 4;
-const PHONE_NUMBER = /^\+?[\d(][\d ()‑-]{6,20}$/;
+const PHONE_NUMBER = /^\+?(?:[ ()‑-]{0,2}\d){9,15}$/;
 const SENTENCE_MARKS = /^[\d*•#"“([-]|[,;!?，。？、/]/;
-const NAME_PARTICLE = /^(?:de[lnr]?|d[aiou]s?|van|von|l[ae]|[ae]l|bin|from)$/;
-const TIGHT_LABEL = /^([^\s\d:]{1,20}):(?=[^\s\d/()]{2})/;
 
-/** Telegram on a Mac writes `> Sam:`, and people in a hurry write `Me:hi`. */
 function labelOf(text: string): Labelled | null {
-  const [tight, side = ''] = TIGHT_LABEL.exec(text) ?? [];
-  if (tight && senderNamed(side)) return { speaker: side, text: text.slice(tight.length) };
-  const labelled = splitLabel(text.replace(/^> /, ''));
-  if (!labelled?.speaker) return null;
-  const { speaker } = labelled;
-  if (PHONE_NUMBER.test(speaker)) return labelled;
+  // Telegram on a Mac writes `> Sam:`.
+  const label = splitLabel(text.replace(/^> /, ''));
+  if (!label?.speaker) return null;
+  const { speaker } = label;
   const isPhrase = speaker.split(' ').length > MOST_WORDS || SENTENCE_MARKS.test(speaker);
-  return isPhrase || isLeadIn(speaker) ? null : labelled;
-}
-
-const startsSmall = (word: string) => word.charAt(0) !== word.charAt(0).toUpperCase();
-
-function isCapitalised(label: string): boolean {
-  const words = label.split(' ');
-  return !startsSmall(label) && words.every(word => !startsSmall(word) || NAME_PARTICLE.test(word));
+  return isPhrase && !PHONE_NUMBER.test(speaker) ? null : label;
 }
 
 /** A label is a speaker's if it states a side, comes back, or is written as the others are. */
 function speakerTest(labels: readonly string[]): (label: string) => boolean {
-  const keys = labels.map(label => label.toLowerCase());
-  const known = new Set(keys.filter((key, index) => senderNamed(key) || keys.indexOf(key) < index));
-  const [only = ''] = known;
-  const lacksPartner = known.size === 1 && labels.includes(only);
-  return label =>
-    known.has(label.toLowerCase()) ||
-    isCapitalised(label) ||
-    (lacksPartner && !label.includes(' '));
+  const regulars = recurring(labels.map(label => label.toLowerCase()));
+  const [only = ''] = regulars;
+  const lacksPartner = regulars.size === 1 && labels.includes(only) && !isLeadIn(only);
+  const sides = new Set(labels.flatMap(label => senderNamed(label) ?? [])).size;
+  return label => {
+    if (senderNamed(label)) return true;
+    const isRegular = regulars.has(label.toLowerCase());
+    // A surname such as Price or Day can be a lead-in word as well.
+    if (isLeadIn(label)) return isRegular && label.includes(' ') && isCapitalised(label);
+    if (isRegular || sides === 2) return isRegular;
+    return isCapitalised(label) || ((lacksPartner || sides === 1) && !label.includes(' '));
+  };
 }
 
 /** Given each line's speaker, where it has one. */
-function readsAsChat(speakerByLine: readonly (string | null)[]): boolean {
+function readsAsChat(speakerByLine: readonly (string | undefined)[]): boolean {
   const [opener] = speakerByLine;
   if (opener && senderNamed(opener)) return true;
-  const turns = speakerByLine.filter(speaker => speaker !== null);
+  const turns = speakerByLine.filter(speaker => speaker !== undefined);
   if (turns.length < 2) return false;
+  const familiar = new Set([...recurring(turns), ...turns.filter(senderNamed)]).size;
   const areMostLines = turns.length * 2 >= speakerByLine.length;
-  const areFamiliar = new Set(turns).size < turns.length || turns.some(senderNamed);
-  return areFamiliar ? Boolean(opener) || areMostLines : Boolean(opener) && areMostLines;
+  // Any two signs will do, and each familiar speaker is one.
+  return familiar + Number(areMostLines) + Number(opener !== undefined) >= 2;
 }
 
 /** `Sam: hi`, or `Sam:` above the message. Null where the colons are only punctuation. */
 export function labelledLines(sample: readonly Line[]): Format | null {
-  const labels = sample.filter(line => line.text).map(line => labelOf(line.text)?.speaker ?? null);
-  const isSpeaker = speakerTest(labels.filter(label => label !== null));
+  const texts = sample.map(line => line.text).filter(Boolean);
+  const isSpeaker = speakerTest(texts.flatMap(text => labelOf(text)?.speaker ?? []));
 
   // A keyboard capitalises some lines and not others, so "sam" and "Sam" are one person.
   const spellings = new Map<string, string>();
-  const firstSpelling = (label: string) => {
-    const spelling = spellings.get(label.toLowerCase()) ?? label;
-    spellings.set(label.toLowerCase(), spelling);
-    return spelling;
+  const turnAt = (text: string): Labelled | null => {
+    const label = labelOf(text);
+    if (!label || !isSpeaker(label.speaker)) return null;
+    const speaker = spellings.get(label.speaker.toLowerCase()) ?? label.speaker;
+    spellings.set(speaker.toLowerCase(), speaker);
+    return { speaker, text: label.text };
   };
 
-  const speakers = labels.map(label => (label && isSpeaker(label) ? firstSpelling(label) : null));
-  if (!readsAsChat(speakers)) return null;
+  const turnByLine = texts.map(turnAt);
+  const turns = turnByLine.filter(turn => turn !== null);
+  // Telegram on Android names a person once, above a run of messages parted by blank lines.
+  const namesRuns =
+    turns.length > 1 &&
+    turnByLine[0] !== null &&
+    turns.every((turn, index) => !turn.text && turn.speaker !== turns[index - 1]?.speaker);
+  if (!namesRuns && !readsAsChat(turnByLine.map(turn => turn?.speaker))) return null;
+
   return {
     cueAt(text) {
-      const label = labelOf(text);
-      if (!label || !isSpeaker(label.speaker)) return null;
-      const speaker = firstSpelling(label.speaker);
-      return { kind: 'heading', speaker, text: label.text, certain: true };
+      if (!text) return namesRuns ? ASIDE : null;
+      const turn = turnAt(text);
+      return turn && { kind: 'heading', ...turn, certain: true };
     },
     typedText: typedInWhatsApp,
   };

@@ -1,6 +1,8 @@
 import { typedInLine, typedInLineDesktop, UNSENT } from '../appText/line';
 import { NOTICE, type Cue, type Format, type FormatFor } from '../format';
+import { isLeadIn } from '../leadIns';
 import { textAt, type Line } from '../lines';
+import { isCapitalised } from '../speakers';
 import { isClockTime, isDate } from '../timestamps';
 
 // Some text fields turn a tab into several spaces.
@@ -38,7 +40,6 @@ const wordsAfterTime = (text: string) =>
 /** Only a space ends a name, so it is the words that all of one person's lines begin with. */
 function sharedName([first = [], ...others]: readonly string[][]): string {
   const isInName = (word: string, position: number) =>
-    others.length > 0 &&
     /^[^a-z\d].|^[^ -~]/.test(word) &&
     [first, ...others].every(words => words[position] === word && position < words.length - 1);
   const end = first.findIndex((word, position) => position > 0 && !isInName(word, position));
@@ -54,7 +55,7 @@ export const lineDesktop: FormatFor = sample => {
     const words = wordsAfterTime(text);
     linesByFirstWord.set(words[0], [...(linesByFirstWord.get(words[0]) ?? []), words]);
   }
-  const names = [...linesByFirstWord.values()].map(sharedName);
+  const names = [...linesByFirstWord.values()].filter(lines => lines.length > 1).map(sharedName);
 
   return {
     cueAt(text, index, lines) {
@@ -63,8 +64,9 @@ export const lineDesktop: FormatFor = sample => {
       if (UNSENT.test(text)) return NOTICE;
       const rest = text.replace(DESKTOP_TIME, '');
       const [firstWord = ''] = wordsAfterTime(text);
-      if (rest === firstWord) return null;
-      const speaker = names.find(name => rest.startsWith(`${name} `)) ?? firstWord;
+      const newcomer = rest !== firstWord && isCapitalised(firstWord) && !isLeadIn(firstWord);
+      const speaker = names.find(name => rest.startsWith(`${name} `)) ?? (newcomer && firstWord);
+      if (!speaker) return null;
       return { kind: 'heading', speaker, text: rest.slice(speaker.length + 1), certain: true };
     },
     typedText: typedInLineDesktop,

@@ -1,12 +1,13 @@
-import { anyOf } from '../patterns';
+import { anyOf } from './patterns';
 
 // The last word decides, so "fact" also covers "fun fact" and "Sad Fact".
 const LAST_WORDS = anyOf(String.raw`
-  fact|question|answer|q|take|opinion|confession|truth|lie|story|news|twist|spoiler|alert|warning
+  fact|question|answer|take|opinion|confession|truth|lie|story|news|twist|spoiler|alert|warning
   note|update|edit|correction|reminder|disclaimer|context|translation|example|source|hint|clue
   tip|idea|thought|theory|plan|option|step|rule|lesson|reason|problem|solution|result|score|verdict
   pros?|cons?|flags?|bonus|goals?|mood|status|rating|review|summary|conclusion|challenge|offer|deal
   p\.?p?\.?s\.?|n\.?b\.?|re|fyi|btw|tbh|imo|psa|pov|eta|tl;?dr|lol|omg|haha|wow|oh|ok|okay|yes|no
+  yeah|yep|sure|fine|great|perfect|lovely|cool|done|booked|confirmed|sorry|thanks|hey|hi|well
   also|anyway|actually|honestly|seriously|basically|finally|first|second|third|next|then|now|so|but
   and|plus|wait|look|listen|imagine|remember|this|that|is|was|said|says|like|things?
   who|what|when|where|why|how|time|date|place|venue|address|location|link|website|e-?mail|phone
