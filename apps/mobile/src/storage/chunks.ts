@@ -1,4 +1,4 @@
-const RECORDS_PER_FRAME = 50;
+const RECORDS_PER_FRAME = 25;
 
 /** Works through a long list a little at a time, letting the screen draw in between. */
 export async function inChunks<Item>(

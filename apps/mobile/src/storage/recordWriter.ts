@@ -2,10 +2,10 @@ import type { KeyValueStore } from '../native';
 import { inChunks } from './chunks';
 import {
   ABSENT,
+  checked,
   decode,
   encode,
   type Entry,
-  entrySchema,
   keyOf,
   parseJson,
   type Slot,
@@ -38,8 +38,7 @@ export function createRecordWriter({ keyValue, mirror, hint, newId }: WriterOpti
   }
 
   function rowsFor(write: Write, storedText?: string | null) {
-    // Parsing refuses a record that would not open again, and drops a caller's stray fields.
-    const entry = entrySchema.parse(write);
+    const entry = checked(write);
     const key = keyOf(entry);
     const json = encode(entry, write.source ?? parseJson(storedText));
     const row = { key, slot: entry, text: JSON.stringify(json) };

@@ -6,13 +6,13 @@ import type { Draft, Match, Screenshot, Session, Settings } from './records';
 /** What is known to be on the phone. An unchanged record keeps its identity. */
 export interface StoredState {
   settings: Settings;
-  /** Newest first by `createdAt`. At least the newest three until `history` is `loaded`. */
+  /** Newest first by `createdAt`. At launch, those of the newest three that have not expired. */
   sessions: readonly Session[];
   history: 'loading' | 'loaded' | 'failed';
   /** Newest first. */
   matches: readonly Match[];
   drafts: Partial<Record<Kind, Draft>>;
-  /** Records that could not be read. They stay on the phone untouched. */
+  /** Records that could not be read. Their text stays on the phone until Clear all. */
   damagedRecords: number;
 }
 
@@ -27,7 +27,7 @@ export type ImportResult =
  */
 export interface Store {
   state: Pick<StoreApi<StoredState>, 'getState' | 'getInitialState' | 'subscribe'>;
-  /** Reads the rest of history without blocking the screen or writes, then tidies up. */
+  /** Reads the rest of history beside the screen and writes, then tidies up. Never rejects. */
   loadHistory(): Promise<void>;
   /** Applies auto-delete. */
   deleteExpired(): Promise<void>;

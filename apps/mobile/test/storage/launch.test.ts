@@ -87,7 +87,7 @@ describe('loading history', () => {
   });
 
   test('lets the screen draw between chunks, and redraws it once', async () => {
-    const { phone } = await phoneWith({ sessions: buildHistory(153) });
+    const { phone } = await phoneWith({ sessions: buildHistory(78) });
     const store = await phone.open();
     const events = [];
     const { getMany } = phone.keyValue;
@@ -98,7 +98,7 @@ describe('loading history', () => {
     };
     store.state.subscribe(state => events.push(state.history));
     await store.loadHistory();
-    expect(events).toEqual([50, 'frame', 50, 'frame', 50, 'loaded']);
+    expect(events).toEqual([25, 'frame', 25, 'frame', 25, 'loaded']);
   });
 
   test('holds up no write, and undoes none', async () => {
