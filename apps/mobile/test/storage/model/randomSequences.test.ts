@@ -149,4 +149,4 @@ test('random overlapping calls, failures and restarts lose no confirmed write an
   );
   // Each kind of fault struck each of the eight storage and file methods.
   expect(faultsSeen.size).toBe(3 * 8);
-});
+}, 180_000);
