@@ -188,3 +188,7 @@ test('a paste that starts mid-message keeps the fragment, with no speaker', asyn
 test('exports from two phones can be pasted together', async () => {
   expect(await rowsOf(android('Noor: hello'), iphone('Noor: hello'))).toEqual([HELLO, HELLO]);
 });
+
+test("a fragment shaped like another app's heading does not decide the format", async () => {
+  expect(await rowsOf('pub — 7:30', android('Noor: hello'))).toEqual([[null, 'pub — 7:30'], HELLO]);
+});

@@ -9,6 +9,7 @@ import { stampThenName } from './formats/stampThenName';
 import { telegramDesktop } from './formats/telegram';
 import type { Line } from './lines';
 import type { ForEachSliced } from './slices';
+import { hasDate } from './timestamps';
 
 // Where two fit equally well, the earlier wins.
 const FORMATS: readonly FormatFor[] = [
@@ -51,8 +52,11 @@ function fitOf(format: Format, sample: readonly Line[]): number {
   );
   const headings = cues.filter(cue => cue?.kind === 'heading');
   if (!headings.some(heading => heading.certain) && !takeTurns(headings)) return 0;
-  // A chat may quote a longer one from another app. The outer one is the one that opens the paste.
-  return headings.length + (cues[0] ? sample.length : 0);
+  // A chat may quote a longer one from another app, and the outer one opens the paste. A lone
+  // heading with no date does not count, as it may be the tail of a message that was cut.
+  const opening = sample.find(line => line.text)?.text ?? '';
+  const isOuter = cues[0] && (headings.length > 1 || hasDate(opening));
+  return headings.length + (isOuter ? sample.length : 0);
 }
 
 /** People speak more than once, which the entries of a timetable do not. */

@@ -47,11 +47,15 @@ export function isClockTime(text: string): boolean {
   return stampKind(text) === 'time' && count(withPlainDigits(text), WORD) <= 2;
 }
 
+export function hasDate(text: string): boolean {
+  return HAS_DATE.test(withPlainDigits(text));
+}
+
 /** A date with its year, and perhaps its weekday. */
 export function isDate(text: string): boolean {
   if (text.length > LONGEST_STAMP) return false;
   const date = withPlainDigits(text);
-  return HAS_DATE.test(date) && count(date, WORD) <= 4 && !CLOCK.test(date) && !/["?!]/.test(date);
+  return hasDate(date) && count(date, WORD) <= 4 && !CLOCK.test(date) && !/["?!]/.test(date);
 }
 
 /** The numbers and separators of a stamp, which are the same throughout one export. */
