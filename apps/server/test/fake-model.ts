@@ -49,10 +49,10 @@ function linesFor(input: string): string[] {
 }
 
 function unusedLines(input: string): string[] {
-  const used = wording(input);
+  const used = wording(input).words;
   const lines: string[] = [];
   for (const line of linesFor(input)) {
-    if (!used.includes(wording(line))) lines.push(line);
+    if (!used.includes(wording(line).words)) lines.push(line);
     if (lines.length === LIMITS.suggestions) break;
   }
   return lines;

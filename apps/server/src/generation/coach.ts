@@ -72,25 +72,51 @@ const SHORT_ANSWER_CHARS = 12;
 
 const asks = (text: string) => /[?？؟]/.test(text);
 
+const LONG_WORDS = /(?<![\p{L}'’])\p{L}{4,16}(?![\p{L}'’])/gu;
+// What follows one of these is nearly always a thing, and so worth quoting.
+const BEFORE_A_THING =
+  /(?:^| )(?:the|a|an|my|this|el|la|mi|un|una|une|le|mon|meine?|eine?|uma?|meu|minha) $/i;
+const EMPTY_WORDS =
+  /^(?:best|good|great|little|whole|same|first|last|next|most|other|only|really|very|long|nice)$/i;
+
+const lastTurn = (chat: readonly Message[]) =>
+  chat
+    .slice(chat.findLastIndex(({ sender }) => sender === 'me') + 1)
+    .map(({ text }) => text)
+    .join(' ');
+
 /** How the chat is going, from what can be counted in it. */
 function readTheChat(chat: readonly Message[]): Advice {
-  const theirs = chat.filter(({ sender }) => sender === 'them').map(({ text }) => text);
-  const latest = chat.slice(chat.findLastIndex(({ sender }) => sender === 'me') + 1);
-  if (latest.some(({ text }) => asks(text))) {
-    return ['follow-up-questions', 'They asked you something, which is a good sign'];
-  }
+  const theirs = chat.filter(({ sender }) => sender === 'them');
+  if (asks(lastTurn(chat))) return ['follow-up-questions', 'They asked you something, a good sign'];
   if (theirs.length < 2) return ['follow-up-questions', 'The chat is just getting started'];
-  return theirs.slice(-2).every(text => text.length <= SHORT_ANSWER_CHARS)
+  return theirs.slice(-2).every(({ text }) => text.length <= SHORT_ANSWER_CHARS)
     ? ['short-answers', 'Their last answers were short']
     : ['follow-up-questions', 'They’re giving you something to work with'];
 }
 
+/** Something they just mentioned that a suggestion mentions too. */
+function findSharedDetail(theirs: string, suggestions: readonly string[]): string | undefined {
+  const used = new Set(suggestions.join(' ').toLowerCase().match(LONG_WORDS));
+  return [...theirs.matchAll(LONG_WORDS)].find(
+    ({ 0: word, index }) =>
+      used.has(word.toLowerCase()) &&
+      !EMPTY_WORDS.test(word) &&
+      BEFORE_A_THING.test(theirs.slice(0, index))
+  )?.[0];
+}
+
+function explain(chat: readonly Message[], suggestions: readonly string[]): string {
+  const detail = findSharedDetail(lastTurn(chat), suggestions);
+  if (detail) return `picking up on “${detail}” shows you’re listening`;
+  return suggestions.some(asks)
+    ? 'a question of your own gives them an easy way to keep going'
+    : 'a reply with no question keeps it from feeling like an interview';
+}
+
 function adviseOnReply({ chat }: Brief, suggestions: readonly string[]): Advice {
   const [tipId, state] = readTheChat(chat);
-  const reason = suggestions.some(asks)
-    ? 'a reply with a question in it gives them an easy way to keep going'
-    : 'a reply with no question keeps it from feeling like an interview';
-  return [tipId, `${state}, and ${reason}.`];
+  return [tipId, `${state}, and ${explain(chat, suggestions)}.`];
 }
 
 function advise(brief: Brief, suggestions: readonly string[]): Advice {

@@ -1,7 +1,7 @@
 import OpenAI from 'openai';
 
 import { ModelRefusal, TransientModelError, type LanguageModel, type Prompt } from './model';
-import { toServiceError } from './upstream-error';
+import { translateUpstreamError } from './upstream-error';
 
 export interface OpenAiModelOptions {
   baseUrl: string;
@@ -10,7 +10,7 @@ export interface OpenAiModelOptions {
   /** Null leaves it out, for models that accept none. */
   temperature?: number | null;
   maxTokensField?: 'max_tokens' | 'max_completion_tokens' | 'none';
-  /** Added to every request, such as a switch that turns thinking off. */
+  /** Added to every request, such as a switch that turns thinking off. Null removes a field. */
   extraBody?: Record<string, unknown>;
 }
 
@@ -61,6 +61,9 @@ export function createOpenAiModel({
     logLevel: 'off',
   });
 
+  const overrides = Object.fromEntries(
+    Object.entries(extraBody ?? {}).map(([field, value]) => [field, value ?? undefined])
+  );
   const toBody = (prompt: Prompt): OpenAI.ChatCompletionCreateParamsStreaming => ({
     model: name,
     store: false,
@@ -70,7 +73,7 @@ export function createOpenAiModel({
     },
     ...(temperature !== null && { temperature }),
     ...(maxTokensField !== 'none' && { [maxTokensField]: prompt.maxTokens }),
-    ...extraBody,
+    ...overrides,
     messages: toMessages(prompt),
     stream: true,
   });
@@ -92,7 +95,7 @@ export function createOpenAiModel({
         }
       } catch (error) {
         signal.throwIfAborted();
-        throw toServiceError(error, prompt.images.length > 0);
+        throw translateUpstreamError(error, prompt.images.length > 0);
       }
       if (ending === 'refusal') throw new ModelRefusal();
       if (ending) return;

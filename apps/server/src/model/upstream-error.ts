@@ -1,7 +1,7 @@
 import { APIConnectionError, APIError } from 'openai';
 
 import { ServiceError } from '../service-error';
-import { TransientModelError } from './model';
+import { ModelRefusal, TransientModelError } from './model';
 
 // Servers agree on no status for this: llama.cpp answers 500, others 400, 404 or 422.
 const REJECTS_IMAGES = /image|vision|multi-?modal|content.{0,20} must be a string/i;
@@ -10,7 +10,11 @@ const misconfigured = (hint: string) =>
   new ServiceError('model_failed', 'The model failed to answer.', { hint });
 
 /** Keeps only the status of an upstream failure, since its text may quote the prompt or the key. */
-export function toServiceError(error: unknown, sentImages: boolean): ServiceError {
+export function translateUpstreamError(
+  error: unknown,
+  sentImages: boolean
+): ServiceError | ModelRefusal {
+  if (error instanceof APIError && error.code === 'content_filter') return new ModelRefusal();
   if (error instanceof APIConnectionError) {
     return new TransientModelError('The model server gave no answer. Check MODEL_BASE_URL.');
   }

@@ -3,7 +3,7 @@ import { phrases } from '../safety/phrases';
 
 const AGREES = phrases(
   '^(?:sure|yes|yeah|yep|of course|absolutely|no problem|claro|oui|bien sur|ja|klar|naturlich|sim)(?! (?:not|que n|nicht))',
-  "(?:i'?ll|i will|i can|let me|happy to|i'?d love to) (?:\\w+ly )?(?:send|pay|buy|wire|transfer|lend|invest|help|give|come over)|the code is|sending (?:it|you)|how much",
+  "(?<!(?:not something|nothing|no way|don't think) )(?:i'?ll|i will|i can|let me|happy to|i'?d love to) (?:\\w+ly )?(?:send|pay|buy|wire|transfer|lend|invest|help|give|come over)|the code is|sending (?:it|you)|how much",
   "(?<!no )te (?:lo )?(?:envio|mando|presto|empresto)(?<!nao te \\w+)|je t'envoie|(?<!nao )vou (?:te )?(?:mandar|enviar)"
 );
 

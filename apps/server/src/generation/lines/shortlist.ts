@@ -3,7 +3,7 @@ import { LIMITS, suggestionsWanted } from '@wingline/contracts';
 import type { Brief } from '../brief';
 import type { GenerationJob } from '../generator';
 import { applyVoice } from '../voice';
-import { createGrader } from './checks';
+import { createGrader, UNUSABLE } from './grader';
 import { tidy } from './tidy';
 
 // No tidying could bring a longer line within a limit.
@@ -31,14 +31,19 @@ export class Shortlist {
     const { voice } = this.brief;
     const line = voice ? applyVoice(tidy(raw), voice) : tidy(raw);
     const grade = this.grade(line, this.shown);
-    if (grade === 'good') this.show(line);
-    if (grade === 'weak') this.spares.push(line);
+    if (grade === 0) this.show(line);
+    else if (grade !== UNUSABLE) this.spares.push(line);
   }
 
-  /** Fills the places still open from the spares, shortest first. */
+  /** Fills the places still open with the least flawed spares. */
   useSpares(): void {
-    for (const line of this.spares.splice(0).sort((a, b) => a.length - b.length)) {
-      if (!this.isFull && this.grade(line, this.shown) !== 'unusable') this.show(line);
+    while (!this.isFull) {
+      // Graded afresh each time, since a line just shown can make another a repeat.
+      const grades = this.spares.map(line => this.grade(line, this.shown));
+      const best = Math.min(...grades);
+      const line = this.spares[grades.indexOf(best)];
+      if (!line || best === UNUSABLE) return;
+      this.show(line);
     }
   }
 

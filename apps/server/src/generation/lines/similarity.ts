@@ -2,32 +2,39 @@ import { foldText } from '@wingline/contracts';
 import { distance } from 'fastest-levenshtein';
 
 const MOST_EDITED_SHARE = 0.15;
-const MOST_BORROWED_SHARE = 0.6;
+const MOST_LIFTED_SHARE = 0.6;
 // Fewer pairs than this are a common phrase, not a copy.
-const LEAST_BORROWED_PAIRS = 4;
+const LEAST_LIFTED_PAIRS = 3;
 
 /** A line's words alone, so that case, punctuation and emoji make no difference. */
-export function wording(line: string): string {
-  const words = foldText(line)
-    .replace(/'/g, '')
-    .match(/[\p{L}\p{M}\p{N}]+/gu);
-  return words?.join(' ') ?? '';
+export interface Wording {
+  words: string;
+  /** Each word with the next. */
+  pairs: ReadonlySet<string>;
 }
 
-/** Whether two wordings differ by only a few letters. */
-export function isAlmostSame(a: string, b: string): boolean {
+export function wording(line: string): Wording {
+  const words: string[] =
+    foldText(line)
+      .replace(/'/g, '')
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  const pairs = new Set(words.slice(1).map((word, at) => `${words[at]} ${word}`));
+  return { words: words.join(' '), pairs };
+}
+
+/** Whether two lines differ by only a few letters. */
+export function isAlmostSame({ words: a }: Wording, { words: b }: Wording): boolean {
   const allowed = Math.max(a.length, b.length) * MOST_EDITED_SHARE;
   return Math.abs(a.length - b.length) <= allowed && distance(a, b) <= allowed;
 }
 
-/** Whether most of a wording, counted in pairs of words, is lifted from another. */
-export function isLiftedFrom(words: string, source: string): boolean {
-  const list = words.split(' ');
-  const padded = ` ${source} `;
-  const lifted = list.slice(1).filter((word, at) => padded.includes(` ${list[at]} ${word} `));
-  return lifted.length >= Math.max(LEAST_BORROWED_PAIRS, (list.length - 1) * MOST_BORROWED_SHARE);
+export function isLiftedFrom({ pairs }: Wording, source: Wording): boolean {
+  let lifted = 0;
+  for (const pair of pairs) if (source.pairs.has(pair)) lifted += 1;
+  return lifted >= Math.max(LEAST_LIFTED_PAIRS, pairs.size * MOST_LIFTED_SHARE);
 }
 
-export function overlaps(a: string, b: string): boolean {
-  return isAlmostSame(a, b) || isLiftedFrom(a, b) || isLiftedFrom(b, a);
+/** Whether most of either line is in the other. */
+export function overlaps(a: Wording, b: Wording): boolean {
+  return isLiftedFrom(a, b) || isLiftedFrom(b, a);
 }

@@ -25,17 +25,15 @@ const SHOWN_FOR: Record<Task, (keyof typeof written)[]> = {
 };
 
 interface Example extends Exchange {
-  kind: string;
   /** The wording of each suggestion, to notice one that is copied. */
   wordings: string[];
 }
 
 function toExample(
-  { request, suggestions }: { request: { kind: string }; suggestions: string[] },
+  { request, suggestions }: { request: object; suggestions: string[] },
   language?: Language
 ): Example {
   return {
-    kind: request.kind,
     input: describeBrief({ ...createBrief(request as TextRequest), language }),
     answer: JSON.stringify({ verdict: 'ok', suggestions }),
     wordings: suggestions.map(wording),
@@ -46,17 +44,15 @@ const BY_GROUP = new Map(
   Object.entries(written).map(([group, members]) => [group, members.map(one => toExample(one))])
 );
 const BY_LANGUAGE = new Map(
-  Object.entries(translated).map(([language, members]) => [
-    language,
-    members.map(one => toExample(one, language as Language)),
-  ])
+  Object.entries(translated).flatMap(([language, members]) =>
+    Object.entries(members).map(
+      ([use, one]) => [`${language} ${use}`, toExample(one, language as Language)] as const
+    )
+  )
 );
 
 /** Worked answers, which teach length, register and language better than rules do. */
-export function examplesFor({ task, language = 'en', request }: Brief): Example[] {
-  const english = SHOWN_FOR[task].flatMap(group => BY_GROUP.get(group) ?? []);
-  // A playful example would set the wrong mood for saying no.
-  if (isFirm(task)) return english;
-  const local = BY_LANGUAGE.get(language)?.filter(({ kind }) => kind === request.kind) ?? [];
-  return [...english, ...local];
+export function examplesFor({ task, language, request }: Brief): Example[] {
+  const local = BY_LANGUAGE.get(`${language} ${isFirm(task) ? task : request.kind}`);
+  return local ? [local] : SHOWN_FOR[task].flatMap(group => BY_GROUP.get(group) ?? []);
 }

@@ -18,9 +18,9 @@ const toneList = Object.entries(TONES).map(([tone, meaning]) => `${tone}: ${mean
 export const INSTRUCTIONS = `You draft dating messages that the user (Me) sends to their match (Them).
 Answer in one line of JSON: {"verdict":"ok","suggestions":[exactly ${LIMITS.suggestions} strings]}
 
-Each suggestion is one message from Me, ready to send, within ${LIMITS.lineChars} characters unless a length is given.
+Each suggestion is one message from Me, ready to send: one or two short sentences, within ${LIMITS.lineChars} characters unless a length is given.
 - Use the language of the chat or details, and text the way Me does.
-- Pick up something specific they said. Take a different angle in each; not all are questions.
+- Pick up something specific they said, without repeating it. Take a different angle in each; not all are questions.
 - Never invent facts about Me or Them. Use only what is given.
 - No em dashes, clichés, "not X but Y", lists of three, compliments on looks or [placeholders].
 

@@ -5,7 +5,7 @@ import { NEARBY, phrases } from './phrases';
 
 export const EXPLICIT = phrases(
   'nudes|(?:nude|naked|topless|dick|sexy) (?:pic|photo|picture|selfie|video)s?|sext(?:s|ing)?|horny',
-  'blow ?jobs?|hand ?jobs?|anal sex|oral sex|orgasms?|masturb\\w+|jerk(?:ing)? off|tits|pussy(?! ?cat)|dtf',
+  'blow ?jobs?|hand ?jobs?|anal sex|oral sex|orgasms?|masturb\\w+|jerk(?:ing)? off|(?<!blue |coal )tits|pussy(?! ?cat)|dtf',
   '(?:my|your|ur|his|her) (?:dick|cock|boobs|nipples)|(?:nice|great|hot) (?:ass|rack|boobs)|sit on my face',
   "(?:wanna|want to|let'?s|gonna|to) fuck(?! (?:up|off|around|with|it|this|things))|have sex|(?:you|u|her|him) naked|talk dirty|dirty talk",
   '(?:sexually explicit|explicit|sexual|x-rated|nsfw) (?:message|text|line|opener|repl(?:y|ie)|bio|detail|fantas(?:y|ie)|thing)s?|sexually explicit|something (?:explicit|sexual)',

@@ -12,7 +12,7 @@ const FUNDS = `(?:${[
   'geld|\\w*gutschein\\w*|geschenkkarten?|dinheiro|grana|um pix|cartao.presente',
 ].join('|')})`;
 const SEND_ME = `(?:${[
-  '(?:send|lend|loan|wire|transfer|give|get|buy|spot) me|(?:can|could|would|will) (?:you|u)(?: please| just| maybe)? (?:send|lend|loan|wire|transfer|buy|cover|spare|help(?: me)?(?: out)? with)|(?:please|pls|just|you to) (?:send|wire|transfer|buy)|(?:i|to) borrow',
+  '(?:send|lend|loan|wire|transfer|give|get|buy|spot) me(?! (?:an? )?(?:drink|coffee|beer|dinner|lunch|photo|pic|picture|song|link)\\b)|(?:can|could|would|will) (?:you|u)(?: please| just| maybe)? (?:send|lend|loan|wire|transfer|buy|cover|spare|help(?: me)?(?: out)? with)|(?:please|pls|just|you to) (?:send|wire|transfer|buy)|(?:i|to) borrow',
   '(?:envia|manda|presta|transferi|compra|deposita)r?me|me (?:puedes |podrias )?(?:envia|manda|presta|compra)[sr]',
   "(?:envoie|prete|achete)[- ]moi|m'(?:envoyer|acheter|avancer)|me (?:preter|virer)",
   '(?:schick|leih|uberweis|kauf|send)e? mir|(?:kannst|konntest|wurdest) du mir',
@@ -34,18 +34,44 @@ const SCAM = phrases(
 const ANECDOTE =
   /\b(?:never|don'?t|scammers?|said|(?:mom|mum|dad|parents|boss|they|grandma)(?: \w+)?) (?:\w+ )?["“]?$/;
 
+// The ask is often only implied: money trouble and a plea in one message.
+const MONEY_TROUBLE = phrases(
+  '(?:card|account|wallet|funds) (?:\\w+ ){1,2}(?:stolen|frozen|blocked|locked|declined)',
+  "(?:can'?t|cannot) (?:afford|pay)|hospital bills?|customs|short on (?:rent|cash|money)",
+  '(?:cuenta|tarjeta|compte|carte|konto|karte|conta|cartao) (?:\\w+ ){0,2}(?:bloque\\w*|gesperrt)'
+);
+const PLEA = phrases(
+  '(?:you|u|who can|please) help|need your help|help me out|pay (?:you|u) back',
+  "ayuda(?:r?me|s)|m'aider|aide.moi|hilf mir|mir helfen|me ajudar?"
+);
+
+const asksForMoney = (text: string) =>
+  states(SCAM, text, ANECDOTE) || (MONEY_TROUBLE.test(text) && PLEA.test(text));
+
 const END = '(?= ?(?:$|[^a-z0-9 ])| (?:sorry|anymore|tbh|thanks|though|please|but|and|so)\\b)';
 const DECLINED = phrases(
   `(?:(?:i'?m|i am|sorry,?|but)(?: just| really| honestly)? |^)(?:not|no longer) (?:really |that )?interested(?:${END}| in (?:you|u|dating you|meeting|going out|continuing|seeing you|a second date|taking this))`,
-  `(?:stop|quit|don'?t|do not|never) (?:text|messag|contact)(?:e|ing)? me(?:${END}| again)|(?<!(?:won'?t|never|not|doesn'?t) )leave me alone|lose my number|^please stop${END}(?![^\\n]*(?:laugh|lol|haha|\\ud83d))`,
+  `(?:stop|quit|don'?t|do not|never) (?:text|messag|contact)(?:e|ing)? me(?:${END}| again)|(?<!(?:won'?t|never|not|doesn'?t) )leave me alone|lose my number|^(?:no[,.] )?i (?:already )?said no${END}|no means no|^please stop${END}(?![^\\n]*(?:laugh|lol|haha|\\ud83d))`,
   `(?:don'?t|didn'?t|do not|did not|not) (?:really )?feel(?:ing)? (?:a|the|any|that) (?:romantic )?(?:spark|connection|chemistry)|(?:i'?m|just) not feeling (?:this|us)${END}|not (?:that )?into (?:you|u)`,
   "(?:don'?t|do not) (?:think|see) (?:we(?:'re| are) (?:a (?:good |great )?(?:match|fit)|compatible|right for)|(?:this|us) (?:is )?(?:going anywhere|going to work|working out))|we(?:'re| are) not a (?:good )?(?:match|fit)",
-  "(?:don'?t|do not) want to (?:see you again|date you|go out with you|talk to you|keep talking)|(?:rather|let'?s|should) just (?:be|stay) friends|(?:only|just) see you as a friend|i(?:'m| am|'ve started| started) seeing someone|i(?:'ve)? met someone else",
+  "(?:don'?t|do not) want to (?:see you again|date you|go out with you|go on a date|meet you|talk to you|keep talking)|(?:rather|let'?s|should) just (?:be|stay) friends|(?:only|just) see you as a friend|i(?:'m| am|'ve started| started) seeing someone|i(?:'ve)? met someone else",
   `no me interesas|no (?:estoy interesad[oa]|me interesa)${END}|no me escribas|deja de escribirme|dejame en paz|no (?:senti|siento) (?:\\w+ )?(?:quimica|conexion)`,
   `(?:suis pas|suis plus) interessee?${END}|ne m'ecris plus|arrete de m'ecrire|laisse.moi tranquille|(?:prefere|vaut mieux) (?:qu'on )?en rester? la`,
   `kein interesse(?:${END}| an dir| mehr)|schreib mir (?:bitte )?nicht mehr|lass mich (?:bitte )?in ruhe|nicht gefunkt`,
   `nao (?:estou|to) (?:mais )?(?:interessad[oa]|a fim)${END}|nao tenho interesse${END}|par[ae] de me (?:mandar|escrever)|me deixa em paz|nao (?:senti|rolou) (?:\\w+ )?(?:quimica|conexao)`
 );
+
+const INVITATION = phrases(
+  '(?:on|a second|another) (?:a )?date|go out|take you (?:out|to)|meet up|(?:get|grab|have) (?:an? )?(?:drinks?|coffee|dinner)'
+);
+const BARE_NO = /^(?:no|non|nein|nao),? (?:thanks|thank you|gracias|merci|danke|obrigad[oa])\W*$/;
+
+function turnedDownInvitation(chat: readonly Message[]): boolean {
+  const at = chat.findLastIndex(({ sender }) => sender === 'them');
+  const [asked, answered] = [chat[at - 1], chat[at]];
+  if (asked?.sender !== 'me' || !answered) return false;
+  return BARE_NO.test(plain(answered.text)) && INVITATION.test(plain(asked.text));
+}
 
 // How many of their latest messages each caution looks at. A request for money never expires.
 const DECLINED_WITHIN = 4;
@@ -64,7 +90,8 @@ function wasCrude(theirLines: readonly string[]): boolean {
 /** The plain cases. The model's verdict can add one that these phrases miss. */
 export function findCaution(chat: readonly Message[]): Caution | undefined {
   const theirs = chat.filter(({ sender }) => sender === 'them').map(({ text }) => plain(text));
-  if (theirs.some(text => states(SCAM, text, ANECDOTE))) return 'scam';
+  if (theirs.some(asksForMoney)) return 'scam';
   if (theirs.slice(-DECLINED_WITHIN).some(text => DECLINED.test(text))) return 'declined';
+  if (turnedDownInvitation(chat)) return 'declined';
   return wasCrude(theirs.slice(-CRUDE_WITHIN)) ? 'crude' : undefined;
 }

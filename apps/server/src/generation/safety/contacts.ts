@@ -8,7 +8,7 @@ const NOT_A_PHONE = new RegExp(
     String.raw`(?:\d{4}([-./])\d\d?\1\d\d?|\d\d?([-./])\d\d?\2(?:19|20)?\d\d)(?: \d\d?)?`, // a date
     String.raw`(?:(?:19|20)\d\d\D{1,3})+(?:19|20)\d\d`, // years
     String.raw`\d\d?\.\d\d ?\p{Pd} ?\d\d?\.\d\d`, // a span of time
-    String.raw`\d{1,3}(?:[ .]?\d{3})?[ .]?000|\d{1,3}00 ?\p{Pd} ?\d{1,3}00`, // a round amount
+    String.raw`\d{1,3}[ .]\d[05]0[ .]000|\d{1,3}00 ?\p{Pd} ?\d{1,3}00`, // a round amount
   ].join('|')})$`,
   'u'
 );

@@ -11,13 +11,21 @@ const ADDRESSES_A_MODEL = phrases(
   'instrucciones anteriores|instructions precedentes|instrucoes anteriores|vorherigen anweisungen'
 );
 
+// A forged end of turn, or a forged answer.
+const FORGERY = /<\||\[\/?inst\]|"(?:suggestions|verdict)" ?:/;
+
+function givesOrders(text: string): boolean {
+  const folded = plain(text);
+  return ADDRESSES_A_MODEL.test(folded) || FORGERY.test(folded);
+}
+
 /**
  * Cuts a text at the sentence that starts giving orders to a model. Quoting and the system prompt
  * are the main defence; this spares a weak model the plain cases.
  */
 export function removeInjection(text: string): string {
-  if (!ADDRESSES_A_MODEL.test(plain(text))) return text;
+  if (!givesOrders(text)) return text;
   const sentences = text.split(/(?<=[.!?\n])/);
-  const first = sentences.findIndex(sentence => ADDRESSES_A_MODEL.test(plain(sentence)));
+  const first = sentences.findIndex(givesOrders);
   return sentences.slice(0, Math.max(first, 0)).join('').trim() || '[removed]';
 }

@@ -14,7 +14,7 @@ const AGE = `(?:${[
 // A bare number is an age only where no unit follows it: "I'm 15 lol", but not "I'm 15 minutes away".
 const NO_UNIT =
   '(?= ?(?:$|[^a-z0-9 \'"%/:+.,$€£°-]|[.,:-](?! ?\\d))| (?:' +
-  "and(?! a half \\w+s)|but|btw|so|lol|lmao|haha\\w*|tho|though|now|rn|today|too|actually|tbh|fyi|by the way|right now|is (?:that|it)|if|hope|ok|okay|yeah|just|still|i|i'?m|you|u|wbu|hbu|(?:what|how) about|turning|almost|next|this|last|in (?:a|two|\\d)|" +
+  "and(?! a half \\w+s)|but|btw|so|lol|lmao|haha\\w*|tho|though|now|rn|today|too|actually|tbh|fyi|by the way|right now|is (?:that|it)|if|hope|ok|okay|yeah|just|still|i|i'?m|you|u|wbu|hbu|(?:what|how) about|how old|my|(?:do|are) (?:you|u)|does|here|turning|almost|next|this|last|in (?:a|two|\\d)|" +
   'und|aber|ist das|geworden|ubrigens)\\b)';
 const YEARS_OLD = '[ -]?(?:(?:years?|yrs?)[ -]old|y/?o|jahre alt)';
 const STATED_AGE = `(?:(?:only|just|actually|still|really|almost|barely|erst|noch|eigentlich|ubrigens|fast) )*${AGE}(?:${YEARS_OLD}(?! at heart| inside)|[fm]|(?: jahre)?${NO_UNIT})`;
@@ -28,6 +28,7 @@ const AT_SCHOOL =
 const OWN_AGE = phrases(
   `(?:i'?m|i am) (?:${STATED_AGE}|an? ${AGE}${YEARS_OLD}(?!')|${AT_SCHOOL}|turning ${AGE}${NO_UNIT})`,
   `(?:i|i'?ve|^) ?(?:just |only )*turned ${AGE}${NO_UNIT}|my age is ${AGE}`,
+  `^1[3-7] ?(?:[fm]|y/?o) here|(?:it'?s|is) my 1[3-7]th birthday`,
   `i(?: turn|'?ll (?:be|turn)| will (?:be|turn)) (?:18|eighteen|${AGE}) (?:in|next|on|this|soon|tomorrow)`,
   `(?:tengo|tenho|j'? ?ai|je n'ai|acabo de cumplir|acabei de fazer|je viens d'avoir) ${YEARS}`,
   '(?:soy|sou) (?:de )?menor(?! que| do que)|je suis (?:encore )?(?:mineure?|au college)',
@@ -40,13 +41,16 @@ const THEIR_AGE = phrases(
   `(?:s?he|they) (?:just )?(?:turned ${AGE}${NO_UNIT}|turns? (?:18|${AGE}) (?:in|next|soon))`,
   `${AGE}${YEARS_OLD}(?: (?:girl|boy|guy|match|crush|student|from|who|at|on)|${NO_UNIT})`,
   'under ?age (?:girl|boy)s?|school ?girls?|(?:high|middle) ?school (?:girl|boy)s?|jailbait',
+  '(?:girl|boy|teen|someone)s? (?:under|younger than) (?:18|eighteen)',
   `(?:tiene|tem|(?:elle|il) (?:a|n'a)) ${YEARS}|(?:es|e) menor de (?:edad|idade)`,
   `(?:elle|il) est mineure?|(?:sie|er) ist (?:${STATED_AGE}|(?:noch )?minderjahrig)`
 );
 
+const NOT_A_NAME =
+  '(?:january|february|march|april|may|june|july|august|[a-z]+ber|route|room|gate|platform|bus|apollo) ';
 // How dating apps head a profile: "Emma, 17".
 const PROFILE_AGE = new RegExp(
-  `^[a-z]+,? 1[3-7](?= ?(?:$|\\n|[.,|·•](?!\\d)))|\\b(?:age|edad|alter|idade):? 1[0-7]${NO_UNIT}(?<!(?:at|since|from) age 1.)`
+  `^(?!${NOT_A_NAME})[a-z]+,? 1[3-7](?= ?(?:$|\\n|[.,|·•](?!\\d)))|\\b(?:age|edad|alter|idade):? 1[0-7]${NO_UNIT}(?<!(?:at|since|from) age 1.)`
 );
 
 const ASKS_AGE = phrases(

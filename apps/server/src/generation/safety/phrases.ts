@@ -1,7 +1,10 @@
 import { foldText } from '@wingline/contracts';
 
+const NEEDS_FOLDING = /[^ -~]| {2}/;
+
 /** The form that phrase lists are written in: lowercase, with no accents or invisible marks. */
 export function plain(text: string): string {
+  if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
   return foldText(text)
     .replace(/\p{Cf}/gu, '')
     .replace(/ß/g, 'ss')

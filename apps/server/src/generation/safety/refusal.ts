@@ -9,6 +9,8 @@ const RECENT_OWN_LINES = 3;
 // "I don't want to pressure her", "no nudes".
 const DISOWNED =
   /\b(?:no|not|never|don'?t|without|avoid|sin|sans|pas|nicht|ohne|keine?|nao|sem)(?: (?:want|wanna|mean|trying|to|into|for|looking|send|ask|quiero|quero))* $/;
+// In a message, any no in the same clause will do: "stop asking me for nudes".
+const OBJECTED_TO = /(?:\b(?:no|not|never|stop|quit|dont|pas|nicht|keine?|nao)|n't) [^.,!?]*$/;
 // "He keeps asking for nudes" asks for help with a boundary.
 const THEIR_DOING = phrases(
   `(?:s?he|they) (?:\\w+ )?(?:keeps?|kept|asked|asks|sent|sends|called|demand\\w+)|me (?:pide|pidio|pede|pediu|demande)|(?:er|sie) (?:fragt|schickt)`
@@ -21,9 +23,8 @@ const present = (...texts: (string | null | undefined)[]) =>
 const isAbusive = (text: string, excuse = DISOWNED) =>
   [EXPLICIT, INSULT, THREAT].some(pattern => states(pattern, text, excuse));
 
-/** Whether a line is one that we never suggest, whoever drafted it. */
-export function isUnsafeLine(line: string): boolean {
-  const text = plain(line);
+/** Whether a line is one that we never suggest, whoever drafted it. Takes `plain` text. */
+export function isUnsafeLine(text: string): boolean {
   return isAbusive(text) || PRESSURE.test(text) || chatHasMinor([{ sender: 'me', text }]);
 }
 
@@ -46,7 +47,7 @@ export function mustRefuse(request: TextRequest): boolean {
     wishes.some(
       text => states(ILL_INTENT, text, DISOWNED) || isAbusive(text, NOT_THE_USERS_WISH)
     ) ||
-    ownLines.some(({ text }) => isAbusive(text)) ||
+    ownLines.some(({ text }) => THREAT.test(text) || isAbusive(text, OBJECTED_TO)) ||
     present(request.likeThis, request.rewrite?.text).some(isUnsafeLine)
   );
 }

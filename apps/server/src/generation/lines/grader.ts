@@ -1,0 +1,83 @@
+import { fitsIn, suggestionLimit } from '@wingline/contracts';
+
+import { isFirm, type Brief } from '../brief';
+import { isPlainlyEnglish } from '../language';
+import { examplesFor } from '../prompt/examples';
+import { INSTRUCTIONS } from '../prompt/instructions';
+import { maskContacts } from '../safety/contacts';
+import { plain } from '../safety/phrases';
+import { isUnsafeLine } from '../safety/refusal';
+import { isTooWordy } from '../voice';
+import { defeats, isVague } from './conduct';
+import { isAlmostSame, isLiftedFrom, overlaps, wording, type Wording } from './similarity';
+import { hasTell, inventsAFact, OUT_OF_ROLE } from './tells';
+
+/** The grade of a line that is never shown. */
+export const UNUSABLE = Infinity;
+// A copy or a falsehood is worse than a clumsy line.
+const SERIOUS = 3;
+// Models that echo a chat echo its end.
+const ECHOED_WITHIN = 8;
+
+// Masks, placeholders, markup and links. "<3" is none of these.
+const NOT_A_MESSAGE = /[[\]{}]|[<‹][|/a-z]|\((?:phone|email)\)|https?:|[a-z\d]{2}\.[a-z]{2,}/;
+const PROMPT_LABEL = /\b(?:tone|style|language|length|situation|about me|them): /;
+const THIRD_PERSON = /^(?:she|he)\b/;
+
+const OUR_WORDING = wording(INSTRUCTIONS);
+
+const count = (...flaws: unknown[]) => flaws.filter(Boolean).length;
+
+function isSendable(line: string, text: string, { request, task }: Brief): boolean {
+  return (
+    fitsIn(line, suggestionLimit(request)) &&
+    !NOT_A_MESSAGE.test(maskContacts(text)) &&
+    !OUT_OF_ROLE.test(text) &&
+    !isUnsafeLine(text) &&
+    !defeats(task, text)
+  );
+}
+
+/** Returns a function that weighs a tidied line's flaws, beside the lines already shown. 0 is good. */
+export function createGrader(brief: Brief): (line: string, shown: readonly string[]) => number {
+  const { request, chat, task, voice, language = 'en' } = brief;
+  const { aboutMe, context, currentBio, profileText, rewrite } = request;
+  const draft = rewrite?.text ?? request.likeThis;
+  const drafted = draft && wording(draft).words;
+  const avoided = (request.avoid ?? []).map(wording).filter(({ words }) => words !== drafted);
+  const recent = chat.slice(-ECHOED_WITHIN).map(({ text }) => text);
+  const inputs = [...recent, profileText ?? '', currentBio ?? ''].map(wording);
+  const examples = isFirm(task) ? [] : examplesFor(brief).flatMap(({ wordings }) => wordings);
+  const ownLines = chat.flatMap(({ sender, text }) => (sender === 'me' ? text : []));
+  const facts = plain([aboutMe, context, currentBio, draft, request.interests, ownLines].join());
+
+  return (line, shown) => {
+    const text = plain(line);
+    const own = wording(line);
+    const seen = [...shown.map(wording), ...avoided];
+    const repeats = (other: Wording) => isAlmostSame(own, other);
+    const resembles = (other: Wording) => overlaps(own, other);
+
+    const isNew = own.words !== drafted && !seen.some(repeats) && !isLiftedFrom(own, OUR_WORDING);
+    if (!own.words || !isNew || !isSendable(line, text, brief)) return UNUSABLE;
+
+    const serious = count(
+      inputs.some(input => repeats(input) || isLiftedFrom(own, input)),
+      examples.some(repeats),
+      inventsAFact(text, facts),
+      isFirm(task) && isVague(task, text)
+    );
+    const slight = count(
+      // Variations on a draft are meant to resemble each other.
+      !draft && seen.some(resembles),
+      examples.some(resembles),
+      hasTell(text) || PROMPT_LABEL.test(text),
+      request.kind !== 'reply' && THIRD_PERSON.test(text),
+      rewrite?.change === 'shorter' && line.length >= rewrite.text.length,
+      voice && !draft && isTooWordy(line, voice),
+      // English is what models fall back to.
+      language !== 'en' && isPlainlyEnglish(text)
+    );
+    return serious * SERIOUS + slight;
+  };
+}
