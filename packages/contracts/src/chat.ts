@@ -1,9 +1,14 @@
 import { LIMITS } from './limits';
-import { countCharacters, takeCharacters } from './text';
+import { countCharacters, fitsIn, isBlank, takeCharacters } from './text';
 import type { Message } from './vocabulary';
 
 export function countChatCharacters(messages: readonly { text: string }[]): number {
   return messages.reduce((total, message) => total + countCharacters(message.text), 0);
+}
+
+export function chatFits(messages: readonly { text: string }[]): boolean {
+  const lineBreaks = Math.max(0, messages.length - 1);
+  return fitsIn(messages.map(({ text }) => text).join('\n'), LIMITS.chatChars + lineBreaks);
 }
 
 /** Splits a long message into rows within the limit, between words where there are any. */
@@ -18,7 +23,7 @@ export function splitLongText(text: string): string[] {
     rows.push(rest.slice(0, end).trimEnd());
     rest = rest.slice(end).trimStart();
   }
-  return rows;
+  return rows.filter(row => !isBlank(row));
 }
 
 export interface FittedChat<Row> {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { countChatCharacters } from './chat';
+import { chatFits } from './chat';
 import { LIMITS } from './limits';
-import { fitsIn } from './text';
+import { fitsIn, isBlank } from './text';
 import {
   BIO_LENGTHS,
   GOALS,
@@ -23,7 +23,7 @@ const text = (max: number) =>
       abort: true,
     });
 
-const filledText = (max: number) => text(max).min(1, 'must not be empty');
+const filledText = (max: number) => text(max).refine(value => !isBlank(value), 'must not be empty');
 
 // The length is checked first, so that a huge list is refused without reading its items.
 const list = <Item extends z.ZodType>(item: Item, max: number) =>
@@ -36,10 +36,7 @@ const id = z.guid('must be a UUID').toLowerCase();
 const messages = list(
   z.object({ sender: z.enum(SENDERS), text: filledText(LIMITS.messageChars) }),
   LIMITS.chatChars
-).refine(
-  chat => countChatCharacters(chat) <= LIMITS.chatChars,
-  `must total ${LIMITS.chatChars} characters or fewer`
-);
+).refine(chatFits, `must total ${LIMITS.chatChars} characters or fewer`);
 
 export const generationRequestSchema = z
   .object({

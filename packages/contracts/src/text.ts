@@ -30,11 +30,29 @@ export function fitsIn(text: string, max: number): boolean {
   return takeCharacters(text, max).length === text.length;
 }
 
+// Unicode gives these no decomposition.
+const PLAIN_FORMS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+};
+const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+
+/** Whether there is nothing to see: only spaces and invisible marks. */
+export const isBlank = (text: string) => !/[^\s\p{Cf}]/u.test(text);
+
 /** For comparing and searching: no case, accents or curly apostrophes. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'");
+    .replace(HAS_PLAIN_FORM, letter => PLAIN_FORMS[letter] ?? letter);
 }

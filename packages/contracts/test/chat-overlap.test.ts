@@ -8,7 +8,10 @@ describe('countOverlap', () => {
   test.each([
     ['See you at the café!', 'see you at the cafe'],
     ['that was fun 😀', 'that was fun'],
-    ['I finally finished the puzzle', 'I finaIly finished the puzzle'],
+    [
+      'I finally finished the puzzle that has covered my table since Christmas',
+      'I finaIly finished the puzzle that has covered my table since Christmas',
+    ],
     ['😀', '😀'],
   ])('reads %j and %j as one message', (first, second) => {
     expect(countOverlap([them(first)], [them(second)])).toBe(1);
@@ -17,6 +20,8 @@ describe('countOverlap', () => {
   test.each([
     ['shall we meet by the station at 7', 'shall we meet by the station at 8'],
     ['yes', 'yet'],
+    ['I can make it on Friday', "I can't make it on Friday"],
+    ['दिल', 'दाल'],
     ['😀', '😢'],
   ])('reads %j and %j as two', (first, second) => {
     expect(countOverlap([them(first)], [them(second)])).toBe(0);

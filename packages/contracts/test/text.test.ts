@@ -64,3 +64,7 @@ describe('foldText', () => {
     );
   });
 });
+
+test('letters with no decomposition fold too', () => {
+  expect(foldText('Søren, Łódź, Straße')).toBe('soren, lodz, strasse');
+});

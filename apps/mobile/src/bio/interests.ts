@@ -1,4 +1,4 @@
-import { fitsIn, foldText, LIMITS } from '@wingline/contracts';
+import { fitsIn, foldText, isBlank, LIMITS } from '@wingline/contracts';
 
 import type { Draft } from '../storage';
 
@@ -22,7 +22,7 @@ export function addInterests(current: readonly string[], text: string): Interest
   const leftOver: string[] = [];
   for (const part of text.split(SEPARATOR)) {
     const interest = part.replace(/\s+/g, ' ').trim();
-    if (!interest || holds(interests, interest)) continue;
+    if (isBlank(interest) || holds(interests, interest)) continue;
     const fits = interests.length < LIMITS.interests && fitsIn(interest, LIMITS.interestChars);
     (fits ? interests : leftOver).push(interest);
   }
