@@ -7,8 +7,7 @@ import { SessionGroup } from '../components/history/SessionGroup';
 import { HomeCards } from '../components/HomeCards';
 import { useAppNavigation } from '../navigation/routes';
 import { useStoredList } from '../state';
-
-const RECENT_SESSIONS = 3;
+import { RECENT_SESSIONS } from '../storage';
 
 export function HomeScreen() {
   const navigation = useAppNavigation();

@@ -1,5 +1,5 @@
 import { Button, EmptyState, useColors } from '@wingline/design';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,12 +9,14 @@ import { useServices } from '../state';
 export function LockScreen() {
   const { appLock, feedback } = useServices();
   const { locked, away } = useStore(appLock.state);
+  const [denied, setDenied] = useState(false);
   const asked = useRef(false);
 
   const unlock = useCallback(() => {
     asked.current = true;
     Keyboard.dismiss();
     void appLock.unlock().then(result => {
+      setDenied(result === 'denied');
       if (result === 'unavailable')
         feedback.warn('App lock is paused: this phone has no passcode.');
     });
@@ -26,7 +28,11 @@ export function LockScreen() {
 
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: useColors().background }]}>
-      <EmptyState icon="lock-closed" title={locked ? 'Wingline is locked' : 'Wingline'}>
+      <EmptyState
+        icon="lock-closed"
+        title={locked ? 'Wingline is locked' : 'Wingline'}
+        detail={denied ? "Couldn't confirm that it's you." : undefined}
+      >
         {locked && <Button large label="Unlock" onPress={unlock} />}
       </EmptyState>
     </View>

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 
 import { countOf } from '../generation';
 import type { Services } from '../state';
+import { ExportTooLargeError, holdsScreenshots } from '../storage';
 
 export async function exportHistory({ store, device, appLock, feedback, now }: Services) {
   try {
@@ -9,17 +10,28 @@ export async function exportHistory({ store, device, appLock, feedback, now }: S
     const fileName = `wingline-${format(now(), 'yyyy-MM-dd')}.json`;
     const saved = await appLock.runErrand(() => device.documents.save(fileName, text));
     if (saved) feedback.toast('History exported');
-  } catch {
-    feedback.warn("Couldn't export your history. Try again.");
+  } catch (error) {
+    const tooLarge = error instanceof ExportTooLargeError;
+    feedback.warn(tooLarge ? error.message : "Couldn't export your history. Try again.");
   }
 }
 
 export async function importHistory({ store, device, appLock, feedback }: Services) {
   const explain = (detail: string) =>
-    feedback.ask({ title: 'Nothing was imported', detail, answers: [], decline: 'OK' });
+    feedback.ask({ title: "Couldn't import that file", detail, answers: [], decline: 'OK' });
   try {
     const text = await appLock.runErrand(() => device.documents.open());
     if (text === null) return;
+    if (holdsScreenshots(text) && !store.state.getState().settings.keepScreenshots) {
+      const keep = await feedback.ask({
+        title: 'This export holds screenshots',
+        detail: 'Importing them switches on Keep screenshots. The messages come across either way.',
+        answers: ['Keep screenshots'],
+        decline: 'Import without them',
+        harmless: true,
+      });
+      if (keep) await store.updateSettings({ keepScreenshots: true });
+    }
     const result = await store.importHistory(text);
     if (result.status === 'rejected') return void explain(result.reason);
 

@@ -12,6 +12,8 @@ export interface Question<Answer extends string = string> {
   answers: readonly Answer[];
   /** The label of the button that changes nothing. */
   decline?: string;
+  /** The first answer destroys nothing. */
+  harmless?: boolean;
 }
 
 interface FeedbackState {
@@ -27,7 +29,7 @@ export function createFeedback() {
   const toast = (message: string) => state.setState({ toast: { message, failed: false } });
   const warn = (message: string) => state.setState({ toast: { message, failed: true } });
 
-  /** Asks before something that can't be undone. Null if the user declines. */
+  /** Null if the user declines. */
   function ask<Answer extends string>(question: Question<Answer>): Promise<Answer | null> {
     state.getState().question?.settle(null);
     return new Promise(resolve => {

@@ -57,6 +57,9 @@ export function writeExport(body: ExportBody, exportedAt: Date): string {
   return text;
 }
 
+/** Quotes inside users' text are escaped, so only the file's own key can match. */
+export const holdsScreenshots = (text: string) => /"screenshots"\s*:\s*\[\s*\[/.test(text);
+
 async function parseRecords(json: unknown): Promise<ExportedRecords> {
   const body = bodySchema.parse(json);
   const matches = body.matches.map(source => ({ match: storableMatch.parse(source), source }));

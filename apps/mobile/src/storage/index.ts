@@ -1,5 +1,7 @@
-export { ExportTooLargeError } from './exportFile';
+export { ExportTooLargeError, holdsScreenshots } from './exportFile';
+export { RECENT_SESSIONS } from './launchHint';
 export { openStore } from './openStore';
+export { inputSchema } from './records';
 export type {
   Batch,
   Draft,

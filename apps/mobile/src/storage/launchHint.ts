@@ -5,11 +5,11 @@ import { parseJson } from './entries';
 import { LAUNCH_HINT_KEY, matchKey, sessionKey } from './keys';
 import type { Mirror } from './mirror';
 
-const SESSIONS_AT_LAUNCH = 3;
+export const RECENT_SESSIONS = 3;
 
 const hintSchema = z
   .object({
-    sessionIds: z.array(z.string()).max(SESSIONS_AT_LAUNCH),
+    sessionIds: z.array(z.string()).max(RECENT_SESSIONS),
     matchIds: z.array(z.string()),
   })
   .catch({ sessionIds: [], matchIds: [] });
@@ -28,7 +28,7 @@ export function createLaunchHint(keyValue: KeyValueStore, mirror: Mirror, text?:
 
     async refresh() {
       const latest = JSON.stringify({
-        sessionIds: idsOf(mirror.sessions().slice(0, SESSIONS_AT_LAUNCH)),
+        sessionIds: idsOf(mirror.sessions().slice(0, RECENT_SESSIONS)),
         matchIds: idsOf(mirror.matches()),
       });
       if (latest === stored) return;

@@ -41,7 +41,7 @@ const batchSchema = z.object({
 });
 export type Batch = z.infer<typeof batchSchema>;
 
-const inputSchema = z.object({
+export const inputSchema = z.object({
   kind: z.enum(KINDS),
   tone: z.enum(TONES),
   inputMode: inputMode.nullable(),

@@ -63,7 +63,8 @@ export function transferOperations(parts: StoreParts) {
       for (const { session, screenshots, source } of sessions) {
         const matchIsNew = session.matchId !== null && newKeys.has(matchKey(session.matchId));
         const lost = !matchIsNew && (await hasLostMatch(session, reader));
-        const record = await attach(lost ? unassigned(session) : session, screenshots);
+        const kept = mirror.settings().keepScreenshots ? screenshots : [];
+        const record = await attach(lost ? unassigned(session) : session, kept);
         writes.push({ type: 'session', record, source });
       }
       await writer.put(writes);

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { ExportTooLargeError } from '../../src/storage';
+import { ExportTooLargeError, holdsScreenshots } from '../../src/storage';
 import exportFile from '../fixtures/version1/export.json';
 import stored from '../fixtures/version1/phone.json';
 import { buildSession, createTestPhone, starred, TEST_TIME } from '../support';
@@ -40,7 +40,8 @@ describe('import', () => {
     ['with tabs and CRLF', `${JSON.stringify(exportFile, null, '\t')}\n`.replaceAll('\n', '\r\n')],
     ['with a session listed twice', edited((file, last) => file.sessions.push(last))],
   ])('a file %s arrives whole, and once', async (_, text) => {
-    const { phone, store } = await phoneWith();
+    const { phone, store } = await phoneKeepingScreenshots();
+    expect(holdsScreenshots(text)).toBe(true);
     expect(await store.importHistory(text)).toEqual(EVERYTHING);
     expect(JSON.parse(await store.exportHistory())).toMatchObject(CONTENTS);
     expect(phone.imageFolder.files.size).toBe(3);
@@ -49,6 +50,13 @@ describe('import', () => {
     const again = await (await phone.open()).importHistory(text);
     expect(again).toEqual({ status: 'imported', sessions: 0, matches: 0 });
     expect(phone.contents()).toEqual(before);
+  });
+
+  test('writes no image while Keep screenshots is off', async () => {
+    const { phone, store } = await phoneWith();
+    expect(await store.importHistory(FILE)).toEqual(EVERYTHING);
+    expect(phone.imageFolder.files.size).toBe(0);
+    expect(holdsScreenshots(await store.exportHistory())).toBe(false);
   });
 
   test('keeps what the phone has, even where the file is more recent', async () => {
@@ -66,7 +74,7 @@ describe('import', () => {
   });
 
   test('takes no file name from the file', async () => {
-    const { phone, store } = await phoneWith();
+    const { phone, store } = await phoneKeepingScreenshots();
     const names = { imageUri: '../theirs.jpg', imageFiles: [['../theirs.jpg']] };
     const text = edited(file =>
       file.sessions.forEach(({ session }) => Object.assign(session, names))
@@ -85,7 +93,7 @@ describe('import', () => {
     ['imageFolder', 'write', 2],
     ['keyValue', 'setMany', 0],
   ])('adds nothing if %s.%s fails', async (part, method, after) => {
-    const { phone, store } = await phoneWith();
+    const { phone, store } = await phoneKeepingScreenshots();
     const before = [phone.contents(), stateOf(store)];
     failOnce(phone[part], method, after);
     await expect(store.importHistory(FILE)).rejects.toThrow('device failed');

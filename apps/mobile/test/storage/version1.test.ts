@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import exportFile from '../fixtures/version1/export.json';
 import stored from '../fixtures/version1/phone.json';
 import { createTestPhone } from '../support';
-import { stateOf } from './helpers';
+import { stateOf, phoneKeepingScreenshots } from './helpers';
 
 // The fixtures are what users have on their phones. If a test here fails, change the code.
 
@@ -42,7 +42,7 @@ test('opening a version 1 phone changes nothing on it', async () => {
 });
 
 test('a version 1 export imports whole', async () => {
-  const phone = createTestPhone();
-  await (await phone.open()).importHistory(JSON.stringify(exportFile));
+  const { phone, store } = await phoneKeepingScreenshots();
+  await store.importHistory(JSON.stringify(exportFile));
   await expectWholeHistory(await phone.load());
 });

@@ -30,7 +30,7 @@ export function DialogHost() {
                 <Button
                   key={answer}
                   label={answer}
-                  look={index === 0 ? 'danger' : 'soft'}
+                  look={index === 0 && !question.harmless ? 'danger' : 'soft'}
                   onPress={() => settle(answer)}
                 />
               ))}

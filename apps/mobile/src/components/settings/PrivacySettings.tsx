@@ -1,4 +1,5 @@
 import { ChipGroup, Row, RowGroup, Section, SwitchRow, Text } from '@wingline/design';
+import { useState } from 'react';
 
 import {
   AUTO_DELETE_CHOICES,
@@ -16,6 +17,14 @@ import { useServices, useStored } from '../../state';
 export function PrivacySettings() {
   const services = useServices();
   const settings = useStored(state => state.settings);
+  const [transfer, setTransfer] = useState<'export' | 'import' | null>(null);
+
+  function start(direction: 'export' | 'import') {
+    setTransfer(direction);
+    const run = direction === 'export' ? exportHistory : importHistory;
+    void run(services).then(() => setTransfer(null));
+  }
+
   return (
     <>
       <Section title="On this phone">
@@ -53,14 +62,16 @@ export function PrivacySettings() {
           <Row
             icon="share-outline"
             label="Export history"
-            detail="Sessions and matches, in one file"
-            onPress={() => void exportHistory(services)}
+            detail={transfer === 'export' ? 'Exporting…' : 'Sessions and matches, in one file'}
+            disabled={transfer !== null}
+            onPress={() => start('export')}
           />
           <Row
             icon="download-outline"
             label="Import history"
-            detail="Adds to what is already here"
-            onPress={() => void importHistory(services)}
+            detail={transfer === 'import' ? 'Importing…' : 'Adds to what is already here'}
+            disabled={transfer !== null}
+            onPress={() => start('import')}
           />
           <Row
             destructive

@@ -1,6 +1,6 @@
 import { splitLongText, type Kind, type Message, type Tone } from '@wingline/contracts';
 
-import { draftSchema, type Draft, type Screenshot, type SessionInput } from '../../storage/records';
+import { inputSchema, type Draft, type Screenshot, type SessionInput } from '../../storage';
 
 /** What a form opens with in place of its draft. */
 export interface Prefill {
@@ -33,8 +33,6 @@ export function blankDraft(kind: Kind, tone: Tone): Draft {
     pendingText: '',
   };
 }
-
-const inputSchema = draftSchema.omit({ pendingText: true });
 
 /** The input alone, out of a draft or a session. */
 export const inputOf = (source: SessionInput): SessionInput => inputSchema.parse(source);

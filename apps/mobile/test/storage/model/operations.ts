@@ -130,7 +130,8 @@ export function createOperations({ label, sessionId, match, kind, flag, days, no
       done(world) {
         const added = EXPORT_FILE.matches.filter(({ id }) => !hasMatch(world, id)).map(matchFacts);
         return EXPORT_FILE.sessions.reduce(
-          (next, { session, screenshots }) => add(next, session, screenshots),
+          (next, { session, screenshots }) =>
+            add(next, session, world.settings.keepScreenshots ? screenshots : []),
           { ...world, matches: [...world.matches, ...added] }
         );
       },
