@@ -1,0 +1,90 @@
+import { generationRequestSchema } from '@wingline/contracts';
+import { describe, expect, it } from 'vitest';
+
+import { chatFor, threadOf } from '../../src/generation';
+import { buildRequest } from '../../src/generation/requests';
+import { buildInput, buildSession, buildSuggestion, newTestId } from '../support';
+
+const matchId = newTestId();
+/** Lines that start with ">" are the user's own. */
+const chat = (...lines) =>
+  lines.map(line => ({
+    sender: line.startsWith('>') ? 'me' : 'them',
+    text: line.replace(/^>/, ''),
+  }));
+const round = (lines, sent, fields = {}) =>
+  buildSession({
+    matchId,
+    messages: chat(...lines),
+    suggestions: sent ? [buildSuggestion({ text: sent, sent: true })] : [],
+    ...fields,
+  });
+const next = (lines, sent) => round(lines, sent, { continuesChat: true });
+
+describe('the chat so far', () => {
+  it.each([
+    ['starts with a sent opener', [round([], 'hello'), next(['hi'])], ['>hello', 'hi']],
+    [
+      'merges an end-to-start overlap',
+      [round(['a', 'b'], 'c'), next(['b', '>c', 'd'])],
+      ['a', 'b', '>c', 'd'],
+    ],
+    [
+      'keeps a short line said twice',
+      [round(['haha'], 'joke'), next(['haha'])],
+      ['haha', '>joke', 'haha'],
+    ],
+    [
+      'keeps a repeat away from the seam',
+      [round(['ok', '>x', 'y']), next(['ok', 'z'])],
+      ['ok', '>x', 'y', 'ok', 'z'],
+    ],
+    [
+      'prefers what was really sent',
+      [round(['a'], 'draft'), next(['a', '>final', 'b'])],
+      ['a', '>final', 'b'],
+    ],
+    [
+      'keeps a sent line that a reused input lacks',
+      [round(['a'], 's'), round(['a', 'b'])],
+      ['a', '>s', 'b'],
+    ],
+    [
+      'ignores an old input used again',
+      [round(['a'], 's'), next(['b']), round(['a'])],
+      ['a', '>s', 'b'],
+    ],
+  ])('%s', (_, rounds, expected) => {
+    expect(threadOf(rounds)).toEqual(chat(...expected));
+  });
+
+  it('gives an earlier round only what came before it', () => {
+    const rounds = [round(['a'], 'b'), next(['c'], 'd'), next(['e'])];
+    expect(chatFor([...rounds].reverse(), rounds[1])).toEqual(chat('a', '>b', 'c'));
+  });
+});
+
+describe('a continued request', () => {
+  const settings = { installId: newTestId(), aboutMe: '' };
+  const input = buildInput({ matchId, continuesChat: true, messages: chat('newest') });
+
+  it('drops the oldest messages to fit the caps', () => {
+    const sessions = Array.from({ length: 20 }, (_, age) => next([`${age}`.padEnd(400, 'x')]));
+    const { messages } = generationRequestSchema.parse(buildRequest({ settings, sessions }, input));
+    expect(messages.map(({ text }) => text.replaceAll('x', ''))).toEqual([
+      ...'876543210',
+      'newest',
+    ]);
+  });
+
+  it('holds nothing of other matches or unassigned sessions', () => {
+    const sessions = [
+      round(['theirs'], null, { matchId: newTestId() }),
+      round(['loose'], null, { matchId: null }),
+    ];
+    expect(buildRequest({ settings, sessions }, input).messages).toEqual(chat('newest'));
+    expect(buildRequest({ settings, sessions }, { ...input, matchId: null }).messages).toEqual(
+      chat('newest')
+    );
+  });
+});
