@@ -58,7 +58,11 @@ export default defineConfig(({ mode }) => {
         transform: { define },
       },
     },
-    build: { chunkSizeWarningLimit: Infinity, rolldownOptions: { moduleTypes } },
+    build: {
+      minify: mode === 'production',
+      chunkSizeWarningLimit: Infinity,
+      rolldownOptions: { moduleTypes },
+    },
     server,
     preview: server,
   };

@@ -16,6 +16,7 @@ const LOOKS = {
   link: { fill: null, ink: 'accent' },
   quiet: { fill: null, ink: 'muted' },
 } as const;
+const UNAVAILABLE = { fill: 'line', ink: 'text' } as const;
 
 interface ButtonProps extends TouchableProps {
   /** The visible text, where it is shorter than the label. */
@@ -27,7 +28,7 @@ interface ButtonProps extends TouchableProps {
 
 export function Button({ title, icon, look = 'primary', large, style, ...rest }: ButtonProps) {
   const colors = useColors();
-  const { fill, ink } = LOOKS[look];
+  const { fill, ink } = rest.disabled && look === 'primary' ? UNAVAILABLE : LOOKS[look];
   return (
     <Touchable
       {...rest}

@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
@@ -49,11 +49,12 @@ export interface ChoiceProps<Value> {
 export function ChipGroup<Value>(props: ChoiceProps<Value> & { scrolls?: boolean }) {
   const { label, options, titleOf, value, onChange, scrolls } = props;
   const scroller = useRef<ScrollView>(null);
-  const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
-    scroller.current?.scrollTo({
-      x: Math.max(0, nativeEvent.layout.x - size.dialog / 2 - size.touch),
-      animated: false,
-    });
+  const inLaterHalf = options.indexOf(value) >= options.length / 2;
+  const reveal = useCallback(() => {
+    if (inLaterHalf) scroller.current?.scrollToEnd();
+    else scroller.current?.scrollTo({ x: 0 });
+  }, [inLaterHalf]);
+  useEffect(reveal, [reveal]);
 
   const chips = (
     <View role="radiogroup" aria-label={label} style={scrolls ? styles.line : layout.wrap}>
@@ -64,7 +65,6 @@ export function ChipGroup<Value>(props: ChoiceProps<Value> & { scrolls?: boolean
           label={titleOf(option)}
           aria-checked={option === value}
           selected={option === value}
-          onLayout={scrolls && option === value ? reveal : undefined}
           onPress={() => onChange(option)}
         />
       ))}
@@ -75,6 +75,7 @@ export function ChipGroup<Value>(props: ChoiceProps<Value> & { scrolls?: boolean
     <ScrollView
       ref={scroller}
       horizontal
+      onContentSizeChange={reveal}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile, type IconName } from './icon';
 import { Text } from './text';
-import { space } from './tokens';
+import { size, space } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
 interface EmptyStateProps {
@@ -36,6 +36,9 @@ export function EmptyState({ icon, title, detail, alert, children }: EmptyStateP
 const styles = StyleSheet.create({
   state: {
     flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.dialog,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.md,

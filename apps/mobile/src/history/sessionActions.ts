@@ -20,6 +20,14 @@ export async function confirmDeleteSession({ store, feedback }: Services, sessio
   return answer !== null && feedback.saved(store.deleteSession(session.id), 'Session deleted');
 }
 
+export function saveSessionChange(
+  { store, feedback }: Services,
+  { id }: Session,
+  change: Partial<Session>
+) {
+  return feedback.saved(store.updateSession(id, latest => ({ ...latest, ...change })));
+}
+
 export function saveLineChange(
   { store, feedback }: Services,
   line: Suggestion,

@@ -10,7 +10,7 @@ export async function confirmDeleteMatch({ store, feedback }: Services, match: M
   const answer = await feedback.ask({
     title: `Delete ${match.name}?`,
     detail: length
-      ? `Their notes will be removed. Should their ${countOf(length, 'session')} go too?`
+      ? `Their notes will be removed. You have ${countOf(length, 'session')} with them, which can stay in History or go too.`
       : 'Their notes will be removed from this phone.',
     answers: length ? [WITH_SESSIONS, 'Delete match only'] : ['Delete'],
   });

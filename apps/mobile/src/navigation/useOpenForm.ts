@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { CommonActions } from '@react-navigation/native';
 
 import type { Prefill } from '../generation';
 import { useServices } from '../state';
@@ -9,12 +9,18 @@ const FORMS = { reply: 'Reply', opener: 'Opener', bio: 'Bio' } as const;
 /** Opens a prefilled form, asking first if that would replace half-written text. */
 export function useOpenForm(): (prefill: Prefill) => void {
   const navigation = useAppNavigation();
-  const { store, feedback } = useServices();
+  const { store, feedback, newId } = useServices();
 
   async function open(prefill: Prefill) {
     const { kind, matchId, continuesChat, messages } = prefill.draft;
     const push = (params: { prefill?: Prefill }) =>
-      navigation.dispatch(StackActions.push(FORMS[kind], params));
+      navigation.dispatch(state => {
+        // Two forms of one kind would overwrite each other's draft, so an open one gives way.
+        const open = state.routes.findIndex(route => route.name === FORMS[kind]);
+        const kept = open < 0 ? state.routes : state.routes.slice(0, open);
+        const routes = [...kept, { key: newId(), name: FORMS[kind], params }];
+        return CommonActions.reset({ ...state, routes, index: kept.length });
+      });
 
     const unfinished = store.state.getState().drafts[kind];
     if (!unfinished) return push({ prefill });

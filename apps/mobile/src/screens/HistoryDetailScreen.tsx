@@ -6,16 +6,18 @@ import { SavedBatch } from '../components/history/SavedBatch';
 import { SessionActions } from '../components/history/SessionActions';
 import { SessionInputPanel } from '../components/history/SessionInputPanel';
 import { ContinueButton } from '../components/matches/ContinueButton';
+import { MatchPicker } from '../components/matches/MatchPicker';
 import { CautionBanner } from '../components/results/Advice';
 import { kindLabel, toneLabel } from '../generation';
-import { fullDateLabel, prefillForReuse, useKeptScreenshots } from '../history';
+import { fullDateLabel, prefillForReuse, saveSessionChange, useKeptScreenshots } from '../history';
 import { Leave } from '../navigation/Leave';
 import type { ScreenProps } from '../navigation/routes';
 import { useOpenForm } from '../navigation/useOpenForm';
-import { useStored } from '../state';
+import { useServices, useStored } from '../state';
 import type { Session } from '../storage';
 
 function SessionPage({ session }: { session: Session }) {
+  const services = useServices();
   const openForm = useOpenForm();
   const screenshots = useKeptScreenshots(session);
   const caution = session.batches.at(-1)?.caution;
@@ -33,7 +35,11 @@ function SessionPage({ session }: { session: Session }) {
   );
 
   return (
-    <Screen title={`Saved ${kindLabel(session).toLowerCase()}`} footer={footer}>
+    <Screen
+      title={`Saved ${kindLabel(session).toLowerCase()}`}
+      actions={<SessionActions session={session} />}
+      footer={footer}
+    >
       <View style={layout.tight}>
         <Text role="heading" variant="heading">
           {session.title}
@@ -43,11 +49,18 @@ function SessionPage({ session }: { session: Session }) {
         </Text>
       </View>
       <SessionInputPanel session={session} screenshots={screenshots} />
+      {session.kind !== 'bio' && (
+        <MatchPicker
+          input={session}
+          onChange={match =>
+            void saveSessionChange(services, session, { matchId: match?.id ?? null })
+          }
+        />
+      )}
       {caution && <CautionBanner caution={caution} />}
       {[...session.batches].reverse().map(batch => (
         <SavedBatch key={batch.number} session={session} batch={batch} />
       ))}
-      <SessionActions session={session} />
     </Screen>
   );
 }

@@ -11,7 +11,8 @@ import {
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Page, TabHeader } from '../components/frame/Screen';
+import { TitleBar } from '../components/frame/Header';
+import { Page } from '../components/frame/Screen';
 import { FilterSheet } from '../components/history/FilterSheet';
 import { HistoryList } from '../components/history/HistoryList';
 import { StorageNotices } from '../components/history/StorageNotices';
@@ -40,25 +41,30 @@ export function HistoryScreen() {
   const [filtering, setFiltering] = useState(false);
   const narrowed = Boolean(filter.tone ?? filter.matchId);
 
+  const actions = (
+    <>
+      <IconButton
+        label="Matches"
+        icon="people-outline"
+        onPress={() => navigation.navigate('Matches')}
+      />
+      <IconButton
+        label={narrowed ? 'Filters, on' : 'Filters'}
+        icon={narrowed ? 'funnel' : 'options-outline'}
+        color={narrowed ? 'accent' : 'muted'}
+        onPress={() => setFiltering(true)}
+      />
+    </>
+  );
+
   return (
     <Page>
       <View style={styles.controls}>
-        <TabHeader>
+        <TitleBar actions={actions}>
           <Text role="heading" variant="title" style={layout.fill}>
             History
           </Text>
-          <IconButton
-            label="Matches"
-            icon="people-outline"
-            onPress={() => navigation.navigate('Matches')}
-          />
-          <IconButton
-            label={narrowed ? 'Filters, on' : 'Filters'}
-            icon={narrowed ? 'funnel' : 'options-outline'}
-            color={narrowed ? 'accent' : 'muted'}
-            onPress={() => setFiltering(true)}
-          />
-        </TabHeader>
+        </TitleBar>
         <TextField
           icon="search"
           role="searchbox"

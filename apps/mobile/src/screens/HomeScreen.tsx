@@ -2,7 +2,8 @@ import { Button, IconButton, layout, Panel, Text } from '@wingline/design';
 import { View } from 'react-native';
 
 import { Brand } from '../components/frame/Brand';
-import { TabHeader, TabScreen } from '../components/frame/Screen';
+import { TitleBar } from '../components/frame/Header';
+import { TabScreen } from '../components/frame/Screen';
 import { SessionGroup } from '../components/history/SessionGroup';
 import { HomeCards } from '../components/HomeCards';
 import { useAppNavigation } from '../navigation/routes';
@@ -13,24 +14,27 @@ export function HomeScreen() {
   const navigation = useAppNavigation();
   const recent = useStoredList(state => state.sessions.slice(0, RECENT_SESSIONS));
 
+  const actions = (
+    <IconButton
+      label="Settings"
+      icon="settings-outline"
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+
   return (
     <TabScreen>
       <View>
-        <TabHeader>
+        <TitleBar actions={actions}>
           <Brand />
-          <IconButton
-            label="Settings"
-            icon="settings-outline"
-            onPress={() => navigation.navigate('Settings')}
-          />
-        </TabHeader>
+        </TitleBar>
         <Text role="heading" variant="title">
           {'What do you want\nto say?'}
         </Text>
       </View>
       <HomeCards />
       <View>
-        <TabHeader>
+        <TitleBar>
           <Text role="heading" variant="heading" style={layout.fill}>
             Recent
           </Text>
@@ -41,7 +45,7 @@ export function HomeScreen() {
               onPress={() => navigation.navigate('Tabs', { screen: 'History' })}
             />
           )}
-        </TabHeader>
+        </TitleBar>
         {recent.length > 0 ? (
           <SessionGroup sessions={recent} />
         ) : (

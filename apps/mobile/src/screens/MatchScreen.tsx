@@ -1,10 +1,12 @@
-import { Button, Panel, Row, RowGroup, Section, Text } from '@wingline/design';
+import { Button, IconButton, layout, Panel, Section, Text } from '@wingline/design';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { ChatBubbles } from '../components/chat/ChatBubbles';
 import { Screen } from '../components/frame/Screen';
 import { Sheet } from '../components/frame/Sheet';
 import { SessionGroup } from '../components/history/SessionGroup';
+import { Avatar } from '../components/matches/Avatar';
 import { MatchForm } from '../components/matches/MatchForm';
 import { countOf } from '../generation';
 import { confirmDeleteMatch, continueWithMatch, useChatSoFar, useMatch } from '../matches';
@@ -24,6 +26,16 @@ function MatchPage({ match }: { match: Match }) {
   const [editing, setEditing] = useState(false);
   const [shown, setShown] = useState(SESSIONS_PER_PAGE);
 
+  const actions = (
+    <>
+      <IconButton icon="create-outline" label="Edit match" onPress={() => setEditing(true)} />
+      <IconButton
+        icon="trash-outline"
+        label="Delete match"
+        onPress={() => void confirmDeleteMatch(services, match)}
+      />
+    </>
+  );
   const footer = (
     <Button
       large
@@ -34,18 +46,25 @@ function MatchPage({ match }: { match: Match }) {
   );
 
   return (
-    <Screen title={[match.name, match.app].filter(Boolean).join(' · ')} footer={footer}>
+    <Screen title="Match" actions={actions} footer={footer}>
+      <View style={layout.row}>
+        <Avatar name={match.name} />
+        <View style={layout.fill}>
+          <Text role="heading" variant="heading">
+            {match.name}
+          </Text>
+          {!!match.app && (
+            <Text variant="meta" color="muted">
+              {match.app}
+            </Text>
+          )}
+        </View>
+      </View>
       <Section title="Notes">
         <Panel>
           <Text color={match.notes ? 'text' : 'muted'}>
             {match.notes || 'Nothing yet. Notes fill in what you know each time you write to them.'}
           </Text>
-          <Button
-            look="soft"
-            icon="create-outline"
-            label="Edit match"
-            onPress={() => setEditing(true)}
-          />
         </Panel>
       </Section>
       {thread.length > 0 && (
@@ -67,15 +86,6 @@ function MatchPage({ match }: { match: Match }) {
           )}
         </Section>
       )}
-      <RowGroup>
-        <Row
-          destructive
-          icon="trash-outline"
-          label="Delete match"
-          trailing={null}
-          onPress={() => void confirmDeleteMatch(services, match)}
-        />
-      </RowGroup>
       {editing && (
         <Sheet title="Edit match" onClosed={() => setEditing(false)}>
           <MatchForm match={match} />

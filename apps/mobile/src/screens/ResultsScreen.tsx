@@ -63,7 +63,18 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   );
 
   return (
-    <Screen title={title} notice={notice || unsaved} footer={footer}>
+    <Screen
+      title={title}
+      notice={
+        (notice || unsaved) && (
+          <>
+            {unsaved}
+            {notice}
+          </>
+        )
+      }
+      footer={footer}
+    >
       {session?.inputMode === 'screenshot' && (
         <WhatIRead session={session} corrections={corrections} />
       )}

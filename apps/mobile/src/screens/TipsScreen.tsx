@@ -1,7 +1,8 @@
 import { IconTile, layout, Panel, Row, Text, type IconName } from '@wingline/design';
 import { View } from 'react-native';
 
-import { TabHeader, TabScreen } from '../components/frame/Screen';
+import { TitleBar } from '../components/frame/Header';
+import { TabScreen } from '../components/frame/Screen';
 import { useAppNavigation } from '../navigation/routes';
 import { TIP_CATEGORIES, type TipCategory } from '../tips';
 
@@ -18,11 +19,11 @@ export function TipsScreen() {
   return (
     <TabScreen>
       <View>
-        <TabHeader>
+        <TitleBar>
           <Text role="heading" variant="title">
             Tips
           </Text>
-        </TabHeader>
+        </TitleBar>
         <Text color="muted">Short reads with examples. They work offline.</Text>
       </View>
       <View style={layout.tight}>

@@ -1,7 +1,8 @@
 import { Button } from '@wingline/design';
 
 import { Brand } from '../components/frame/Brand';
-import { Screen, TabHeader } from '../components/frame/Screen';
+import { TitleBar } from '../components/frame/Header';
+import { Screen } from '../components/frame/Screen';
 import { NoticePoints } from '../components/settings/NoticePoints';
 import { AI_NOTICE, noticePoints, saveSettings } from '../settings';
 import { useServices } from '../state';
@@ -11,9 +12,9 @@ export function WelcomeScreen() {
   const accept = () => void saveSettings(services, { acceptedNotice: true });
   return (
     <Screen footer={<Button large label="Accept" onPress={accept} />}>
-      <TabHeader>
+      <TitleBar>
         <Brand />
-      </TabHeader>
+      </TitleBar>
       <NoticePoints title={AI_NOTICE} points={noticePoints(services.providerName)} />
     </Screen>
   );

@@ -70,7 +70,7 @@ export function ScreenshotStrip({ items, editor }: ScreenshotStripProps) {
 const styles = StyleSheet.create({
   strip: { ...layout.wrap, alignItems: 'flex-start', justifyContent: 'center' },
   item: { width: '47%', maxWidth: size.thumbnail },
-  image: { width: '100%', aspectRatio: 2 / 3, borderRadius: radius.field, borderWidth: size.line },
+  image: { width: '100%', aspectRatio: 9 / 16, borderRadius: radius.field, borderWidth: size.line },
   badge: {
     position: 'absolute',
     top: space.xs,

@@ -1,10 +1,10 @@
-import { IconButton, layout, size, space, Text, useColors } from '@wingline/design';
+import { layout, size, space, useColors } from '@wingline/design';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAppNavigation } from '../../navigation/routes';
+import { Header } from './Header';
 
 /** The ground of every screen, clear of the status bar and any notch. */
 export function Page({ children }: { children: ReactNode }) {
@@ -25,25 +25,10 @@ export function TabScreen({ children }: { children: ReactNode }) {
   );
 }
 
-export function TabHeader({ children }: { children: ReactNode }) {
-  return <View style={styles.tabHeader}>{children}</View>;
-}
-
-function Header({ title }: { title: string }) {
-  const navigation = useAppNavigation();
-  return (
-    <View style={styles.header}>
-      <IconButton label="Back" icon="chevron-back" color="text" onPress={navigation.goBack} />
-      <Text role="heading" variant="subheading" centered numberOfLines={2} style={layout.fill}>
-        {title}
-      </Text>
-    </View>
-  );
-}
-
 interface ScreenProps {
   /** Without a title there is no header and no way back. */
   title?: string;
+  actions?: ReactNode;
   /** Stays pinned under the header, so that it is seen however far the screen is scrolled. */
   notice?: ReactNode;
   /** Stays pinned at the bottom, above the keyboard. */
@@ -51,14 +36,14 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ title, notice, footer, children }: ScreenProps) {
+export function Screen({ title, actions, notice, footer, children }: ScreenProps) {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <Page>
-      {title !== undefined && <Header title={title} />}
+      {title !== undefined && <Header title={title} actions={actions} />}
       {!!notice && <View style={styles.notice}>{notice}</View>}
       <KeyboardAwareScrollView
         tabIndex={0}
@@ -90,15 +75,7 @@ export function Screen({ title, notice, footer, children }: ScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: size.header,
-    paddingStart: space.sm,
-    paddingEnd: space.sm + size.touch,
-  },
-  tabHeader: { flexDirection: 'row', alignItems: 'center', minHeight: size.header },
-  notice: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  notice: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.sm },
   scrolled: { flexGrow: 1 },
   content: {
     flexGrow: 1,

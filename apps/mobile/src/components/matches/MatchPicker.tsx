@@ -1,23 +1,21 @@
-import { Button, Icon, Row, RowGroup, Text } from '@wingline/design';
+import { Button, Icon, Panel, Row, RowGroup, Text } from '@wingline/design';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useMatch } from '../../matches';
 import { useStored } from '../../state';
-import type { Match } from '../../storage';
+import type { Match, SessionInput } from '../../storage';
 import { Sheet } from '../frame/Sheet';
 import { useSheet } from '../frame/sheetContext';
 import { Avatar } from './Avatar';
 import { MatchForm } from './MatchForm';
 
 interface MatchPickerProps {
-  matchId: string | null;
-  /** Offered as the notes of a new match. */
-  suggestedNotes?: string;
+  input: SessionInput;
   onChange: (match: Match | null) => void;
 }
 
-function Choices({ matchId, suggestedNotes, onChange }: MatchPickerProps) {
+function Choices({ input: { matchId, context }, onChange }: MatchPickerProps) {
   const sheet = useSheet();
   const matches = useStored(state => state.matches);
   const [creating, setCreating] = useState(matches.length === 0);
@@ -30,7 +28,7 @@ function Choices({ matchId, suggestedNotes, onChange }: MatchPickerProps) {
     return (
       <>
         <Text color="muted">Save them once, and their notes and chat are ready next time.</Text>
-        <MatchForm suggestedNotes={suggestedNotes} onSaved={onChange} />
+        <MatchForm suggestedNotes={matchId ? '' : (context ?? '')} onSaved={onChange} />
       </>
     );
   }
@@ -60,10 +58,10 @@ function Choices({ matchId, suggestedNotes, onChange }: MatchPickerProps) {
 
 /** A row that opens a sheet to pick or create a match. */
 export function MatchPicker(props: MatchPickerProps) {
-  const match = useMatch(props.matchId);
+  const match = useMatch(props.input.matchId);
   const [open, setOpen] = useState(false);
   return (
-    <>
+    <Panel flush>
       <Row
         icon="person-outline"
         label="Who is this?"
@@ -75,6 +73,6 @@ export function MatchPicker(props: MatchPickerProps) {
           <Choices {...props} />
         </Sheet>
       )}
-    </>
+    </Panel>
   );
 }

@@ -28,7 +28,8 @@ export function CoachNote({ coach }: { coach: Coach }) {
         <Text variant="detail" color="muted">
           {coach.note}
         </Text>
-        <TipLink articleId={coach.tipId} />
+        {/* The scam warning above the cards already links there. */}
+        {coach.tipId !== CAUTIONS.scam.tipId && <TipLink articleId={coach.tipId} />}
       </View>
     </View>
   );

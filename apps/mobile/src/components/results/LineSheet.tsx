@@ -35,7 +35,7 @@ export function LineSheet({ generation, line, onClosed }: LineSheetProps) {
         <Row
           icon="create-outline"
           label="Edit"
-          detail="Reword it, or make it shorter, bolder or softer"
+          detail="Or make it shorter, bolder or softer"
           onPress={() => setPage('edit')}
         />
         {session?.kind !== 'bio' && (
@@ -63,7 +63,7 @@ export function LineSheet({ generation, line, onClosed }: LineSheetProps) {
 
   const report = (close: () => void) => (
     <>
-      <Text color="muted">We'll replace it. Your report holds only the reason.</Text>
+      <Text color="muted">We'll count the reason and replace the card. Its text isn't sent.</Text>
       <RowGroup>
         {REPORT_REASONS.map(reason => (
           <Row

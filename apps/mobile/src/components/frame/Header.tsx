@@ -1,0 +1,38 @@
+import { IconButton, layout, size, space, Text } from '@wingline/design';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppNavigation } from '../../navigation/routes';
+
+export function Header({ title, actions }: { title: string; actions?: ReactNode }) {
+  const navigation = useAppNavigation();
+  return (
+    <View style={[styles.bar, styles.inset]}>
+      <View style={styles.side}>
+        <IconButton label="Back" icon="chevron-back" color="text" onPress={navigation.goBack} />
+      </View>
+      <Text role="heading" variant="subheading" centered style={layout.shrink}>
+        {title}
+      </Text>
+      <View style={[styles.side, styles.end]}>{actions}</View>
+    </View>
+  );
+}
+
+/** A heading inside the gutter, with any icon buttons lined up on its edge. */
+export function TitleBar({ actions, children }: { actions?: ReactNode; children: ReactNode }) {
+  return (
+    <View style={styles.bar}>
+      {children}
+      {!!actions && <View style={styles.hanging}>{actions}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.header },
+  inset: { paddingHorizontal: space.sm },
+  side: { flexDirection: 'row', flexGrow: 1, flexBasis: 2 * size.touch },
+  end: { justifyContent: 'flex-end' },
+  hanging: { flexDirection: 'row', marginEnd: -space.md },
+});
