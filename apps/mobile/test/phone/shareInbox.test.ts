@@ -5,17 +5,23 @@ import { shareLink, system } from './fakes/system';
 
 let inbox;
 let texts;
-const subscribe = () => inbox.subscribe(shared => texts.push(shared.text));
+let stop;
+
+function subscribe() {
+  stop = inbox.subscribe(shared => texts.push(shared.text));
+}
 
 beforeEach(() => {
   inbox = createShareInbox();
   texts = [];
 });
+afterEach(() => stop());
 
 test('the share that launched the app arrives once, however often the app subscribes', async () => {
   system.launchLink = shareLink({ id: '1', text: 'hey' });
-  subscribe()();
-  const stop = subscribe();
+  subscribe();
+  stop();
+  subscribe();
   await settled();
   stop();
   subscribe();
@@ -24,7 +30,8 @@ test('the share that launched the app arrives once, however often the app subscr
 });
 
 test('shares wait, in order, until something listens', async () => {
-  subscribe()();
+  subscribe();
+  stop();
   system.openLink(shareLink({ id: '1', text: 'first' }));
   system.openLink(shareLink({ id: '2', text: 'second' }));
   await settled();
@@ -46,7 +53,7 @@ test.each([
 
 test('a new activity on running JavaScript brings its own share', async () => {
   system.launchLink = shareLink({ id: '1', text: 'first' });
-  const stop = subscribe();
+  subscribe();
   await settled();
   stop();
 
