@@ -65,7 +65,7 @@ export const settingsSchema = z.object({
   TLS_KEY_FILE: file.optional(),
   TRUST_PROXY: whole(0, 10).default(0),
 
-  ADDRESS_HASH_KEY: z.string().min(16, 'must be 16 characters or more').optional(),
+  ADDRESS_HASH_KEY: z.string().optional(),
   ADDRESS_LIMIT_PER_HOUR: count.default(600),
   TOTAL_LIMIT_PER_HOUR: count.default(20_000),
   MAX_REQUESTS_IN_FLIGHT: count.default(2000),

@@ -23,6 +23,8 @@ await runUntilSignalled(async () => {
   });
   if (!settings.ADDRESS_HASH_KEY) {
     logger.warn('ADDRESS_HASH_KEY is not set, so each process counts addresses by itself.');
+  } else if (settings.ADDRESS_HASH_KEY.length < 16) {
+    logger.warn('ADDRESS_HASH_KEY is short enough to guess. Make one with: openssl rand -hex 32');
   }
 
   const counters = await openPostgresCounters(settings.DATABASE_URL, logger);
