@@ -6,7 +6,7 @@ import { join } from 'node:path';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { post, reply, STREAMED } from '../support/client';
+import { blankImage, post, reply, STREAMED, toBase64 } from '../support/client';
 import { SUGGESTIONS } from '../support/completions';
 import { databaseUrl } from '../support/database';
 import { startDatabaseProxy } from '../support/database-proxy';
@@ -71,6 +71,15 @@ describe.skipIf(!databaseUrl)('starting and stopping', () => {
     expect(await statusFrom('192.0.2.1')).toBe(200);
     expect(await statusFrom('192.0.2.2')).toBe(429);
     await expect(post({ url: server.url.replace('https', 'http') })).rejects.toThrow();
+  });
+
+  it('finds its OCR worker once built', async () => {
+    const { start, model } = await deploy();
+    const server = await start({ SCREENSHOT_READER: 'ocr', OCR_LANGUAGES: 'eng' });
+    const imageBase64 = await toBase64(blankImage(300, 600).png());
+
+    expect((await post(server, reply({ imageBase64 }))).body.noConversation).toBe(true);
+    expect(model.prompts).toEqual([]);
   });
 
   it('serves metrics on their own port only', async () => {
