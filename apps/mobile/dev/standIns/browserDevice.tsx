@@ -49,6 +49,9 @@ export function createBrowserDevice() {
           ({ shared }, before) => shared && shared !== before.shared && listener(shared)
         ),
     },
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
+    },
     Gradient,
     SheetTextInput: TextInput,
   };

@@ -53,6 +53,8 @@ export interface Device {
   network: Network;
   copyText(text: string): void;
   hapticTap(): void;
+  /** Makes the system's own bars and pickers match the app. */
+  setAppearance(appearance: 'system' | 'dark' | 'light'): void;
   Gradient: ComponentType<GradientProps>;
   /** The text field that keeps a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;

@@ -18,7 +18,7 @@ export function LockScreen() {
     void appLock.unlock().then(result => {
       setDenied(result === 'denied');
       if (result === 'unavailable')
-        feedback.warn('App lock is paused: this phone has no passcode.');
+        feedback.warn('App lock is paused until you set a passcode or fingerprint.');
     });
   }, [appLock, feedback]);
 

@@ -31,7 +31,7 @@ export async function setKeepScreenshots(services: Services, keepScreenshots: bo
 export async function setAppLock(services: Services, appLock: boolean) {
   const result = await services.appLock.unlock();
   if (result === 'unavailable' && appLock) {
-    services.feedback.warn('Set a passcode on this phone first.');
+    services.feedback.warn('Set a passcode or fingerprint on this phone first.');
   } else if (result !== 'denied') {
     await saveSettings(services, { appLock });
   }

@@ -27,10 +27,11 @@ export function Shell() {
   return (
     <ThemeProvider appearance={appearance}>
       <ThemedStatusBar />
-      <View aria-hidden={covered} style={layout.fill}>
+      {/* A view that could collapse would detach its children each time aria-hidden changed. */}
+      <View collapsable={false} aria-hidden={covered} style={layout.fill}>
         <ErrorBoundary>
           <BottomSheetModalProvider>
-            <View aria-hidden={underSheet} style={layout.fill}>
+            <View collapsable={false} aria-hidden={underSheet} style={layout.fill}>
               {acceptedNotice ? <RootNavigator /> : <WelcomeScreen />}
             </View>
           </BottomSheetModalProvider>

@@ -7,7 +7,7 @@ import { useServices, useStored } from '../state';
 /** The work that follows launch, and each return to the app. */
 export function useLifeCycle(): void {
   const { device, store, connection, appLock, feedback, sweepPhotos } = useServices();
-  const lockIsOn = useStored(state => state.settings.appLock);
+  const { appLock: lockIsOn, appearance } = useStored(state => state.settings);
 
   useEffect(() => {
     // Home needs only the newest sessions, so the rest waits until it has been drawn.
@@ -24,6 +24,7 @@ export function useLifeCycle(): void {
   );
 
   useEffect(() => device.lock.hideInAppSwitcher(lockIsOn), [device, lockIsOn]);
+  useEffect(() => device.setAppearance(appearance), [device, appearance]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', status => {

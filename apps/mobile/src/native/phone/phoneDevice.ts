@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Appearance } from 'react-native';
 import { getVersion } from 'react-native-device-info';
 
 import type { Device } from '../device';
@@ -19,6 +20,8 @@ export function createPhoneDevice(): Device {
     documents: createDocuments(),
     lock: createDeviceLock(),
     shareInbox: createShareInbox(),
+    setAppearance: appearance =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     Gradient,
     SheetTextInput: BottomSheetTextInput,
   };
