@@ -1,0 +1,82 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { typography } from '../packages/design/src/tokens';
+import { expect, test } from './support/fixtures';
+import { TOURS } from './support/tour';
+
+const LOOKS = {
+  dark: { colorScheme: 'dark' },
+  light: { colorScheme: 'light' },
+  narrow: { colorScheme: 'dark', viewport: { width: 320, height: 640 } },
+  'large-text': { colorScheme: 'light', viewport: { width: 360, height: 780 } },
+};
+
+/** A browser has no system text size, so the text faces themselves are enlarged. */
+const LARGE_TEXT = Object.entries(typography).map(([variant, { fontSize, lineHeight }]) => {
+  const inputs = variant === 'body' ? ', input, textarea, :has(+ textarea)' : '';
+  return `[style*="font-size: ${fontSize}px"]:not([style*=Ionicons], a[role=tab] *)${inputs}
+    { font-size: ${fontSize * 1.6}px !important; line-height: ${lineHeight * 1.6}px !important }`;
+});
+
+/** Text that runs out of a box that doesn't scroll, and controls too small for a thumb. */
+function findLayoutFaults() {
+  const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
+  const shown = selector =>
+    [...front.querySelectorAll(selector)].filter(
+      element => element.checkVisibility() && !element.closest('[aria-hidden=true], #dev-panel')
+    );
+  const isClipped = element => {
+    const box = element.getBoundingClientRect();
+    for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+      const { overflowX } = getComputedStyle(parent);
+      if (overflowX === 'auto') return false;
+      const bounds = parent.getBoundingClientRect();
+      if (overflowX === 'hidden') return box.right > bounds.right + 1 || box.left < bounds.left - 1;
+    }
+    return false;
+  };
+  const isSmall = ({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44;
+  return [
+    ...shown('[dir=auto]').filter(isClipped),
+    ...shown('button, input, textarea, [role=radio], [role=tab], [role=checkbox]').filter(isSmall),
+  ].map(element => element.ariaLabel ?? element.textContent);
+}
+
+for (const [look, options] of Object.entries(LOOKS)) {
+  const inspect = page => async name => {
+    if (look === 'large-text') await page.addStyleTag({ content: LARGE_TEXT.join('\n') });
+    await page.waitForTimeout(350);
+    await page.screenshot({ path: `test-results/screens/${look}/${name}.png` });
+    expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
+    if (options.viewport) return;
+
+    // Polled, because axe would judge the contrast of anything still fading in.
+    const findViolations = async () => {
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      return violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
+    };
+    await expect
+      .configure({ soft: true })
+      .poll(findViolations, { message: name, timeout: 15_000 })
+      .toEqual([]);
+  };
+
+  test.describe(`${look}: accessible and unclipped`, () => {
+    test.use(options);
+
+    test('the first launch', async ({ freshApp, page }) => {
+      await page.goto(freshApp.url);
+      await expect(freshApp.button('Accept')).toBeVisible();
+      await inspect(page)('welcome');
+    });
+
+    for (const [name, tour] of Object.entries(TOURS)) {
+      test(name, async ({ app, page }) => {
+        test.slow();
+        await tour(app, inspect(page));
+      });
+    }
+  });
+}

@@ -1,0 +1,164 @@
+import { expect } from '@playwright/test';
+
+const AWKWARD_CHAT = [
+  'Them: هل تحب القهوة العربية أم الشاي بالنعناع؟',
+  `Me: ${'ha'.repeat(40)} 👩‍👩‍👧‍👦🏳️‍🌈`,
+  `Them: ${'I once missed a flight because of a very good sandwich. '.repeat(3)}`,
+].join('\n');
+
+/** Walks through every screen and state, calling `stop` with the name of each. */
+export const TOURS = {
+  async 'a typed reply'(app, stop) {
+    await stop('home-empty');
+    await app.typeReply('');
+    await app.tap('Paste a chat');
+    await stop('reply-paste-box');
+    await app.usePanel('Share copied text');
+    await app.chip('Jules').click();
+    await stop('reply-typed');
+    await app.tap(/^Goal/);
+    await app.chip('Let them down kindly').scrollIntoViewIfNeeded();
+    await stop('reply-goal');
+    await app.generate();
+    await app.stars.first().click();
+    await app.tap('Copy', app.cards.nth(1));
+    await stop('results');
+    await app.tap('More options', app.cards.first());
+    await stop('card-menu');
+    await app.tap('Edit');
+    await stop('card-edit');
+    await app.answer('Close');
+    await app.tap('More options', app.cards.first());
+    await app.tap('Report');
+    await stop('card-report');
+  },
+
+  async 'screenshots, openers and bios'(app, stop) {
+    await app.open('Reply to a chat');
+    await stop('reply-screenshot');
+    await app.pick('landscape.png');
+    await app.tap('Generate');
+    await expect(app.text(/try Type mode/)).toBeVisible();
+    await stop('no-conversation');
+    await app.open('Reply to a chat');
+    await app.pick('chat.png', 'chat-continued.png');
+    await expect(app.button('Generate')).toBeEnabled();
+    await stop('reply-picked');
+    await app.tap('Remove screenshot 2');
+    await app.generate();
+    await app.tap(/^What I read/);
+    await stop('what-i-read');
+    await app.open('Opener / pickup line');
+    await stop('opener');
+    await app.usePanel('Photo access denied');
+    await app.tap('Add from gallery');
+    await stop('photos-denied');
+    await app.open('Profile bio');
+    await app.field('Interests').fill('sourdough, sea swimming,');
+    await stop('bio');
+    await app.generate();
+    await stop('bio-results');
+  },
+
+  async 'things going wrong'(app, stop) {
+    await app.typeReply('can you send me $200 in gift cards?');
+    await app.setServer({ delayMs: 60_000 });
+    await app.tap('Generate');
+    await stop('loading');
+    for (const behaviour of ['rate-limit', 'refusal']) {
+      await app.tap('Back');
+      await app.setServer({ behaviour, delayMs: 0 });
+      await app.tap('Generate');
+      await expect(app.button('Edit input')).toBeVisible();
+      await stop(behaviour);
+    }
+    await app.tap('Back');
+    await app.setServer({ behaviour: 'suggestions' });
+    await app.generate();
+    await stop('scam');
+    await app.usePanel('Disk full');
+    await app.stars.first().click();
+    await stop('save-failed');
+    await app.setServer({ behaviour: 'rate-limit' });
+    await app.generate('Regenerate');
+    await stop('regeneration-failed');
+    await app.tap('Back');
+    await app.page.context().setOffline(true);
+    await app.tap(/switch the sender/);
+    await app.field('What you know about them').fill('likes long stories. '.repeat(16));
+    await stop('offline');
+  },
+
+  async 'history and matches'(app, stop) {
+    await app.goTo('History');
+    await stop('history-empty');
+    await app.open('Opener / pickup line');
+    await app.generate();
+    await app.typeReply('');
+    await app.paste(AWKWARD_CHAT);
+    await app.tap(/^Who is this/);
+    await stop('new-match');
+    await app.answer('Close');
+    await app.createMatch('Maximiliana Wolfeschlegelstein', 'Climbs on Tuesdays');
+    await app.tap(/^Who is this/);
+    await stop('pick-match');
+    await app.answer('Close');
+    await app.generate();
+    await app.stars.first().click();
+    await app.markSent(0);
+    await app.goTo('Home');
+    await stop('home');
+    await app.goTo('History');
+    await stop('history');
+    await app.swipe(app.sessions.first());
+    await stop('delete-session');
+    await app.answer('Cancel');
+    await app.tap('Filters');
+    await stop('filters');
+    await app.answer('Close');
+    await app.chip('Bios').click();
+    await stop('no-results');
+    await app.chip('Favourites').click();
+    await stop('favourites');
+    await app.sessions.click();
+    await stop('session');
+    await app.tap('Rename');
+    await stop('rename');
+    await app.answer('Close');
+    await app.goTo('History');
+    await app.tap('Matches');
+    await stop('matches');
+    await app.tap(/^Maximiliana/);
+    await stop('match');
+    await app.tap('Delete match');
+    await stop('delete-match');
+    await app.answer('Cancel');
+    await app.tap('Continue this chat');
+    await stop('continue');
+  },
+
+  async 'tips and settings'(app, stop) {
+    await app.goTo('Tips');
+    await stop('tips');
+    await app.tap('Openers');
+    await stop('tip-category');
+    await app.page.getByTestId('article-row').first().click();
+    await stop('tip-article');
+    await app.open('Settings');
+    await stop('settings');
+    await app.tap('About me');
+    await stop('about-me');
+    await app.answer('Close');
+    await app.tap('Privacy');
+    await stop('privacy');
+    await app.tap('Back');
+    await stop('settings-end');
+    await app.tap('AI notice');
+    await stop('ai-notice');
+    await app.tap('Back');
+    await app.toggle('App lock').click();
+    await expect(app.toggle('App lock')).toBeChecked();
+    await app.setVisibility('hidden');
+    await stop('locked');
+  },
+};
