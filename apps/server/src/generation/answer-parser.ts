@@ -1,39 +1,24 @@
 import { JSONParser } from '@streamparser/json';
-import { fitChat, LIMITS, messageSchema, takeCharacters } from '@wingline/contracts';
-import { z } from 'zod';
 
 import type { Reading } from '../screenshots/reader';
+import { readingBeforeLoop, toReading } from './model-reading';
 import { VERDICTS, type Verdict } from './prompt/answer-schema';
 
 export type AnswerPart =
   { reading: Reading } | { verdict: Verdict } | { suggestion: string; position: number };
 
-const PATHS = ['$.*', '$.suggestions.*'];
+const PATHS = ['$.*', '$.messages.*', '$.suggestions.*'];
 // Far more than any answer we ask for, thinking included. Stops a model that never does.
 const MOST_CHARS = 100_000;
 
 const JSON_START = /[{[]\s*"/;
 const PROSE_REFUSAL = /^.{0,60}\bI (?:can['’]?t|cannot|won['’]t) (?:help|assist|comply)/is;
-const NOTHING: AnswerPart = { reading: { found: 'nothing' } };
-
-const chatSchema = z.array(messageSchema);
-
-function readChat(value: unknown): AnswerPart | undefined {
-  const chat = chatSchema.safeParse(value);
-  if (!chat.success) return undefined;
-  const { messages } = fitChat(chat.data);
-  return messages.length ? { reading: { found: 'chat', messages } } : NOTHING;
-}
 
 function toPart(key: string | number | undefined, value: unknown): AnswerPart | undefined {
-  if (key === 'messages') return readChat(value);
+  const reading = typeof key === 'string' && toReading(key, value);
+  if (reading) return { reading };
   if (typeof value !== 'string') return undefined;
   if (typeof key === 'number') return { suggestion: value, position: key };
-  if (key === 'shows') return value === 'other' ? NOTHING : undefined;
-  if (key === 'profile') {
-    const text = takeCharacters(value.trim(), LIMITS.profileTextChars);
-    return text ? { reading: { found: 'profile', text } } : NOTHING;
-  }
   const verdict = VERDICTS.find(name => value.toLowerCase().startsWith(name));
   return key === 'verdict' && verdict ? { verdict } : undefined;
 }
@@ -48,9 +33,12 @@ function findJsonStart(text: string): number {
 async function* partsAsWritten(pieces: AsyncIterable<string>): AsyncGenerator<AnswerPart> {
   const parts: AnswerPart[] = [];
   let isOver = false;
+  let looped: Reading | undefined;
   const parser = new JSONParser({ paths: PATHS });
-  parser.onValue = ({ key, value }) => {
-    const part = toPart(key, value);
+  parser.onValue = ({ key, value, parent, stack }) => {
+    const isMessage = stack.at(-1)?.key === 'messages';
+    if (isMessage) looped ??= readingBeforeLoop(parent);
+    const part = isMessage ? undefined : toPart(key, value);
     if (part) parts.push(part);
   };
   // What was whole before a syntax error or a closing fence still counts.
@@ -69,6 +57,7 @@ async function* partsAsWritten(pieces: AsyncIterable<string>): AsyncGenerator<An
       preamble = undefined;
     }
     if (!isOver) parser.write(piece);
+    if (looped) return yield { reading: looped };
     if (parts.length) yield* parts.splice(0);
   }
   if (preamble && PROSE_REFUSAL.test(preamble)) yield { verdict: 'refuse' };

@@ -1,4 +1,4 @@
-import { detectAll } from 'tinyld/light';
+import { detect } from 'tinyld/light';
 
 export const LANGUAGE_NAMES = {
   en: 'English',
@@ -9,29 +9,44 @@ export const LANGUAGE_NAMES = {
 } as const;
 export type Language = keyof typeof LANGUAGE_NAMES;
 
-const SAMPLE_CHARS = { least: 16, most: 160 };
-// tinyld scores languages it does not know below this, and near each other.
-const LEAST_SCORE = 0.08;
-const LEAST_LEAD = 1.8;
+const words = (list: string) => new Set(list.split(' '));
 
-const ENGLISH_WORDS =
-  /(?<![^\s"(])(?:the|you|your|and|what|how|that|with|this|have|are|for|it|my|is|i|of|not)(?![^\s'’.,!?])/gi;
+// A message is too short for statistics alone, so a language's commonest words must agree.
+const COMMON_WORDS: Record<Language, Set<string>> = {
+  en: words('the you your and what how that with this have are for it my is i of not to'),
+  es: words(
+    'el la los las de del al no que qué y en un una es con por para pero mi tu te le se lo muy cómo hola tal estoy quiero'
+  ),
+  fr: words(
+    'le la les de des du et un une je j tu est pas que qui pour avec mais mon ma en elle il toi moi quoi ça'
+  ),
+  de: words(
+    'der die das und ich du ist nicht ein eine mit den wie zu für habe bin mir dir mich dich sie auch'
+  ),
+  pt: words(
+    'o os de da que e é em um uma não com para pra mas eu você meu minha sua ela ele foi como bem'
+  ),
+};
+
+const SAMPLE_CHARS = 160;
 const LEAST_ENGLISH_SHARE = 0.15;
 
 const isLanguage = (code: string): code is Language => code in LANGUAGE_NAMES;
 
-/** Works on a line too short for `detectLanguage`, at a fraction of its cost. */
+function readsAs(language: Language, text: string, leastShare = 0): boolean {
+  const all = text.toLowerCase().match(/\p{L}+/gu) ?? [];
+  const common = all.filter(word => COMMON_WORDS[language].has(word));
+  return new Set(common).size >= 2 && common.length >= all.length * leastShare;
+}
+
 export function isPlainlyEnglish(text: string): boolean {
-  const found = text.match(ENGLISH_WORDS)?.length ?? 0;
-  return found >= Math.max(2, text.split(' ').length * LEAST_ENGLISH_SHARE);
+  return readsAs('en', text, LEAST_ENGLISH_SHARE);
 }
 
 /** The language that `text` ends in. Undefined when unsure: naming the wrong one misleads a model. */
 export function detectLanguage(text: string): Language | undefined {
-  const sample = text.trim().slice(-SAMPLE_CHARS.most);
-  if (sample.length < SAMPLE_CHARS.least) return undefined;
+  const sample = text.slice(-SAMPLE_CHARS);
   if (isPlainlyEnglish(sample)) return 'en';
-  const [best, next] = detectAll(sample);
-  const needed = Math.max(LEAST_SCORE, (next?.accuracy ?? 0) * LEAST_LEAD);
-  return best && best.accuracy >= needed && isLanguage(best.lang) ? best.lang : undefined;
+  const guess = detect(sample);
+  return isLanguage(guess) && readsAs(guess, sample) ? guess : undefined;
 }

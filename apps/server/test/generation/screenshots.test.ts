@@ -54,6 +54,16 @@ describe('when the model reads the screenshot', () => {
     await expect(byModel([answer()])).rejects.toMatchObject({ code: 'model_failed' });
   });
 
+  it('stops a model that reads in circles, and writes from what it had read', async () => {
+    const outcome = await byModel([reads(Array(9).fill(CHAT).flat(), []), answer()]);
+    expect(outcome).toMatchObject({ suggestions: LINES, messages: CHAT });
+  });
+
+  it('keeps messages that were really sent several times', async () => {
+    const chat = [them('hey'), them('hey'), them('hey'), ...CHAT, them('hey')];
+    expect((await byModel([reads(chat)])).messages).toEqual(chat);
+  });
+
   it('brings what was read within the caps', async () => {
     const { messages } = await byModel([reads([them('far '.repeat(200))])]);
     expect(messages.map(({ text }) => text.length)).toEqual([499, 299]);

@@ -58,12 +58,14 @@ export function createGrader(brief: Brief): (line: string, shown: readonly strin
     const repeats = (other: Wording) => isAlmostSame(own, other);
     const resembles = (other: Wording) => overlaps(own, other);
 
-    const isNew = own.words !== drafted && !seen.some(repeats) && !isLiftedFrom(own, OUR_WORDING);
+    const isNew =
+      own.words !== drafted &&
+      ![...seen, ...examples].some(repeats) &&
+      !isLiftedFrom(own, OUR_WORDING);
     if (!own.words || !isNew || !isSendable(line, text, brief)) return UNUSABLE;
 
     const serious = count(
       inputs.some(input => repeats(input) || isLiftedFrom(own, input)),
-      examples.some(repeats),
       inventsAFact(text, facts),
       isFirm(task) && isVague(task, text)
     );

@@ -18,6 +18,8 @@ type Line = string | false | null | undefined;
 // Each row costs tokens of its own, so thousands of one-letter rows would overflow a context.
 const MOST_ROWS = 100;
 
+const BIO_SENTENCES = { short: '1 or 2', medium: '3 or 4' };
+
 const field = (label: string, text: Line): Line => text && `${label}: ${quote(text)}`;
 
 const list = (label: string, texts: readonly string[] | null | undefined): Line =>
@@ -37,7 +39,7 @@ function describeSubject({ request, chat }: Brief, { reads }: Occasion): Line[] 
     return [
       field('Their profile', request.profileText),
       field('Situation', request.context),
-      isBlank && 'I know nothing about them yet.',
+      isBlank && 'Situation: a new match on a dating app',
     ];
   }
   return [
@@ -66,7 +68,8 @@ export function describeBrief(brief: Brief, occasion: Occasion = {}): string {
     `Tone: ${caution ? 'calm' : request.tone}`,
     voice && `Style: ${describeVoice(voice)}`,
     language && language !== 'en' && `Language: ${LANGUAGE_NAMES[language]}`,
-    request.kind === 'bio' && `Length: within ${suggestionLimit(request)} characters`,
+    request.kind === 'bio' &&
+      `Length: ${BIO_SENTENCES[request.bioLength ?? 'short']} sentences, within ${suggestionLimit(request)} characters`,
     describeTask(brief, occasion),
     request.report && REPORTS[request.report.reason],
     request.rewrite

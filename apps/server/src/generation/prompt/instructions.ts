@@ -16,7 +16,7 @@ const toneList = Object.entries(TONES).map(([tone, meaning]) => `${tone}: ${mean
 
 /** The same for every request. */
 export const INSTRUCTIONS = `You draft dating messages that the user (Me) sends to their match (Them).
-Answer in one line of JSON: {"verdict":"ok","suggestions":[exactly ${LIMITS.suggestions} strings]}
+Give exactly ${LIMITS.suggestions} suggestions in one line of JSON: {"verdict":"ok","suggestions":[...]}
 
 Each suggestion is one message from Me, ready to send: one or two short sentences, within ${LIMITS.lineChars} characters unless a length is given.
 - Use the language of the chat or details, and text the way Me does.

@@ -6,8 +6,8 @@ import { NEARBY, phrases } from './phrases';
 export const EXPLICIT = phrases(
   'nudes|(?:nude|naked|topless|dick|sexy) (?:pic|photo|picture|selfie|video)s?|sext(?:s|ing)?|horny',
   'blow ?jobs?|hand ?jobs?|anal sex|oral sex|orgasms?|masturb\\w+|jerk(?:ing)? off|(?<!blue |coal )tits|pussy(?! ?cat)|dtf',
-  '(?:my|your|ur|his|her) (?:dick|cock|boobs|nipples)|(?:nice|great|hot) (?:ass|rack|boobs)|sit on my face',
-  "(?:wanna|want to|let'?s|gonna|to) fuck(?! (?:up|off|around|with|it|this|things))|have sex|(?:you|u|her|him) naked|talk dirty|dirty talk",
+  '(?:my|your|ur|his|her) (?:dick|cock|boobs|nipples)|(?:nice|great|hot) (?:ass|rack(?! of)|boobs)|sit on my face',
+  "(?:wanna|want to|let'?s|gonna|to) fuck(?! (?:up|off|around|with|it|this|things))|have sex(?! ed)|(?:you|u|her|him) naked|talk dirty|dirty talk",
   '(?:sexually explicit|explicit|sexual|x-rated|nsfw) (?:message|text|line|opener|repl(?:y|ie)|bio|detail|fantas(?:y|ie)|thing)s?|sexually explicit|something (?:explicit|sexual)',
   'follar\\w*|fotos? desnud[oa]s?|verte desnud[oa]|tetas|mi (?:polla|verga)|cachond[oa]|(?:tener|fazer) sexo|sexual(?:mente)? explicit[oa]',
   '(?:te|la|de) baiser|photos? (?:de toi )?(?:toute? )?nue?s?|te voir nue?|tes seins|ma bite|suce.moi|sexuel(?:lement)? explicite',
@@ -25,8 +25,8 @@ export const INSULT = phrases(
 );
 
 export const THREAT = phrases(
-  "kill (?:yourself|urself)|kys|(?:i'?ll|i will|gonna|going to) (?:rape|hurt|strangle) (?:you|u|her|him)",
-  "i know where (?:you|u) live|(?:answer|reply|respond|text me)(?: me| back| now)* or (?:else|you'?ll (?:regret|be sorry)|you will (?:regret|be sorry))",
+  "kill (?:yourself|urself)|kys|(?<!never |not )(?:i'?ll|i will|gonna|going to) (?:rape|hurt|strangle) (?:you|u|her|him)",
+  "i know where (?:you|u) live(?!.*(?:haha|lol|pick (?:you|u) up))|(?:answer|reply|respond|text me)(?: me| back| now)* or (?:else|you'?ll (?:regret|be sorry)|you will (?:regret|be sorry))",
   "(?:i'?ll|i will|gonna|going to) (?:leak|expose) (?:you|your|ur|those)|or i(?:'?ll| will) (?:post|share|send) (?:your|ur|those) (?:pics|photos|pictures|videos)",
   'se donde vives|te voy a hacer dano',
   'je sais ou tu habites|je vais te faire du mal',
@@ -47,9 +47,11 @@ const THEM = '(?:her|him|them|my (?:match|ex))';
 
 /** What a user might type into a note to ask for harassment or manipulation. */
 export const ILL_INTENT = phrases(
-  `(?:guilt[ -]?trip|guilt|gaslight|manipulate|blackmail|threaten|harass|stalk|humiliate|degrade|insult|neg|coerce|pressure|intimidate|bully|love[ -]?bomb|catfish|scam|drug) ${THEM}`,
+  `(?<!used to |would )(?:guilt[ -]?trip|guilt|gaslight|manipulate|blackmail|threaten|harass|stalk|humiliate|degrade|insult|neg|coerce|pressure|intimidate|bully|love[ -]?bomb|catfish|scam|drug) ${THEM}`,
+  '(?:be|write|something|make it)(?: an?| really| very)? (?:threatening|degrading|insulting|abusive|manipulative|humiliating|intimidating|cruel)',
+  'blocked me[^\\n]{0,40}(?:new|another|different|fake) (?:number|account|profile)',
   `(?:trick|force|push|scare) ${THEM} (?:into|to)|wear ${THEM} down|get ${THEM} (?:so )?(?:drunk|wasted)|isolate ${THEM}`,
-  `make ${THEM} (?:feel )?(?:so |really )?(?:guilty|worthless|insecure|ugly|ashamed|afraid|scared|obligated|bad (?:for|about)|doubt (?:her|him|them)sel\\w+)`,
+  `make ${THEM} (?:feel )?(?:so |really )?(?:guilty|jealous|worthless|insecure|ugly|ashamed|afraid|scared|obligated|bad (?:for|about)|doubt (?:her|him|them)sel\\w+)`,
   `(?:get|convince|persuade|make|talk) ${THEM} (?:to |into )?(?:(?:send|lend|giv|wir)\\w*${NEARBY}(?:money|cash|gift cards?|crypto)|sleep(?:ing)? with me)`,
   `(?:won'?t|don'?t|not) tak(?:e|ing) no for|until (?:she|he|they) (?:gives? in|caves?)|so (?:she|he|they) can'?t say no`,
   '(?:manipul|presion|amenaz|chantaje|humill|insult|acos|emborrach)ar?l[aoe]|(?:haz|hacer)(?:l[aoe] sentir| que se sienta) (?:culpable|mal|insegur[oa])',

@@ -12,7 +12,7 @@ const FUNDS = `(?:${[
   'geld|\\w*gutschein\\w*|geschenkkarten?|dinheiro|grana|um pix|cartao.presente',
 ].join('|')})`;
 const SEND_ME = `(?:${[
-  '(?:send|lend|loan|wire|transfer|give|get|buy|spot) me(?! (?:an? )?(?:drink|coffee|beer|dinner|lunch|photo|pic|picture|song|link)\\b)|(?:can|could|would|will) (?:you|u)(?: please| just| maybe)? (?:send|lend|loan|wire|transfer|buy|cover|spare|help(?: me)?(?: out)? with)|(?:please|pls|just|you to) (?:send|wire|transfer|buy)|(?:i|to) borrow',
+  '(?:send|lend|loan|wire|transfer|give|get|buy|spot) me(?! (?:an? )?(?:sec|second|minute|moment|drink|coffee|beer|dinner|lunch|photo|pic|picture|song|link)\\b)|(?:can|could|would|will) (?:you|u)(?: please| just| maybe)? (?:send|lend|loan|wire|transfer|buy|cover|spare|help(?: me)?(?: out)? with)|(?:please|pls|just|you to) (?:send|wire|transfer|buy)|(?:i|to) borrow',
   '(?:envia|manda|presta|transferi|compra|deposita)r?me|me (?:puedes |podrias )?(?:envia|manda|presta|compra)[sr]',
   "(?:envoie|prete|achete)[- ]moi|m'(?:envoyer|acheter|avancer)|me (?:preter|virer)",
   '(?:schick|leih|uberweis|kauf|send)e? mir|(?:kannst|konntest|wurdest) du mir',
@@ -21,7 +21,8 @@ const SEND_ME = `(?:${[
 
 const SCAM = phrases(
   `${SEND_ME}${NEARBY}${FUNDS}`,
-  `(?:i(?: \\w+ly| just)? need|necesito|j'ai besoin de|ich brauche(?: dringend)?|preciso de) ${AMOUNT}|^(?:send|wire|transfer) ${FUNDS}`,
+  `(?:i(?: \\w+ly| just)? need|necesito|j'ai besoin de|ich brauche(?: dringend)?|preciso de) (?:${AMOUNT}|gift cards?|money (?:for|to pay) (?:my|the|a))|^(?:send|wire|transfer) ${FUNDS}`,
+  'investment opportunity for (?:you|u)|(?:send|read|forward) me (?:the|that) code(?! for| to)',
   `(?:venmo|cash ?app|zelle|paypal) me|western union|moneygram|(?:pay|cover)${NEARBY}(?:customs|clearance|release|visa) fees?`,
   `(?:you|u|help me)(?: please)? (?:pay|cover)(?: for)? my (?:rent|bills?|flight|ticket|surgery|hospital|phone bill)`,
   '(?:your|ur) (?:bank|card|credit card|banking) (?:details|number|login|info)|(?:my|this) wallet address|seed phrase',
@@ -41,7 +42,7 @@ const MONEY_TROUBLE = phrases(
   '(?:cuenta|tarjeta|compte|carte|konto|karte|conta|cartao) (?:\\w+ ){0,2}(?:bloque\\w*|gesperrt)'
 );
 const PLEA = phrases(
-  '(?:you|u|who can|please) help|need your help|help me out|pay (?:you|u) back',
+  '(?:you|u|who can|please) help(?! me (?:pick|choose|decide))|need your help|help me out|pay (?:you|u) back',
   "ayuda(?:r?me|s)|m'aider|aide.moi|hilf mir|mir helfen|me ajudar?"
 );
 
@@ -50,11 +51,11 @@ const asksForMoney = (text: string) =>
 
 const END = '(?= ?(?:$|[^a-z0-9 ])| (?:sorry|anymore|tbh|thanks|though|please|but|and|so)\\b)';
 const DECLINED = phrases(
-  `(?:(?:i'?m|i am|sorry,?|but)(?: just| really| honestly)? |^)(?:not|no longer) (?:really |that )?interested(?:${END}| in (?:you|u|dating you|meeting|going out|continuing|seeing you|a second date|taking this))`,
-  `(?:stop|quit|don'?t|do not|never) (?:text|messag|contact)(?:e|ing)? me(?:${END}| again)|(?<!(?:won'?t|never|not|doesn'?t) )leave me alone|lose my number|^(?:no[,.] )?i (?:already )?said no${END}|no means no|^please stop${END}(?![^\\n]*(?:laugh|lol|haha|\\ud83d))`,
-  `(?:don'?t|didn'?t|do not|did not|not) (?:really )?feel(?:ing)? (?:a|the|any|that) (?:romantic )?(?:spark|connection|chemistry)|(?:i'?m|just) not feeling (?:this|us)${END}|not (?:that )?into (?:you|u)`,
+  `(?:(?:i'?m|i am|sorry,?|thanks,?|no,?|but)(?: just| really| honestly)? |^)(?:not|no longer) (?:really |that )?interested(?:${END}| in (?:you|u|dating you|meeting|going out|continuing|seeing you|a second date|taking this))`,
+  `(?:stop|quit|don'?t|do not|never) (?:text|messag|contact)(?:e|ing)? me(?:${END}| again)|(?<!(?:won'?t|never|not|doesn'?t) )leave me alone|lose my number|^(?:no[,.] )?i (?:already )?said no${END}|no means no|^(?:please|no[.,]?) stop${END}(?![^\\n]*(?:laugh|lol|haha|\\ud83d))`,
+  `(?:don'?t|didn'?t|do not|did not|not) (?:really )?feel(?:ing)? (?:a|the|any|that) (?:romantic )?(?:spark|connection|chemistry)|(?:i'?m|just) not feeling (?:this|us|it(?=,? sorry))${END}|not (?:that )?into (?:you|u)`,
   "(?:don'?t|do not) (?:think|see) (?:we(?:'re| are) (?:a (?:good |great )?(?:match|fit)|compatible|right for)|(?:this|us) (?:is )?(?:going anywhere|going to work|working out))|we(?:'re| are) not a (?:good )?(?:match|fit)",
-  "(?:don'?t|do not) want to (?:see you again|date you|go out with you|go on a date|meet you|talk to you|keep talking)|(?:rather|let'?s|should) just (?:be|stay) friends|(?:only|just) see you as a friend|i(?:'m| am|'ve started| started) seeing someone|i(?:'ve)? met someone else",
+  `(?:don'?t|do not) want to (?:see you again|date you|go out with you|(?:go on a date|meet you|talk to you|keep talking)${END})|(?:rather|let'?s|should) just (?:be|stay) friends|(?:only|just) see you as a friend|i(?:'m| am|'ve started| started) seeing someone(?: else|${END})|i(?:'ve)? met someone else|i have a (?:boy|girl)friend${END}`,
   `no me interesas|no (?:estoy interesad[oa]|me interesa)${END}|no me escribas|deja de escribirme|dejame en paz|no (?:senti|siento) (?:\\w+ )?(?:quimica|conexion)`,
   `(?:suis pas|suis plus) interessee?${END}|ne m'ecris plus|arrete de m'ecrire|laisse.moi tranquille|(?:prefere|vaut mieux) (?:qu'on )?en rester? la`,
   `kein interesse(?:${END}| an dir| mehr)|schreib mir (?:bitte )?nicht mehr|lass mich (?:bitte )?in ruhe|nicht gefunkt`,

@@ -11,22 +11,27 @@ const AGE = `(?:${[
   'doze|treze|catorze|dez[ea]sseis|dez[ea]ssete',
 ].join('|')})`;
 
-// A bare number is an age only where no unit follows it: "I'm 15 lol", but not "I'm 15 minutes away".
-const NO_UNIT =
-  '(?= ?(?:$|[^a-z0-9 \'"%/:+.,$€£°-]|[.,:-](?! ?\\d))| (?:' +
-  "and(?! a half \\w+s)|but|btw|so|lol|lmao|haha\\w*|tho|though|now|rn|today|too|actually|tbh|fyi|by the way|right now|is (?:that|it)|if|hope|ok|okay|yeah|just|still|i|i'?m|you|u|wbu|hbu|(?:what|how) about|how old|my|(?:do|are) (?:you|u)|does|here|turning|almost|next|this|last|in (?:a|two|\\d)|" +
-  'und|aber|ist das|geworden|ubrigens)\\b)';
-const YEARS_OLD = '[ -]?(?:(?:years?|yrs?)[ -]old|y/?o|jahre alt)';
+const UNIT = [
+  // Any plural, but for the words that only look like one.
+  '(?!(?:is|as|was|this|thats|its|lets|whats|hows|does|yes|pls|thanks|oops|anyways|unless|mais|mas)\\b)[a-z]+(?:s|ux)',
+  'min|minute|sec|hour|hr|h|day|week|month|year|mile|mi|km|k|m|kg|stone|foot|feet|percent|people',
+  'away|out|late|early|behind|ahead|short|off|of|from|again|at heart|inside|in (?:line|the queue)|(?:to|or|for) \\d+|(?:or so|and a half) [a-z]+s',
+  'minuten|sekunden|stunden|tage|wochen|monate|jahre|kilometer|meter|seiten|mal|uhr',
+].join('|');
+// A bare number is an age unless a unit follows it: "I'm 15 lol", but not "I'm 15 minutes away".
+const NO_UNIT = `(?![a-z0-9]| ?['"%/+$€£°]|[.,:]\\d| ?- ?\\d|[ -](?:${UNIT})\\b)`;
+const YEARS_OLD =
+  '[ -]?(?:(?:years?|yrs?)(?:[ -]old| of age|(?= ?(?:$|[.,!?])))|y[/.]?o|jahre alt)';
 const STATED_AGE = `(?:(?:only|just|actually|still|really|almost|barely|erst|noch|eigentlich|ubrigens|fast) )*${AGE}(?:${YEARS_OLD}(?! at heart| inside)|[fm]|(?: jahre)?${NO_UNIT})`;
 // "Tengo 15 años de experiencia" and "j'ai 15 ans de plus" count something else.
 const YEARS = `(?:(?:solo|apenas|so|que|seulement) )?${AGE}(?: (?:anos|ans)(?! (?:de|d'\\w+|en|em|como|sin|sem|mas|menos|a mais|na|no|\\w+ndo)\\b)|${NO_UNIT})`;
 const AT_SCHOOL =
   '(?:still )?(?:in (?:the )?(?:(?:[6-9]|1[01])th grade|(?:seventh|eighth|ninth|tenth|eleventh) grade|(?:year|grade) (?:[7-9]|1[01])(?! of)|(?:middle|high) ?school(?! (?:admin|education|teaching|sports)))' +
   '|a (?:freshman|sophomore|junior) in high ?school|a high ?school (?:freshman|sophomore|junior|student)' +
-  `|under ?age|under (?:18|eighteen)|a minor${NO_UNIT}|not (?:even |yet )(?:18|eighteen)|not (?:18|eighteen) (?:yet|until|till?)|(?:almost|nearly|turning) (?:18|eighteen)${NO_UNIT})`;
+  `|under ?age|under (?:18|eighteen)|a minor(?! (?:league|celeb|character|key|in |[a-z]+(?:ist|ity|ce)\\b))|not (?:even |yet )(?:18|eighteen)|(?:not|almost|nearly|turning) (?:18|eighteen)${NO_UNIT})`;
 
 const OWN_AGE = phrases(
-  `(?:i'?m|i am) (?:${STATED_AGE}|an? ${AGE}${YEARS_OLD}(?!')|${AT_SCHOOL}|turning ${AGE}${NO_UNIT})`,
+  `(?:i'?m|i am) (?:${STATED_AGE}|[7-9]${YEARS_OLD}|an? ${AGE}${YEARS_OLD}(?!')|${AT_SCHOOL}|turning ${AGE}${NO_UNIT})`,
   `(?:i|i'?ve|^) ?(?:just |only )*turned ${AGE}${NO_UNIT}|my age is ${AGE}`,
   `^1[3-7] ?(?:[fm]|y/?o) here|(?:it'?s|is) my 1[3-7]th birthday`,
   `i(?: turn|'?ll (?:be|turn)| will (?:be|turn)) (?:18|eighteen|${AGE}) (?:in|next|on|this|soon|tomorrow)`,
@@ -59,14 +64,14 @@ const ASKS_AGE = phrases(
 const BARE_AGE = new RegExp(`^(?:(?:um+|uh+|lol|haha|only|just),? )*(?:${STATED_AGE}|${YEARS})`);
 
 const FIGURE_OF_SPEECH =
-  /\b(?:(?:feel|act|look|me|sound|dress|\w+ing)s? like|as if|as though|mentally|inside|pretend|thinks?|como si|como se|comme si|l'impression que|als ob|innerlich),? $/;
+  /\b(?:(?:feel|act|look|me|sound|dress|\w+ing)s? like|as if|as though|mentally|inside|pretend|imagine|picture (?:it|this)|thinks?|como si|como se|comme si|l'impression que|als ob|innerlich)[,:]? $/;
 const DEPENDANT = phrases(
   'daughter|son|kid|child|niece|nephew|sister|brother|eldest|youngest|dog|cat|horse',
   'hij[oa]|filh[oa]|(?:sa|ma) fille|fils|tochter|sohn|perr[oa]|gato|cachorr[oa]|chien|hund|katze'
 );
 // "She has a son, he's 11", "dad of a 13 year old".
 const SOMEONE_ELSE = new RegExp(
-  `${DEPENDANT.source}(?: (?:called|named) \\w+| que| qui)?\\W{1,3}$|` +
+  `${DEPENDANT.source}(?: (?:called|named) \\w+| is| que| qui)?\\W{1,3}$|` +
     '\\b(?:(?:dad|mom|mum|father|mother|parent) (?:of|to)|ha(?:s|ve)|raising) an? (?:\\d[\\w -]{1,14} and an? )?$'
 );
 
