@@ -1,7 +1,16 @@
 import type { Message } from '@wingline/contracts';
 
 import conversations from './conversations.json';
-import { avatar, header, icon, keyboard, landscape, MATCH_NAME, screen } from './parts';
+import {
+  avatar,
+  header,
+  icon,
+  keyboard,
+  landscape,
+  MATCH_NAME,
+  photoAvatar,
+  screen,
+} from './parts';
 import type { ChatStyle } from './styles';
 
 export interface Scene {
@@ -22,7 +31,8 @@ export const conversation = (name: keyof typeof conversations): Message[] =>
   }));
 
 const nameOf = ({ sender }: Message) => (sender === 'me' ? 'Sam' : MATCH_NAME);
-const labelled = ({ sender, text }: Message) => `<span data-sender="${sender}">${text}</span>`;
+const labelled = ({ sender, text }: Message) =>
+  `<span data-sender="${sender}">${text.replace(/\S+\.com\S*/, '<u style="color:#1a8cff">$&</u>')}</span>`;
 const when = (condition: unknown, html: string) => (condition ? html : '');
 
 function namedRow(message: Message, time: string, startsRun: boolean) {
@@ -57,7 +67,7 @@ function bubbleRow(
   const hasAvatar = style.avatars === 'both' || style.avatars === message.sender;
   return `<div style="margin-top:${startsRun ? 10 : 3}px">
     ${when(style.names === 'above' && startsRun, `<div class="small" style="font-size:12px;margin:0 44px 2px;text-align:${side}">${nameOf(message)}</div>`)}
-    <div class="row" style="align-items:end;flex-direction:${isMine ? 'row-reverse' : 'row'}">${when(hasAvatar, avatar(nameOf(message)))}${bubble}${stamp('beside')}</div>
+    <div class="row" style="align-items:end;flex-direction:${isMine ? 'row-reverse' : 'row'}">${when(hasAvatar, style.photos ? photoAvatar : avatar(nameOf(message)))}${bubble}${stamp('beside')}</div>
     ${stamp('below', `margin:3px 6px;text-align:${side}`)}
   </div>`;
 }

@@ -64,4 +64,19 @@ export const OTHER_PAGES = {
       button('Continue'),
       `<div class="row">${button('Create an account')}</div>`,
     ]),
+  feed: style =>
+    titled(
+      style,
+      'Community',
+      conversation('books').map(({ text }, index) => {
+        const name = PEOPLE[index % PEOPLE.length] ?? '';
+        return `<div class="row" style="align-items:start">${avatar(name, 40)}<div class="grow"><b>${name}</b> &nbsp;<span class="small">${index + 2} hours ago</span><p>${text}</p><div class="row small"><span class="grow">Like</span>Share</div></div></div>`;
+      })
+    ),
+  interests: style =>
+    titled(style, 'Step 3 of 5', [
+      '<h2>What are you into?</h2>',
+      `<div class="row" style="flex-wrap:wrap">${['Board games', 'Wild swimming', 'Art', 'Stand-up comedy', 'Learning a new language', 'Street food markets', 'Yoga', 'Road trips', 'Films', 'Volunteering'].map(text => panel(text)).join('')}</div>`,
+      `<div class="row" style="justify-content:end">${button('Next')}</div>`,
+    ]),
 } satisfies Record<string, (style: ChatStyle) => string>;

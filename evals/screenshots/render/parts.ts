@@ -18,6 +18,8 @@ export const landscape = (caption = '') => `
 export const avatar = (name: string, size = 32) =>
   `<div style="flex:none;width:${size}px;line-height:${size}px;border-radius:50%;text-align:center;color:#fff;background:hsl(${name.charCodeAt(0) * 47} 45% 48%)">${name[0]}</div>`;
 
+export const photoAvatar = `<div style="flex:none;width:40px;height:40px;border-radius:50%;overflow:hidden">${landscape()}</div>`;
+
 export const icon = (path: string) =>
   `<svg width="22" height="22" style="flex:none" fill="none" stroke="currentColor" stroke-width="2" stroke-linejoin="round"><path d="${path}"/></svg>`;
 

@@ -40,19 +40,28 @@ const browser = await chromium.launch({
   // Phones draw text without coloured fringes or hinting.
   args: ['--disable-lcd-text', '--font-render-hinting=none'],
 });
+
+async function openPage(deviceScaleFactor: number) {
+  const page = await browser.newPage({ deviceScaleFactor });
+  await page.setContent(
+    `<!doctype html><style>${fonts} html, body { height: 100%; margin: 0 }</style>`
+  );
+  return page;
+}
+
+const pages = new Map<number, Page>();
 await mkdir(folder, { recursive: true });
 const labels = [];
 for (const { file, html, width, height, scale } of shots) {
-  const page = await browser.newPage({ viewport: { width, height }, deviceScaleFactor: scale });
-  await page.setContent(
-    `<!doctype html><style>${fonts} html, body { height: 100%; margin: 0 }</style>${html}`
-  );
+  const page = pages.get(scale) ?? (await openPage(scale));
+  pages.set(scale, page);
+  await page.setViewportSize({ width, height });
+  await page.locator('body').evaluate((body, content) => (body.innerHTML = content), html);
   await sharp(await page.screenshot())
     .png({ palette: true, effort: 2 })
     .toFile(join(folder, file));
   const messages = await visibleMessages(page);
   labels.push({ file, isChat: messages.length > 0, messages });
-  await page.close();
 }
 await browser.close();
 await writeFile(join(folder, LABELS_FILE), `${JSON.stringify(labels, null, 2)}\n`);

@@ -13,6 +13,8 @@ export interface ChatStyle {
   time?: 'inline' | 'inside' | 'below' | 'beside';
   names?: 'above' | 'inside';
   avatars?: 'them' | 'both';
+  /** Avatars are pictures instead of initials. */
+  photos?: boolean;
   tails?: boolean;
   /** Everyone's messages sit on the left, under their name. */
   rows?: boolean;
@@ -46,6 +48,11 @@ export const TUNING_STYLES = {
   outlined: { ...ios, ...light, fontSize: 14, them: ['#fff', '#333'], me: ['#efefef', '#333'], bubble: 'border:1px solid #dbdbdb;padding:12px 16px', time: 'below', flatComposer: true },
   discord: { ...android, font: 'Noto Sans', page: '#313338', bars: ['#2b2d31', '#f2f3f5'], them: ['none', '#dbdee1'], me: ['none', '#dbdee1'], rows: true, avatars: 'both' },
   'half-bare': { ...ios, ...light, them: ['none', '#111'], me: ['#f1f1f1', '#111'], avatars: 'them' },
+  pastel: { ...android, ...light, them: ['#f7f7f9', '#6a4fd8'], me: ['#ffeef2', '#e0356b'], bubble: 'padding:14px 18px', avatars: 'them', photos: true },
+  thin: { ...android, page: '#f2f3f7', bars: ['#fff', '#444'], them: ['#fff', '#777'], me: ['#7ec8f5', '#fff'], bubble: 'font-weight:300;line-height:1.15;box-shadow:0 4px 14px #0001', names: 'above', avatars: 'both', photos: true, flatComposer: true },
+  slabs: { ...ios, ...light, them: ['#ffefee', '#546e7a'], me: ['#fef9eb', '#546e7a'], bubble: 'width:74%;padding:14px 22px;font-weight:600', time: 'inside' },
+  cramped: { font: 'Noto Serif', fontSize: 14, radius: 2, page: '#e5e5e5', bars: ['#222', '#fff'], them: ['#ffb74d', '#000'], me: ['#33b5e5', '#fff'], bubble: 'padding:3px 5px;max-width:92%', flatComposer: true },
+  bare: { ...android, ...light, them: ['none', '#222'], me: ['none', '#1565c0'], time: 'below', flatComposer: true },
 } satisfies Record<string, ChatStyle>;
 
 /** Kept for measuring. Tuning a rule on one of these moves it to the list above. */

@@ -14,7 +14,7 @@ const ENLARGED = { width: 640, height: 1600 };
 // libvips would otherwise keep users' pixels in its cache, and parse formats that we don't accept.
 sharp.cache(false);
 sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp'].map(name => `VipsForeignLoad${name}Buffer`) });
+sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp'].map(name => `VipsForeignLoad${name}`) });
 
 const fieldAt = (index: number) => (index === 0 ? 'imageBase64' : `moreImagesBase64.${index - 1}`);
 

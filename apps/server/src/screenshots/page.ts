@@ -38,3 +38,4 @@ export const chromaOf = ([, blue, red]: Colour) => Math.hypot(blue, red);
 
 export const textOf = (parts: { text: string }[]) => parts.map(part => part.text).join(' ');
 export const confidenceOf = (words: Word[]) => mean(perCharacter(words, word => word.confidence));
+export const countLetters = (text: string) => text.match(/[\p{L}\p{N}]/gu)?.length ?? 0;

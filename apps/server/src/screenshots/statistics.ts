@@ -12,3 +12,6 @@ export const perCharacter = <Item extends { text: string }>(
 ) => items.flatMap(item => Array<number>(item.text.length).fill(measure(item)));
 
 export const mean = (values: number[]) => (values.length ? sum(values) / values.length : 0);
+
+/** The smaller over the larger. */
+export const ratio = (a: number, b: number) => Math.min(a, b) / Math.max(a, b);

@@ -1,5 +1,7 @@
 import { foldText } from '@wingline/contracts';
 
+import { countLetters } from '../page';
+
 const anyOf = (...groups: string[]) => `(?:${groups.join('|')})`;
 
 const CLOCK = String.raw`\d{1,2}[:.] ?\d\d(?::\d\d)?(?: ?[ap]\.? ?m\b\.?)?|\d{3,4} ?[ap]m\b`;
@@ -22,6 +24,7 @@ const RECEIPT = anyOf(
 
 const PATTERNS = {
   moment: new RegExp(String.raw`\b${MOMENT}(?![a-z])`),
+  stamp: new RegExp(`${MOMENT}|${RECEIPT}|^pm$`),
   stampParts: new RegExp(String.raw`\b(?:${MOMENT}|${RECEIPT}|at|on|via|[ap]m)(?![a-z])`, 'g'),
   clock: new RegExp(CLOCK),
   composerHint: new RegExp(
@@ -37,7 +40,6 @@ const PATTERNS = {
     /\b(?:you matched with|is typing|end-to-end encrypted|(?:earlier|unread|new) messages|(?:double[ -])?tap (?:\S+ )?to|(?:joined|left) the)\b/,
 };
 
-export const countLetters = (text: string) => text.match(/[\p{L}\p{N}]/gu)?.length ?? 0;
 export const hasClock = (text: string) => PATTERNS.clock.test(foldText(text));
 export const isComposerHint = (text: string) => PATTERNS.composerHint.test(foldText(text));
 export const isNotice = (text: string) => PATTERNS.notice.test(foldText(text));
@@ -55,5 +57,9 @@ const MOST_STRAY_LETTERS = 2;
 /** Only a time, a date or a receipt. A message can be too, so its size and place decide. */
 export function isStamp(text: string): boolean {
   const rest = countLetters(foldText(text).replace(PATTERNS.stampParts, ''));
-  return rest <= MOST_STRAY_LETTERS && rest < countLetters(text) / 2;
+  return (
+    rest <= MOST_STRAY_LETTERS &&
+    rest < countLetters(text) / 2 &&
+    PATTERNS.stamp.test(foldText(text))
+  );
 }

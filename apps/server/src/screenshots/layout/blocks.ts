@@ -24,6 +24,7 @@ export interface Block extends Box {
 /** In font sizes. */
 const BLANK_LINE_GAP = 2.4;
 const LINE_GAP = 0.85;
+const TIGHT_LINE_GAP = 0.65;
 const WORD_GAP = 2.5;
 const MOST_PADDING = { across: 2.2, down: 2.6 };
 /** Shares of the screen's width. */
@@ -44,11 +45,13 @@ function cluster(runs: Run[], belongTogether: (a: Run, b: Run) => boolean): Run[
 const sees = (from: Run, other: Run) =>
   gapAcross(from.surface, other) < 0 && -gapDown(from.surface, other) > heightOf(other) / 2;
 
-const onOneSurface = (a: Run, b: Run) =>
-  sees(a, b) &&
-  sees(b, a) &&
-  gapDown(a, b) < Math.max(a.size, b.size) * BLANK_LINE_GAP &&
-  colourDistance(a.ground, b.ground) < SAME_SURFACE_COLOUR;
+function onOneSurface(a: Run, b: Run): boolean {
+  if (colourDistance(a.ground, b.ground) > SAME_SURFACE_COLOUR) return false;
+  const gap = gapDown(a, b) / Math.max(a.size, b.size);
+  // Lines this close are in one bubble even if a gloss or noise stopped the rays of one of them.
+  const isNextLine = gap < TIGHT_LINE_GAP && Math.abs(a.left - b.left) < a.size;
+  return isNextLine ? sees(a, b) || sees(b, a) : gap < BLANK_LINE_GAP && sees(a, b) && sees(b, a);
+}
 
 function inOneParagraph(a: Run, b: Run): boolean {
   const size = Math.max(a.size, b.size);
@@ -98,5 +101,5 @@ export function findBlocks(page: Page): Block[] {
         ? [toBlock(runs, bubble)]
         : cluster(runs, inOneParagraph).map(paragraph => toBlock(paragraph));
     })
-    .sort((a, b) => a.top - b.top);
+    .sort((a, b) => enclose(a.runs).top - enclose(b.runs).top);
 }

@@ -2,10 +2,10 @@ import { fitChat, LIMITS, takeCharacters, type Message } from '@wingline/contrac
 
 import { intoRows } from '../geometry';
 import { textOf, type Page } from '../page';
-import { countLetters } from './app-wording';
-import { findBlocks } from './blocks';
+
 import { joinPages, type Row } from './join-pages';
 import { readNamedChat } from './named-chat';
+import { findParagraphs } from './profile';
 import { readSidedChat, type Turn } from './sided-chat';
 import { place } from './sides';
 import { findSpeech } from './speech';
@@ -18,12 +18,10 @@ const toRows = (turns: Turn[]): Row[] =>
 
 /** The chat across the pages, oldest first and within the caps. Empty when they show none. */
 export function readChat(pages: Page[]): Message[] {
-  const threads = pages
-    .map(findThread)
-    .map(thread => ({
-      thread,
-      speech: findSpeech(thread).map(block => place(block, thread.page.width)),
-    }));
+  const threads = pages.map(findThread).map(thread => ({
+    thread,
+    speech: findSpeech(thread).map(block => place(block, thread.page)),
+  }));
   const peers = threads.flatMap(({ speech }) => speech);
   const turns = threads.map(({ thread, speech }) => {
     const named = readNamedChat(thread);
@@ -32,19 +30,11 @@ export function readChat(pages: Page[]): Message[] {
   return fitChat(joinPages(turns.map(toRows))).messages;
 }
 
+/** A paragraph on each line. Empty when the pages hold no readable text. */
 export function readProfile(pages: Page[]): string {
-  const paragraphs = pages.map(page =>
-    toRows(
-      findBlocks(page).map(block => ({
-        sender: 'them',
-        runs: block.runs.filter(run => run.confidence > 0.8 && countLetters(run.text) > 3),
-      }))
-    )
+  const rows = pages.map(page =>
+    toRows(findParagraphs(page).map(runs => ({ sender: 'them', runs })))
   );
-  return takeCharacters(
-    joinPages(paragraphs)
-      .map(({ text }) => text)
-      .join('\n'),
-    LIMITS.profileTextChars
-  );
+  const paragraphs = joinPages(rows).map(({ text }) => text);
+  return takeCharacters(paragraphs.join('\n'), LIMITS.profileTextChars).trimEnd();
 }

@@ -1,32 +1,40 @@
 import { countOverlap, type Message } from '@wingline/contracts';
 
+import { textOf } from '../page';
+
 /** One row of text on a screen. */
 export interface Row extends Message {
   startsMessage: boolean;
 }
 
-/** Of the characters that two pages would share. A row cut by an edge may be misread. */
-const LEAST_AGREEMENT = 0.5;
+/** Rows in an overlap may differ, as when an edge cuts one, if this much text agrees for each. */
+const CHARACTERS_PER_DIFFERENCE = 6;
 
-const isSameRow = (a: Row | undefined, b: Row) => a !== undefined && countOverlap([a], [b]) === 1;
-
-/** The row of `earlier` at which `later` begins, which is its length when they share nothing. */
-function findSeam(earlier: Row[], later: Row[]): number {
-  let best = { seam: earlier.length, matches: 0 };
-  for (let seam = earlier.length - 1; seam >= 0; seam -= 1) {
-    const shared = later.slice(0, earlier.length - seam);
-    const matches = shared.filter((row, index) => isSameRow(earlier[seam + index], row)).length;
-    if (matches > best.matches && matches >= (earlier.length - seam) * LEAST_AGREEMENT)
-      best = { seam, matches };
-  }
-  return best.seam;
+/** How well the pages agree if `later` begins at this row of `earlier`. */
+function overlapAt(start: number, earlier: Row[], later: Row[]) {
+  const tail = earlier.slice(start);
+  const shared = tail.filter(
+    (row, index) => countOverlap([row], later.slice(index, index + 1)) === 1
+  );
+  const characters = textOf(shared).length;
+  const differences = tail.length - shared.length;
+  const holds =
+    differences <= shared.length + 1 && characters >= differences * CHARACTERS_PER_DIFFERENCE;
+  return {
+    start,
+    strength: holds ? characters : 0,
+    rows: tail.findLastIndex(row => shared.includes(row)) + 1,
+  };
 }
 
+/** Changes page after the last row that both show. */
 function joinRows(earlier: Row[], later: Row[]): Row[] {
-  const seam = findSeam(earlier, later);
-  // Each page gives the half of the overlap that is further from its own edge.
-  const half = Math.ceil((earlier.length - seam) / 2);
-  return [...earlier.slice(0, seam + half), ...later.slice(half)];
+  const [best] = [...earlier.keys()]
+    .slice(-later.length - 1)
+    .map(start => overlapAt(start, earlier, later))
+    .sort((a, b) => b.strength - a.strength);
+  if (!best?.strength) return [...earlier, ...later];
+  return [...earlier.slice(0, best.start + best.rows), ...later.slice(best.rows)];
 }
 
 /** Pages are matched row by row, so a bubble cut by an edge comes out once and whole. */

@@ -1,72 +1,99 @@
 import { foldText } from '@wingline/contracts';
 
-import { intoRows } from '../geometry';
+import { enclose, gapDown, intoRows, widthOf } from '../geometry';
 import { textOf } from '../page';
 import { median, perCharacter } from '../statistics';
 import { beforeMoment } from './app-wording';
 import type { Run } from './runs';
 import type { Turn } from './sided-chat';
-import { bodySize, couldBeName, isLegible } from './speech';
+import { bodySize, couldBeName, isLegible, SIZE } from './speech';
 import type { Thread } from './thread';
 
 /** In font sizes. */
 const ALIGNED = 0.6;
-const WRAPPED_LINE_PITCH = 1.55;
-const SMALLEST_TEXT = 0.8;
+const WRAPPED_LINE_GAP = 0.9;
+const RIGHT_MARGIN = 2.5;
+const LEAST_SHARE_OF_BARE_TEXT = 0.7;
+/** With nowhere to write in sight, only names that keep recurring tell a chat from a list. */
+const LEAST_TURNS_EACH = 1.5;
 const OWN_NAME = /^(?:me|you)$/;
 
-const asName = (text: string) => foldText(text).replace(/[^\p{L}]/gu, '');
-const baselineOf = (run: Run) =>
-  Math.min(...run.words.filter(word => /\w/.test(word.text)).map(word => word.bottom), run.bottom);
+const asName = (text = '') => foldText(text).replace(/[^\p{L}]/gu, '');
 
-/** The name on a row that holds a name and a time, or just "Me". */
-function speakerOf(row: Run[], body: number): string | undefined {
-  const text = textOf(row);
-  if (text === 'ME') return 'me';
-  const name = beforeMoment(text)?.trim();
-  const stamp = row.at(-1)?.words.at(-1);
-  const isSetApart = row.length > 1 || (stamp !== undefined && stamp.size < body * 0.88);
-  return name && couldBeName(name) && isSetApart ? asName(name) || undefined : undefined;
+/** The name on a row that holds a name and a time. */
+function timedName([first, ...rest]: Run[], body: number): string | undefined {
+  if (!first || !isLegible([first])) return undefined;
+  const end = (rest.at(-1) ?? first).words.at(-1);
+  const endsSmall = end !== undefined && end.size < body * SIZE.smallPrint;
+  const isTimeApart =
+    rest.length > 0 &&
+    ((endsSmall && first.size > body * SIZE.smallPrint) ||
+      beforeMoment(textOf(rest)) !== undefined);
+  const name = isTimeApart ? first.text : endsSmall && beforeMoment(first.text)?.trim();
+  return name && couldBeName(name) ? asName(name) || undefined : undefined;
+}
+
+/** The rows that start where most of the text does, without the avatars to their left. */
+function mainColumn(runs: Run[], body: number): Run[][] {
+  const column = median(perCharacter(runs, run => run.left));
+  return intoRows(runs.filter(run => run.left > column - body * ALIGNED)).filter(
+    row => enclose(row).left < column + body * ALIGNED
+  );
+}
+
+/** A row wraps when the next row's first word would not have fitted on it. */
+function wrapsInto(row: Run[], next: Run, width: number): boolean {
+  const above = enclose(row);
+  const needed = widthOf(next.words[0] ?? next) + next.size * RIGHT_MARGIN;
+  return (
+    row.length > 0 &&
+    gapDown(above, next) < next.size * WRAPPED_LINE_GAP &&
+    above.right + needed > width
+  );
+}
+
+/** The user is "Me", or the one of two people who is not in the title. */
+function ownName(people: string[], titles: string[]): string | undefined {
+  const untitled = people.filter(name => !titles.some(title => title.includes(name)));
+  return (
+    people.find(name => OWN_NAME.test(name)) ??
+    (people.length === 2 && untitled.length === 1 ? untitled[0] : undefined)
+  );
 }
 
 /** Reads the layout with no bubbles, where every message is on the left under its sender's name. */
-export function readNamedChat({ blocks, header, hasComposer }: Thread): Turn[] {
+export function readNamedChat({ blocks, header, hasComposer, page }: Thread): Turn[] {
   const bare = blocks.filter(block => !block.isBubble);
-  if (textOf(bare).length < textOf(blocks).length * 0.7) return [];
+  if (textOf(bare).length < textOf(blocks).length * LEAST_SHARE_OF_BARE_TEXT) return [];
   const body = bodySize(bare);
-  const runs = blocks.flatMap(block => block.runs);
-  const column = median(perCharacter(runs, run => run.left));
-  const inColumn = (run?: Run) => run !== undefined && Math.abs(run.left - column) < body * ALIGNED;
-  const rows = intoRows(runs.filter(run => run.left > column || inColumn(run))).filter(([first]) =>
-    inColumn(first)
+  const rows = mainColumn(
+    blocks.flatMap(block => block.runs),
+    body
   );
 
   const titles = header.flatMap(block => block.runs).map(run => asName(run.text));
-  const isTitle = (name: string) => titles.some(title => title.includes(name));
-  const timed = rows.map(row => speakerOf(row, body));
-  const known = [...timed, ...titles];
+  const timed = rows.map(row => timedName(row, body));
+  const known = [...timed, ...titles, 'me'].filter(Boolean);
   const speakers = rows.map(
-    (row, index) => timed[index] ?? known.find(name => name && name === asName(row[0]?.text ?? ''))
+    (row, index) => timed[index] ?? known.find(name => name === asName(row[0]?.text))
   );
   const named = speakers.filter(name => name !== undefined);
   const people = [...new Set(named)];
-  // An inbox looks the same, but names each person once and has nowhere to write.
-  if (people.length === named.length && !hasComposer) return [];
-  const own =
-    people.find(name => OWN_NAME.test(name)) ??
-    (people.length === 2 && people.some(isTitle) ? people.find(name => !isTitle(name)) : undefined);
+  if (named.length === 0 || (!hasComposer && named.length < people.length * LEAST_TURNS_EACH))
+    return [];
 
+  const own = ownName(people, titles);
   const turns: Turn[] = [];
-  let speaker = people.length === 2 ? people[1] : undefined;
-  let previous: Run | undefined;
+  // What comes before the first name is from the other of the two.
+  let speaker = people[1];
+  let previous: Run[] = [];
   for (const [index, row] of rows.entries()) {
-    const text = speakers[index] ? [] : row.filter(run => run.size > body * SMALLEST_TEXT);
-    const [first] = text;
+    const runs = speakers[index] ? [] : row.filter(run => run.size > body * SIZE.smallPrint);
     speaker = speakers[index] ?? speaker;
-    if (first && previous && baselineOf(first) - baselineOf(previous) < body * WRAPPED_LINE_PITCH)
-      turns.at(-1)?.runs.push(...text);
-    else if (first) turns.push({ sender: own && speaker === own ? 'me' : 'them', runs: text });
-    previous = first;
+    if (runs[0] && wrapsInto(previous, runs[0], page.width)) turns.at(-1)?.runs.push(...runs);
+    else if (runs[0])
+      turns.push({ sender: own && speaker === own ? 'me' : 'them', runs: [...runs] });
+    previous = runs;
   }
-  return named.length > 0 ? turns.filter(turn => isLegible(turn.runs)) : [];
+  return turns.filter(turn => isLegible(turn.runs));
 }

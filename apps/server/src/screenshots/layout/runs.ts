@@ -1,7 +1,7 @@
 import { enclose } from '../geometry';
-import { confidenceOf, textOf, type Line, type Word } from '../page';
+import { confidenceOf, countLetters, textOf, type Line, type Word } from '../page';
 import { median, perCharacter } from '../statistics';
-import { countLetters, isStamp } from './app-wording';
+import { isStamp } from './app-wording';
 import { mendLookAlikes } from './spelling';
 
 /** A line, or the part of one that is set in one style. */
@@ -31,9 +31,9 @@ function toRun(line: Line, words: Word[]): Run {
   };
 }
 
+const STRAY_SYMBOLS = /^[®©™°§¢¥«»~^_=<>{}\\]+$/;
 const isScrap = ({ text, confidence }: Word) =>
-  /^[®©™°§¢¥«»~^_=<>{}\\]+$/.test(text) ||
-  (text.length <= SCRAP.longest && confidence < SCRAP.confidence && !/^[|Iia]$/.test(text));
+  text.length <= SCRAP.longest && confidence < SCRAP.confidence && !/^[|Iia?!]$/.test(text);
 
 function isTrailingStamp(tail: Run, head: Run): boolean {
   const [size, contrast] = [tail.size / head.size, tail.contrast / head.contrast];
@@ -48,10 +48,9 @@ function isTrailingStamp(tail: Run, head: Run): boolean {
 /** Trims what icons left at either end, and parts a line from a time set small at its end. */
 export function runsOf(line: Line): Run[] {
   const isText = (word: Word) => !isScrap(word);
-  const words = line.words.slice(
-    line.words.findIndex(isText),
-    line.words.findLastIndex(isText) + 1
-  );
+  const words = line.words
+    .slice(line.words.findIndex(isText), line.words.findLastIndex(isText) + 1)
+    .filter(word => !STRAY_SYMBOLS.test(word.text));
   if (countLetters(textOf(words)) === 0) return [];
   for (let cut = Math.max(1, words.length - LONGEST_STAMP_WORDS); cut < words.length; cut += 1) {
     const [head, tail] = [toRun(line, words.slice(0, cut)), toRun(line, words.slice(cut))];

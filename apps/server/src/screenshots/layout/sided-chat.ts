@@ -1,10 +1,10 @@
 import type { Sender } from '@wingline/contracts';
 
-import { sharesRow } from '../geometry';
+import { enclose, gapAcross, sharesRow } from '../geometry';
 import { textOf } from '../page';
 import { isStamp } from './app-wording';
 import type { Block } from './blocks';
-import { senderOf, type Placed } from './sides';
+import { isCentred, leansClearly, likeness, senderOf, spansScreen, type Placed } from './sides';
 import type { Thread } from './thread';
 
 export interface Turn extends Pick<Block, 'runs'> {
@@ -15,56 +15,75 @@ type SidedBlock = Placed & Turn;
 
 /** Of the text between the bars. Forms and profiles have bubble shapes too, but say more outside. */
 const LEAST_SHARE_IN_MESSAGES = 0.5;
+/** Of one sender's texts. */
+const LEAST_SHARE_IN_BUBBLES = 1 / 3;
+const FEWEST_BARE_REPLIES = 3;
 const SHORTEST_LONE_MESSAGE_WORDS = 4;
+/** Less text than this beside a message is a reaction or a scrap. */
+const NEIGHBOUR = { shortest: 2, share: 0.25 };
 /** In font sizes. */
 const ALIGNED = 0.5;
 
-const textLeft = (block: Block) => Math.min(...block.runs.map(run => run.left));
-const textRight = (block: Block) => Math.max(...block.runs.map(run => run.right));
-
 function linesUp(a: SidedBlock, b: SidedBlock): boolean {
-  const edge = a.sender === 'me' ? textRight : textLeft;
-  return a !== b && a.sender === b.sender && Math.abs(edge(a) - edge(b)) < a.size * ALIGNED;
-}
-
-/** Where a sender has bubbles, bare text counts only if it stands just where a bubble's would. */
-function fitsItsSide(block: SidedBlock, all: SidedBlock[]): boolean {
-  const bubbles = all.filter(other => other.isBubble && other.sender === block.sender);
-  if (block.isBubble) return true;
-  const sameSide = all.filter(other => other.sender === block.sender);
-  if (bubbles.length > sameSide.length / 3) return bubbles.some(bubble => linesUp(block, bubble));
+  const offset = (edge: 'left' | 'right') =>
+    Math.abs(enclose(a.runs)[edge] - enclose(b.runs)[edge]);
   return (
-    sameSide.length < 3 || block.runs.length > 1 || sameSide.some(other => linesUp(block, other))
+    a !== b &&
+    Math.min(offset('left'), offset(a.sender === 'me' ? 'right' : 'left')) < a.size * ALIGNED
   );
 }
 
+/** One sender's messages look alike, which a button or a word in a picture does not. */
+function fitsItsSide(block: SidedBlock, all: SidedBlock[]): boolean {
+  const side = all.filter(other => other.sender === block.sender);
+  const bubbles = side.filter(other => other.isBubble);
+  if (block.isBubble) {
+    const alike = (bubble: SidedBlock) =>
+      bubbles.filter(other => likeness(bubble, other, block.sender) > 0);
+    const [typical = []] = bubbles.map(alike).sort((a, b) => textOf(b).length - textOf(a).length);
+    return alike(block).some(other => typical.includes(other));
+  }
+  // A bubble too faint to find still has its text where the others have theirs.
+  if (bubbles.length > side.length * LEAST_SHARE_IN_BUBBLES)
+    return bubbles.some(bubble => linesUp(block, bubble));
+  return side.length === 1 || block.runs.length > 1 || side.some(other => linesUp(block, other));
+}
+
+const countReplies = (turns: Turn[]) =>
+  turns.slice(1).filter((turn, index) => turns[index]?.sender !== turn.sender).length;
+
+const isSentence = ({ text }: Block) => text.split(' ').length >= SHORTEST_LONE_MESSAGE_WORDS;
+
 function isConversation(turns: SidedBlock[], speech: Placed[], thread: Thread): boolean {
   const bubbles = turns.filter(turn => turn.isBubble);
-  const replies = turns.filter(
-    (turn, index) => index > 0 && turns[index - 1]?.sender !== turn.sender
-  ).length;
-  if (thread.hasComposer) return bubbles.length > 0 || replies > 0;
-  const shareOf = (blocks: Block[]) => textOf(blocks).length / textOf(speech).length;
-  if (shareOf(turns) < LEAST_SHARE_IN_MESSAGES) return false;
-  if (shareOf(bubbles) < LEAST_SHARE_IN_MESSAGES) return replies >= 3;
+  const clearReplies = countReplies(turns.filter(leansClearly));
+  if (thread.hasComposer) return bubbles.length > 0 || clearReplies > 0 || turns.some(isSentence);
+
+  const holdMostText = (blocks: Block[]) =>
+    textOf(blocks).length >= textOf(speech).length * LEAST_SHARE_IN_MESSAGES;
+  if (clearReplies >= FEWEST_BARE_REPLIES) return holdMostText(turns);
+  if (countReplies(bubbles.filter(bubble => !isCentred(bubble))) > 0) return holdMostText(bubbles);
+  // With one side alone, cards as wide as the screen prove nothing.
+  const narrow = bubbles.filter(bubble => !isCentred(bubble) && !spansScreen(bubble));
   const hasStamp = thread.blocks.some(block => block.runs.some(run => isStamp(run.text)));
+  return holdMostText(narrow) && (hasStamp || narrow.some(isSentence));
+}
+
+/** Messages take turns, so what stands side by side is chips, tabs or a list row and its button. */
+function isCrowdedBy(block: Block, other: Block, { hasComposer }: Thread): boolean {
+  if (hasComposer && block.isBubble && !other.isBubble) return false;
+  const [text, otherText] = [enclose(block.runs), enclose(other.runs)];
   return (
-    replies > 0 ||
-    hasStamp ||
-    bubbles.some(({ text }) => text.split(' ').length >= SHORTEST_LONE_MESSAGE_WORDS)
+    gapAcross(text, otherText) > 0 &&
+    sharesRow(text, otherText) &&
+    other.text.length > Math.max(NEIGHBOUR.shortest, block.text.length * NEIGHBOUR.share)
   );
 }
 
 /** Reads the usual layout, with their messages on the left and the user's on the right. */
 export function readSidedChat(thread: Thread, speech: Placed[], peers: Placed[]): Turn[] {
-  // Messages take turns, so what stands side by side is chips, tabs or a list row and its button.
-  const rivals = (block: Block, other: Block) =>
-    other !== block &&
-    sharesRow(block, other) &&
-    other.text.length > block.text.length / 4 &&
-    other.text.length > 2;
   const turns = speech
-    .filter(block => !speech.some(other => rivals(block, other)))
+    .filter(block => !speech.some(other => isCrowdedBy(block, other, thread)))
     .flatMap(block => {
       const sender = senderOf(block, peers);
       return sender ? [{ ...block, sender }] : [];

@@ -1,6 +1,6 @@
 /** In sans-serif type a capital I, a small L and a bar are one shape. */
 const LOOK_ALIKES: [RegExp, string][] = [
-  [/(?<=^|\s)[|l1[!]?['’]?[|lI1]['’](?:[lI|1]{2})(?=\s|$)/g, "I'll"],
+  [/(?<=^|\s)[|lI1[]?['’][lI|1]{1,3}(?=\s|$)/g, "I'll"],
   [/(?<=^|\s)[|l1[](?=['’](?:m|d|ve)\b)/g, 'I'],
   [/(?<=^|\s)[|l](?=\s|$)/g, 'I'],
   [/(?<=^|\s)[|l](?=(?:t|t['’]s|f|s|n)(?:\s|$))/g, 'I'],

@@ -1,5 +1,5 @@
-import { enclose, gapDown, widthOf } from '../geometry';
-import { chromaOf, colourDistance, type Page } from '../page';
+import { enclose, gapDown, widthOf, type Box } from '../geometry';
+import { chromaOf, colourDistance, countLetters, type Page } from '../page';
 import { hasClock, isComposerHint } from './app-wording';
 import { findBlocks, type Block } from './blocks';
 
@@ -12,17 +12,20 @@ export interface Thread {
 }
 
 // Bars keep their height however tall the screen is, so these are shares of its width.
-const STATUS_BAR = 0.13;
+const LOWEST_CLOCK = 0.45;
 const TITLE_BAR = 0.17;
-const TOP_BEZEL = 0.3;
+const TALL_TITLE = 0.1;
 const COMPOSER_ZONE = { aboveKeyboard: 0.42, aboveBottom: 0.55 };
 const NARROWEST_FIELD = 0.4;
 const SEND_BUTTON_FROM = 0.8;
+const FIELD_TEXT_BY = 0.45;
 const ALIGNED = 0.012;
+const MOST_LETTERS_IN_ICON = 2;
+const LONGEST_TOOL_LABEL = 4;
 const ALIKE_COLOURS = 10;
 const PALEST_COLOURED_BUBBLE = 20;
 /** In font sizes. A bubble fits its text, and a field has room to spare. */
-const FIELD_SLACK = 6;
+const FIELD_SLACK = 4;
 
 /** Two bubbles from one sender: the same colour, and flush on one side. */
 export const areTwins = (a: Block, b: Block, { width }: Page) =>
@@ -32,61 +35,82 @@ export const areTwins = (a: Block, b: Block, { width }: Page) =>
   colourDistance(a.ground, b.ground) < ALIKE_COLOURS &&
   Math.min(Math.abs(a.left - b.left), Math.abs(a.right - b.right)) < width * ALIGNED;
 
+const isWordy = ({ text }: { text: string }) => countLetters(text) > MOST_LETTERS_IN_ICON;
 const shortSide = (page: Page) => Math.min(page.width, page.height);
 
-function findHeader(blocks: Block[], page: Page): Block[] {
-  const unit = shortSide(page);
-  const runs = blocks.flatMap(block => block.runs);
-  const firstRow = runs.filter(run =>
-    runs.every(other => other.bottom > run.top || other.text.length < 3)
+/** Known by a clock in the first row of text. Zero when there is none. */
+export function statusBarBottom(blocks: Block[], page: Page): number {
+  const runs = blocks.flatMap(block => block.runs).filter(isWordy);
+  const firstRow = runs.filter(run => runs.every(other => other.bottom > run.top));
+  return (
+    firstRow.find(run => hasClock(run.text) && run.top < shortSide(page) * LOWEST_CLOCK)?.bottom ??
+    0
   );
-  const clock = firstRow.find(
-    run => hasClock(run.text) && run.top < unit * (TOP_BEZEL + STATUS_BAR)
-  );
-  const end = (clock?.bottom ?? 0) + unit * TITLE_BAR;
-  const isMessage = (block: Block) =>
-    blocks.some(other => other.bottom > end && areTwins(block, other, page));
-  return blocks.filter(block => enclose(block.runs).bottom < end && !isMessage(block));
 }
+
+function findHeader(blocks: Block[], page: Page): Block[] {
+  const end = statusBarBottom(blocks, page) + shortSide(page) * TITLE_BAR;
+  const firstMessage = blocks.find(
+    block =>
+      isWordy(block) && blocks.some(other => other.bottom > end && areTwins(block, other, page))
+  );
+  // The clock may be unread or the title tall, so bare text above the first bubble gets more room.
+  const bareEnd = firstMessage
+    ? Math.min(firstMessage.top, end + shortSide(page) * TALL_TITLE)
+    : end;
+  return blocks.filter(block =>
+    block.isBubble
+      ? enclose(block.runs).bottom < end && block.top < (firstMessage?.top ?? end)
+      : block.bottom < (block.runs.length > 1 ? end : Math.max(end, bareEnd))
+  );
+}
+
+const hasSlack = (block: Block) =>
+  block.right - enclose(block.runs).right > block.size * FIELD_SLACK;
 
 function isDraft(block: Block, blocks: Block[], page: Page): boolean {
   const text = enclose(block.runs);
-  const isSendButton = (icon: Page['icons'][number]) =>
+  const isSendButton = (icon: Box) =>
     icon.left > Math.max(text.right, page.width * SEND_BUTTON_FROM) && gapDown(icon, text) < 0;
-  if (!page.icons.some(isSendButton)) return false;
-  if (!block.isBubble) return text.left < page.width / 2;
-  if (widthOf(block) < page.width * NARROWEST_FIELD) return false;
-  const hasSlack = block.right - text.right > block.size * FIELD_SLACK;
-  const isAlone = !blocks.some(other => areTwins(block, other, page));
+  if (text.left > page.width * FIELD_TEXT_BY || !page.icons.some(isSendButton)) return false;
+  // Several words in one row are the keyboard's suggestions.
+  if (!block.isBubble)
+    return !blocks.some(other => other !== block && isWordy(other) && gapDown(other, block) < 0);
+  const endsShort = blocks.some(
+    other => other.isBubble && isWordy(other) && other.right > block.right + block.size
+  );
   return (
-    hasSlack ||
-    (isAlone &&
-      (chromaOf(block.ground) < PALEST_COLOURED_BUBBLE ||
-        blocks.some(
-          other => other.isBubble && other.right > block.right && other.bottom < block.top
-        )))
+    widthOf(block) > page.width * NARROWEST_FIELD &&
+    (endsShort || chromaOf(block.ground) < PALEST_COLOURED_BUBBLE)
   );
 }
 
-function findComposer(blocks: Block[], page: Page): Block | undefined {
-  const { keyboardTop, height } = page;
-  const zoneTop = keyboardTop
-    ? keyboardTop - shortSide(page) * COMPOSER_ZONE.aboveKeyboard
-    : height - shortSide(page) * COMPOSER_ZONE.aboveBottom;
-  const low = blocks.filter(block => block.bottom > zoneTop);
-  const isLast = (block: Block) =>
-    !low.some(
-      below =>
-        below.top >= block.bottom &&
-        blocks.some(above => above.bottom <= block.top && areTwins(above, below, page))
+/** The field for writing, known by its hint or by the send button beside what was typed in it. */
+function findComposer(blocks: Block[], page: Page) {
+  const zoneTop = page.keyboardTop
+    ? page.keyboardTop - shortSide(page) * COMPOSER_ZONE.aboveKeyboard
+    : page.height - shortSide(page) * COMPOSER_ZONE.aboveBottom;
+  const isMessage = (block: Block) =>
+    isWordy(block) &&
+    blocks.some(
+      above =>
+        above.top < block.top &&
+        areTwins(above, block, page) &&
+        (hasSlack(above) || !hasSlack(block))
     );
-  const hint = low.findLast(
-    block => block.runs.some(run => isComposerHint(run.text)) && isLast(block)
-  );
-  return (
-    hint ??
-    low.findLast(block => block.text.length > 3 && isDraft(block, blocks, page) && isLast(block))
-  );
+  const lastMessage = blocks.findLast(isMessage);
+  const low = blocks.filter(block => block.bottom > zoneTop && block.top > (lastMessage?.top ?? 0));
+  const hint = low.findLast(block => block.runs.some(run => isComposerHint(run.text)));
+  const field = hint ?? low.findLast(block => isWordy(block) && isDraft(block, blocks, page));
+  if (!field) return undefined;
+  const row = low.filter(block => gapDown(block, enclose(field.runs)) < 0);
+  // A "Message" button or setting has the same words, but is centred or has more text below.
+  const isLowest =
+    page.keyboardTop !== undefined ||
+    !low.some(block => block.top > field.bottom && countLetters(block.text) > LONGEST_TOOL_LABEL);
+  const { left, right } = enclose(field.runs);
+  const isCertain = field === hint && isLowest && page.width - right - left > field.size;
+  return { top: enclose(row.flatMap(block => block.runs)).top, isCertain };
 }
 
 export function findThread(page: Page): Thread {
@@ -95,10 +119,5 @@ export function findThread(page: Page): Thread {
   const rest = all.filter(block => !header.includes(block));
   const composer = findComposer(rest, page);
   const blocks = rest.filter(block => !composer || enclose(block.runs).bottom <= composer.top);
-  return {
-    page,
-    header,
-    blocks,
-    hasComposer: composer !== undefined && composer.runs.some(run => isComposerHint(run.text)),
-  };
+  return { page, header, blocks, hasComposer: composer?.isCertain ?? false };
 }

@@ -1,8 +1,8 @@
 import { clip, grow, heightOf, widthOf, type Box } from '../geometry';
 import { chromaOf, type Colour } from '../page';
-import { mean, quantile } from '../statistics';
+import { mean, median, quantile, sum } from '../statistics';
 import type { Raster } from './raster';
-import type { Strip } from './strips';
+import type { Strip } from './letters';
 
 /** A strip without its colours: how far each pixel's luma is from the ground, towards the text's. */
 export interface Ink extends Box {
@@ -11,7 +11,16 @@ export interface Ink extends Box {
 }
 
 const DARKEST_SHARE = 0.03;
-const EMOJI = { strayChroma: 40, rimShare: 0.15, fillShare: 0.5, leastAspect: 0.6, margin: 2 };
+const STRAY_CHROMA = 40;
+/** Shares of the line's height, apart from `margin`, which is in pixels. */
+const EMOJI = {
+  rim: 0.12,
+  narrowest: 0.55,
+  widest: 1.35,
+  fill: 0.33,
+  fillOfFaces: 0.6,
+  margin: 2,
+};
 
 /** Black or white text only pales the ground's colour. Any other hue is stray. */
 function strayChroma(blue: number, red: number, ground: Colour): number {
@@ -26,23 +35,31 @@ function emojiColumns(raster: Raster, area: Box, ground: Colour): [number, numbe
     let stray = 0;
     for (let y = area.top; y < area.bottom; y += 1) {
       const at = y * raster.width + area.left + x;
-      if (strayChroma(raster.blue[at] ?? 0, raster.red[at] ?? 0, ground) > EMOJI.strayChroma)
-        stray += 1;
+      if (strayChroma(raster.blue[at] ?? 0, raster.red[at] ?? 0, ground) > STRAY_CHROMA) stray += 1;
     }
     return stray / heightOf(area);
   });
   const runs: [number, number][] = [];
   for (let x = 0, start = 0; x <= shares.length; x += 1) {
-    if ((shares[x] ?? 0) > EMOJI.rimShare) continue;
-    if (
-      x - start > heightOf(area) * EMOJI.leastAspect &&
-      mean(shares.slice(start, x)) > EMOJI.fillShare
-    ) {
-      runs.push([Math.max(0, start - EMOJI.margin), Math.min(shares.length, x + EMOJI.margin)]);
-    }
+    if ((shares[x] ?? 0) > EMOJI.rim) continue;
+    if (x > start) runs.push([start, x]);
     start = x + 1;
   }
-  return runs;
+  const lengthOf = ([start, end]: [number, number]) => (end - start) / heightOf(area);
+  const fillOf = (run: [number, number]) => mean(shares.slice(...run));
+  const middleRow = Math.floor((area.top + area.bottom) / 2) * raster.width + area.left;
+  const isYellow = ([start, end]: [number, number]) =>
+    median(raster.blue.subarray(middleRow + start, middleRow + end)) < -STRAY_CHROMA;
+  const areFaces = (run: [number, number]) => isYellow(run) && fillOf(run) > EMOJI.fillOfFaces;
+  const hasColouredWords = sum(runs.filter(run => !areFaces(run)).map(lengthOf)) > EMOJI.widest;
+  return runs
+    .filter(run => lengthOf(run) > EMOJI.narrowest)
+    .filter(
+      run =>
+        areFaces(run) ||
+        (!hasColouredWords && widthOf(area) > 2 * heightOf(area) && fillOf(run) > EMOJI.fill)
+    )
+    .map(([start, end]) => [Math.max(0, start - EMOJI.margin), end + EMOJI.margin]);
 }
 
 /** Light on dark comes out the same as dark on light, and emoji are left blank. */

@@ -1,4 +1,4 @@
-import type { Box } from '../geometry';
+import { heightOf, widthOf, type Box } from '../geometry';
 import type { Raster } from './raster';
 
 /** A connected patch of sharp edges: a letter, a word, an emoji, an icon or an outline. */
@@ -12,6 +12,9 @@ const FAINTEST_EDGE = 22;
 // JPEG rings around strong edges, so an edge counts only beside ones of similar strength.
 const SHARE_OF_NEARBY_EDGE = 0.33;
 const TILE = 4;
+
+/** High for text, low for the outline of something. */
+export const densityOf = (mark: Mark) => mark.edgePixels / (widthOf(mark) * heightOf(mark));
 
 function edgeStrengths({ width, height, luma, blue, red }: Raster): Uint8ClampedArray {
   const strengths = new Uint8ClampedArray(width * height);

@@ -8,11 +8,18 @@ import { createRecogniser, type Recogniser } from './recogniser';
 
 export type LinesReader = (inks: Ink[]) => Promise<Word[][]>;
 
-const SAMPLE_LINES = 2;
+const SAMPLE_LINES = 3;
+const WORD = /\p{L}{2}/u;
+const ACCENT = /[\p{M}ßæøł¿¡]/u;
+const PHRASE = /\p{L}{2}\S* \S+ \p{L}{2}/u;
 /** Below this, the first language's reading says nothing about what language the text is in. */
 const LEGIBLE = 0.7;
 /** A model that has no accents is sure of "manana", so the text's own language wins near ties. */
 const OWN_LANGUAGE_EDGE = 0.05;
+
+/** An accent that a model lacks lowers its confidence in that word. */
+const doubt = (words: Word[]) =>
+  PHRASE.test(textOf(words)) ? 1 - Math.min(...words.map(word => word.confidence)) : 0;
 
 /** Reads in the first language, then again in another when the text turns out to be in that one. */
 export async function createLinesReader([first, ...others]: [
@@ -27,10 +34,14 @@ export async function createLinesReader([first, ...others]: [
     return latest.read;
   }
 
-  function byWording(words: Word[]) {
+  /** Each line votes, since the app's own labels are often in another language than the chat. */
+  function byWording(lines: Word[][]) {
     const only = [first, ...others].map(({ code }) => toISO2(code));
-    const detected = detect(textOf(words), { only });
-    return others.find(({ code }) => toISO2(code) === detected);
+    const phrases = lines.map(textOf).filter(text => PHRASE.test(text));
+    const votes = phrases.map(text => detect(text, { only })).filter(Boolean);
+    const votesFor = ({ code }: Language) => votes.filter(vote => vote === toISO2(code)).length;
+    const [favourite] = others.toSorted((a, b) => votesFor(b) - votesFor(a));
+    return favourite && votesFor(favourite) >= Math.max(1, votesFor(first)) ? favourite : undefined;
   }
 
   async function byTrial(inks: Ink[]) {
@@ -43,15 +54,24 @@ export async function createLinesReader([first, ...others]: [
   }
 
   return async inks => {
-    const lines = inks.map(readFirst);
-    const words = lines.flat();
-    const language =
-      (confidenceOf(words) < LEGIBLE ? await byTrial(inks) : undefined) ?? byWording(words);
-    if (!language) return lines;
-    const readAgain = await recogniserFor(language);
-    return inks.map((ink, index) => {
-      const [before, after] = [lines[index] ?? [], readAgain(ink)];
-      return confidenceOf(after) + OWN_LANGUAGE_EDGE >= confidenceOf(before) ? after : before;
-    });
+    const lines = inks.map(ink => ({ ink, words: readFirst(ink) }));
+    const readings = lines.map(line => line.words);
+    const script = confidenceOf(readings.flat()) < LEGIBLE ? await byTrial(inks) : undefined;
+    const language = script ?? byWording(readings);
+    if (!language) return readings;
+
+    const read = await recogniserFor(language);
+    const doubtfulFirst = lines
+      .filter(({ words }) => script || WORD.test(textOf(words)))
+      .sort((a, b) => doubt(b.words) - doubt(a.words));
+    let isWorthwhile = script !== undefined;
+    for (const [index, line] of doubtfulFirst.entries()) {
+      if (index >= SAMPLE_LINES && !isWorthwhile) break;
+      const words = read(line.ink);
+      if (confidenceOf(words) + OWN_LANGUAGE_EDGE < confidenceOf(line.words)) continue;
+      line.words = words;
+      isWorthwhile ||= ACCENT.test(textOf(words).normalize('NFD'));
+    }
+    return lines.map(line => line.words);
   };
 }

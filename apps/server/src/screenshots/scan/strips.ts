@@ -3,114 +3,100 @@ import {
   enclose,
   gapAcross,
   gapDown,
-  grow,
   heightOf,
   sharesRow,
   widthOf,
   type Box,
 } from '../geometry';
-import type { Colour } from '../page';
+import { quantile, ratio } from '../statistics';
+import { AROUND_LINE, LETTER_PIXELS, onPlainGround, type Strip } from './letters';
 import type { Mark } from './marks';
-import { medianColour, rimOf, type Raster } from './raster';
+import type { Raster } from './raster';
 
-/** A run of letter-like marks on one plain colour, which may turn out to be a line of text. */
-export interface Strip extends Box {
-  ground: Colour;
-  sharpness: number;
-}
+/** In line heights. */
+const SPACE = { narrowest: 0.25, widest: 0.9 };
+const PUNCTUATION = { tallest: 0.5, reachAcross: 0.5, reachDown: 0.15 };
+const MOST_GROWTH = 1.45;
+/** Between a line and its next letter. */
+const LEAST_RATIO = { height: 0.43, sharpness: 0.35, sharpnessOfNewWord: 0.72 };
+const GROUND_TOLERANCE = 0.25;
+/** A mark this much taller than most letters may be a descender touching the line below. */
+const TWO_LINES = { times: 1.6, mostLetters: 0.8 };
 
-const LETTER_PIXELS = { shortest: 8, tallest: 72 };
-/** Far more than a screen of small print has: the image is noise or a busy photo. */
-const MOST_LETTERS = 4000;
-/** In letter heights. */
-const WIDEST_SPACE = 0.85;
-const PUNCTUATION_REACH = { across: 0.5, down: 0.15 };
-const TALLEST_PUNCTUATION = 0.5;
-const MOST_HEIGHT_RATIO = 2.3;
-const LEAST_SHARPNESS_RATIO = 0.35;
-/** This `share` of the pixels at this `distance` lie within `tolerance` × sharpness of one luma. */
-const AROUND_LETTER = { distance: 1, tolerance: 0.25, share: 0.65 };
-const AROUND_STRIP = { distance: 2, tolerance: 0.13, share: 0.8 };
-/** Edge pixels for each pixel of perimeter. Letters have many, as every stroke has two sides. */
-const OUTLINE_THICKNESS = 4;
-/** Pixels. Wider than a letter's stroke and narrower than a bubble's padding. */
-const OUTLINE_CLEARANCE = 8;
+const fromLeft = (a: Box, b: Box) => a.left - b.left;
 
-const ratio = (a: number, b: number) => Math.min(a, b) / Math.max(a, b);
-
-function isOutline(mark: Mark, letters: Mark[]): boolean {
-  if (mark.edgePixels > 2 * (widthOf(mark) + heightOf(mark)) * OUTLINE_THICKNESS) return false;
-  const inside = {
-    ...mark,
-    left: mark.left + OUTLINE_CLEARANCE,
-    right: mark.right - OUTLINE_CLEARANCE,
-  };
-  return letters.some(
-    letter => contains(inside, letter) && heightOf(letter) < heightOf(mark) - 2 * OUTLINE_CLEARANCE
+function continues(strip: Strip, letter: Strip): boolean {
+  if (!sharesRow(strip, letter)) return false;
+  const height = Math.max(heightOf(strip), heightOf(letter));
+  const gap = gapAcross(strip, letter) / height;
+  // A faint time after the message reads well only on its own.
+  const isFaintWord =
+    gap > SPACE.narrowest && letter.sharpness < strip.sharpness * LEAST_RATIO.sharpnessOfNewWord;
+  return (
+    gap < SPACE.widest &&
+    !isFaintWord &&
+    heightOf(enclose([strip, letter])) < height * MOST_GROWTH &&
+    ratio(heightOf(strip), heightOf(letter)) > LEAST_RATIO.height &&
+    ratio(strip.sharpness, letter.sharpness) > LEAST_RATIO.sharpness &&
+    Math.abs(strip.ground[0] - letter.ground[0]) < strip.sharpness * GROUND_TOLERANCE
   );
 }
-
-function onPlainGround(raster: Raster, mark: Mark | Strip, around: typeof AROUND_LETTER): Strip[] {
-  const rim = rimOf(raster, grow(mark, around.distance));
-  const ground = medianColour(raster, rim);
-  const plain = rim.filter(
-    at => Math.abs((raster.luma[at] ?? 0) - ground[0]) < mark.sharpness * around.tolerance
-  );
-  return plain.length >= rim.length * around.share
-    ? [{ ...enclose([mark]), sharpness: mark.sharpness, ground }]
-    : [];
-}
-
-const continues = (strip: Strip, letter: Strip) =>
-  sharesRow(strip, letter) &&
-  gapAcross(strip, letter) < Math.max(heightOf(strip), heightOf(letter)) * WIDEST_SPACE &&
-  ratio(heightOf(strip), heightOf(letter)) > 1 / MOST_HEIGHT_RATIO &&
-  ratio(strip.sharpness, letter.sharpness) > LEAST_SHARPNESS_RATIO &&
-  Math.abs(strip.ground[0] - letter.ground[0]) < strip.sharpness * AROUND_LETTER.tolerance;
 
 const punctuates = (strip: Strip, speck: Mark) =>
-  heightOf(speck) <= heightOf(strip) * TALLEST_PUNCTUATION &&
-  gapDown(strip, speck) < heightOf(strip) * PUNCTUATION_REACH.down &&
-  gapAcross(strip, speck) < heightOf(strip) * PUNCTUATION_REACH.across &&
+  gapDown(strip, speck) < heightOf(strip) * PUNCTUATION.reachDown &&
+  gapAcross(strip, speck) < heightOf(strip) * PUNCTUATION.reachAcross &&
+  heightOf(speck) <= heightOf(strip) * PUNCTUATION.tallest &&
   widthOf(speck) < heightOf(strip) &&
-  speck.sharpness > strip.sharpness * LEAST_SHARPNESS_RATIO;
+  speck.sharpness > strip.sharpness * LEAST_RATIO.sharpness;
 
 function chain(letters: Strip[]): Strip[] {
   const strips: Strip[] = [];
-  for (const letter of letters) {
+  for (const letter of letters.toSorted(fromLeft)) {
     const strip = strips.find(candidate => continues(candidate, letter));
-    if (!strip) strips.push(letter);
-    else
-      Object.assign(strip, enclose([strip, letter]), {
-        sharpness: Math.max(strip.sharpness, letter.sharpness),
-      });
+    if (strip) {
+      Object.assign(strip, enclose([strip, letter]));
+      strip.sharpness = Math.max(strip.sharpness, letter.sharpness);
+    } else {
+      strips.push({ ...letter });
+    }
   }
   return strips;
 }
 
-export function findLetters(raster: Raster, marks: Mark[]): Strip[] {
-  const sized = marks
-    .filter(
-      mark => heightOf(mark) >= LETTER_PIXELS.shortest && heightOf(mark) <= LETTER_PIXELS.tallest
-    )
-    .sort((a, b) => b.sharpness - a.sharpness)
-    .slice(0, MOST_LETTERS);
-  return sized
-    .filter(mark => !isOutline(mark, sized))
-    .flatMap(mark => onPlainGround(raster, mark, AROUND_LETTER));
+/** Gives each line that a tall mark spans its own slice of it. */
+function shareOut(tall: Strip, strips: Strip[]): Strip[] {
+  const beside = strips.filter(
+    strip =>
+      sharesRow(strip, tall) &&
+      gapAcross(strip, tall) < heightOf(strip) * SPACE.widest &&
+      widthOf(strip) > heightOf(strip)
+  );
+  const spansTwo = beside.some(a => beside.some(b => gapDown(a, b) >= 0));
+  return spansTwo ? beside.map(({ top, bottom }) => ({ ...tall, top, bottom })) : [tall];
 }
 
+/** Of two strips in one place the outer is kept, unless it is only a faint outline. */
+function yieldsTo(strip: Strip, other: Strip): boolean {
+  const outlines = (outer: Strip, inner: Strip) =>
+    outer.sharpness < inner.sharpness * LEAST_RATIO.sharpness;
+  return contains(other, strip)
+    ? !outlines(other, strip)
+    : contains(strip, other) && outlines(strip, other);
+}
+
+/** Joins letters into lines. */
 export function findStrips(raster: Raster, letters: Strip[], marks: Mark[]): Strip[] {
-  const fromLeft = (a: Box, b: Box) => a.left - b.left;
-  // A second pass joins what began with a mark too small to lead, such as an opening quote.
-  const strips = chain(chain(letters.map(letter => ({ ...letter })).sort(fromLeft)));
-  for (const speck of marks
-    .filter(mark => heightOf(mark) < 2 * LETTER_PIXELS.shortest)
-    .sort(fromLeft)) {
-    const strip = strips.find(candidate => punctuates(candidate, speck));
-    if (strip) Object.assign(strip, enclose([strip, speck]));
+  const tallest = quantile(letters.map(heightOf), TWO_LINES.mostLetters) * TWO_LINES.times;
+  const parts = chain(letters.filter(letter => heightOf(letter) <= tallest));
+  const tall = letters.filter(letter => heightOf(letter) > tallest);
+  const strips = chain(chain([...parts, ...tall.flatMap(letter => shareOut(letter, parts))]));
+  const specks = marks.filter(mark => heightOf(mark) < 2 * LETTER_PIXELS.shortest);
+  for (const speck of specks.sort(fromLeft)) {
+    const near = strips.filter(candidate => punctuates(candidate, speck));
+    const [nearest] = near.sort((a, b) => gapDown(a, speck) - gapDown(b, speck));
+    if (nearest) Object.assign(nearest, enclose([nearest, speck]));
   }
   return strips
-    .filter(strip => !strips.some(other => other !== strip && contains(other, strip)))
-    .flatMap(strip => onPlainGround(raster, strip, AROUND_STRIP));
+    .flatMap(strip => onPlainGround(raster, strip, AROUND_LINE))
+    .filter((strip, _, all) => !all.some(other => other !== strip && yieldsTo(strip, other)));
 }

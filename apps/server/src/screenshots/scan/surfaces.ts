@@ -5,7 +5,9 @@ import type { Raster } from './raster';
 
 const RAYS = 15;
 /** Pixels over which a change is measured: enough to span a soft edge, too few for a gradient. */
-const STRIDE = 3;
+const STRIDE = { luma: 3, chroma: 6 };
+/** How much a gradient may change in each pixel that a ray passes over. */
+const STEEPEST_GRADIENT = 0.3;
 const LUMA_STEP = 4;
 const CHROMA_STEP = 7;
 /** JPEG is noisier on strong colours and close to ink, so a step must be larger there. */
@@ -41,30 +43,37 @@ export function createSurfaceFinder(raster: Raster, ink: Box[]) {
     const chromaStep = CHROMA_STEP + chromaOf(ground) * NOISE.chromaPerChroma;
 
     let sinceInk = 0;
+    let passedOver = 0;
     for (let position = text[heading]; position >= 0 && position < limit; position += step) {
-      const samples: { at: number; before?: number }[] = [];
+      const trails: number[][] = [];
       for (const { lane, trail } of rays) {
         const at = isAcross ? lane * width + position : position * width + lane;
         if (inked[at]) continue;
-        samples.push({ at, before: trail.at(-STRIDE) });
         trail.push(at);
+        trails.push(trail);
       }
-      sinceInk = samples.length > RAYS / 2 ? sinceInk + 1 : 0;
-      if (sinceInk === 0) continue;
-      const noise = sinceInk <= NOISE.inkReach ? NOISE.nearInk : 0;
-      const change = (plane: Int16Array, start: number) =>
-        Math.abs(
-          median(
-            samples.map(
-              ({ at, before }) =>
-                (plane[at] ?? 0) - (before === undefined ? start : (plane[before] ?? 0))
-            )
-          )
-        ) - noise;
+      if (trails.length < RAYS / 2) {
+        passedOver = sinceInk > 0 ? 1 : passedOver + 1;
+        sinceInk = 0;
+        continue;
+      }
+      sinceInk += 1;
+      const noise =
+        sinceInk > NOISE.inkReach
+          ? 0
+          : NOISE.nearInk + (isAcross ? 0 : passedOver * STEEPEST_GRADIENT);
+      const change = (plane: Int16Array, start: number, stride: number) => {
+        const valueAt = (at?: number) => (at === undefined ? start : (plane[at] ?? 0));
+        return (
+          Math.abs(
+            median(trails.map(trail => valueAt(trail.at(-1)) - valueAt(trail.at(-1 - stride))))
+          ) - noise
+        );
+      };
       if (
-        change(raster.luma, ground[0]) >= lumaStep ||
-        change(raster.blue, ground[1]) >= chromaStep ||
-        change(raster.red, ground[2]) >= chromaStep
+        change(raster.luma, ground[0], STRIDE.luma) >= lumaStep ||
+        change(raster.blue, ground[1], STRIDE.chroma) >= chromaStep ||
+        change(raster.red, ground[2], STRIDE.chroma) >= chromaStep
       ) {
         return position;
       }

@@ -1,0 +1,35 @@
+import { join } from 'node:path';
+
+import { readLabels } from './labels';
+import { configuredReader } from './readers';
+import { problemsOf, summarise, type Result } from './report';
+import { scoreReading } from './score';
+import { asUploaded } from './upload';
+
+const folder = process.argv[2];
+if (!folder) {
+  console.error('Usage: npm run eval:screenshots -- DIR (see docs/SCREENSHOTS.md)');
+  process.exit(2);
+}
+
+const labels = await readLabels(folder);
+const reader = configuredReader();
+const results: Result[] = [];
+for (const label of labels) {
+  const images = await asUploaded(join(folder, label.file));
+  const [startedAt, cpuBefore] = [performance.now(), process.cpuUsage()];
+  let failure: string | undefined;
+  const messages = await reader.read(images).catch((error: Error) => {
+    failure = error.message;
+    return [];
+  });
+  const { user, system } = process.cpuUsage(cpuBefore);
+  const timing = { wallMs: performance.now() - startedAt, cpuMs: (user + system) / 1000 };
+  const result = { file: label.file, failure, ...timing, ...scoreReading(label, messages) };
+  results.push(result);
+  for (const problem of problemsOf(result)) console.log(problem);
+}
+await reader.close();
+
+console.log(`\nThe ${reader.kind} reader on ${results.length} images`);
+console.table(summarise(results, process.resourceUsage().maxRSS / 1024));
