@@ -57,7 +57,10 @@ async function* partsAsWritten(pieces: AsyncIterable<string>): AsyncGenerator<An
       preamble = undefined;
     }
     if (!isOver) parser.write(piece);
-    if (looped) return yield { reading: looped };
+    if (looped) {
+      yield { reading: looped };
+      return;
+    }
     if (parts.length) yield* parts.splice(0);
   }
   if (preamble && PROSE_REFUSAL.test(preamble)) yield { verdict: 'refuse' };

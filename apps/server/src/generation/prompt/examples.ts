@@ -1,7 +1,7 @@
 import type { Exchange } from '../../model/model';
 import { createBrief, isFirm, type Brief, type Task, type TextRequest } from '../brief';
 import type { Language } from '../language';
-import { wording } from '../lines/similarity';
+import { wording, type Wording } from '../lines/similarity';
 import { describeBrief } from './describe-brief';
 import translated from './examples-by-language.json';
 import written from './examples.json';
@@ -26,7 +26,7 @@ const SHOWN_FOR: Record<Task, (keyof typeof written)[]> = {
 
 interface Example extends Exchange {
   /** The wording of each suggestion, to notice one that is copied. */
-  wordings: string[];
+  wordings: Wording[];
 }
 
 function toExample(
