@@ -12,6 +12,8 @@ interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
 
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
   const { label, options, titleOf, iconOf, value, onChange } = props;
+  // Near-equal shares that a label in large text can outgrow.
+  const minWidth = `${80 / options.length}%` as const;
   return (
     <Panel flush role="tablist" aria-label={label} style={styles.track}>
       {options.map(option => (
@@ -23,7 +25,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
           icon={iconOf(option)}
           look={option === value ? 'soft' : 'quiet'}
           onPress={() => onChange(option)}
-          style={styles.segment}
+          style={[styles.segment, { minWidth }]}
         />
       ))}
     </Panel>
@@ -31,6 +33,6 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: space.xs },
-  segment: { flex: 1, paddingHorizontal: space.xs },
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs },
+  segment: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -4,14 +4,13 @@ import {
   layout,
   Panel,
   radius,
-  size,
   space,
   Text,
   Touchable,
   useColors,
   type IconName,
 } from '@wingline/design';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../navigation/routes';
 import { KIND_ICONS } from './history/SessionRow';
@@ -24,14 +23,12 @@ interface SmallCardProps {
 }
 
 function SmallCard({ icon, title, detail, onPress }: SmallCardProps) {
-  // Large text needs wider cards, so the row wraps sooner.
-  const flexBasis = 2 * size.touch * useWindowDimensions().fontScale;
   return (
     <Touchable
-      label={title}
+      label={title.replace('\n', ' ')}
       accessibilityHint={detail}
       onPress={onPress}
-      style={[styles.small, { flexBasis }]}
+      style={styles.small}
     >
       <Panel style={styles.smallPanel}>
         <IconTile name={icon} />
@@ -66,7 +63,7 @@ export function HomeCards() {
       <View style={styles.row}>
         <SmallCard
           icon={KIND_ICONS.opener}
-          title="Opener / pickup line"
+          title={'Opener /\npickup line'}
           detail="Break the ice"
           onPress={() => navigation.navigate('Opener')}
         />
@@ -96,7 +93,7 @@ const styles = StyleSheet.create({
   },
   mainWords: { flex: 1, gap: space.xs },
   row: { ...layout.wrap, alignItems: 'stretch' },
-  small: { flexGrow: 1, borderRadius: radius.panel },
+  small: { flexGrow: 1, minWidth: '31%', borderRadius: radius.panel },
   smallPanel: { flexGrow: 1, gap: space.sm, padding: space.md },
   smallTitle: { flexGrow: 1 },
 });

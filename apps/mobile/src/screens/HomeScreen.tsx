@@ -1,5 +1,5 @@
 import { Button, IconButton, layout, Panel, Text } from '@wingline/design';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Brand } from '../components/frame/Brand';
 import { TitleBar } from '../components/frame/Header';
@@ -28,8 +28,8 @@ export function HomeScreen() {
         <TitleBar actions={actions}>
           <Brand />
         </TitleBar>
-        <Text role="heading" variant="title">
-          {'What do you want\nto say?'}
+        <Text role="heading" variant="title" style={styles.question}>
+          What do you want to&nbsp;say?
         </Text>
       </View>
       <HomeCards />
@@ -59,3 +59,7 @@ export function HomeScreen() {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  question: { maxWidth: '90%' },
+});

@@ -6,15 +6,16 @@ import { useAppNavigation } from '../../navigation/routes';
 
 export function Header({ title, actions }: { title: string; actions?: ReactNode }) {
   const navigation = useAppNavigation();
+  const side = [styles.side, { flexBasis: size.touch * (actions ? 2 : 1) }];
   return (
     <View style={[styles.bar, styles.inset]}>
-      <View style={styles.side}>
+      <View style={side}>
         <IconButton label="Back" icon="chevron-back" color="text" onPress={navigation.goBack} />
       </View>
       <Text role="heading" variant="subheading" centered style={layout.shrink}>
         {title}
       </Text>
-      <View style={[styles.side, styles.end]}>{actions}</View>
+      <View style={[side, styles.end]}>{actions}</View>
     </View>
   );
 }
@@ -32,7 +33,7 @@ export function TitleBar({ actions, children }: { actions?: ReactNode; children:
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.header },
   inset: { paddingHorizontal: space.sm },
-  side: { flexDirection: 'row', flexGrow: 1, flexBasis: 2 * size.touch },
+  side: { flexDirection: 'row', flexGrow: 1 },
   end: { justifyContent: 'flex-end' },
   hanging: { flexDirection: 'row', marginEnd: -space.md },
 });
