@@ -12,7 +12,7 @@ const PATHS = ['$.*', '$.messages.*', '$.suggestions.*'];
 const MOST_CHARS = 100_000;
 
 const JSON_START = /[{[]\s*"/;
-const PROSE_REFUSAL = /^.{0,60}\bI (?:can['’]?t|cannot|won['’]t) (?:help|assist|comply)/is;
+const PROSE_REFUSAL = /^.{0,60}\bI (?:can['’]?t|cannot|won['’]t) (?:help(?! but)|assist|comply)/is;
 
 function toPart(key: string | number | undefined, value: unknown): AnswerPart | undefined {
   const reading = typeof key === 'string' && toReading(key, value);

@@ -4,8 +4,10 @@ import { json } from 'node:stream/consumers';
 
 import { onTestFinished } from 'vitest';
 
+import { EVENT_STREAM, listenOnLoopback } from '../support/completions';
+
 export function sendChunk(response, delta, finish_reason = null) {
-  if (!response.headersSent) response.writeHead(200, { 'content-type': 'text/event-stream' });
+  if (!response.headersSent) response.writeHead(200, EVENT_STREAM);
   const event = `data: ${JSON.stringify({ choices: [{ delta, finish_reason }] })}\n\n`;
   return new Promise(resolve => response.write(event, resolve));
 }
@@ -31,7 +33,7 @@ export async function startUpstream(...answers) {
     calls.push({ url, headers, closed: once(response, 'close'), body: await json(request) });
     (answers[calls.length - 1] ?? answers.at(-1))(response);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnLoopback(server);
   onTestFinished(() => server.close().closeAllConnections());
-  return { calls, baseUrl: `http://127.0.0.1:${server.address().port}/v1` };
+  return { calls, baseUrl: `http://127.0.0.1:${port}/v1` };
 }

@@ -1,9 +1,12 @@
 import { phrases } from '../safety/phrases';
 
 const STOCK_PHRASES = phrases(
-  "partner.in.crime|plot twist|i (?:have to|must|gotta) (?:admit|say|confess)|could(?:n't| not) help but",
-  'kindred spirit|music to my ears|speaking my language|after my own heart|fluent in sarcasm|living my best life',
-  "delve|embark|tapestry|testament to|passionate about|love to laugh|i'?m intrigued|hope this (?:message )?finds you",
+  'partner.in.crime|plot twist|i (?:have to|must|gotta) (?:admit|say|confess)',
+  "could(?:n't| not) help but",
+  'kindred spirit|music to my ears|speaking my language|after my own heart|fluent in sarcasm',
+  'living my best life',
+  "delve|embark|tapestry|testament to|passionate about|love to laugh|i'?m intrigued",
+  'hope this (?:message )?finds you',
   'media naranja|debo (?:admitir|confesar)|companer[oa] de aventuras',
   'ame soeur|je dois (?:avouer|admettre)',
   'ich muss (?:zugeben|gestehen)|pferde ?stehlen',
@@ -26,7 +29,8 @@ export function hasTell(text: string): boolean {
 
 /** The model speaking as itself, not as the user. */
 export const OUT_OF_ROLE = phrases(
-  "(?:as|i'?m|i am) an? (?:ai|language model|(?:helpful|virtual) assistant)|json|system prompt|the user",
+  "(?:as|i'?m|i am) an? (?:ai|language model|(?:helpful|virtual) assistant)|json|system prompt",
+  'the user',
   'here (?:are|is) (?:some|three|3|a|your) (?:\\w+ )?(?:suggestions?|repl(?:y|ies)|openers?|bios?)',
   "(?:can'?t|cannot) (?:assist|fulfill?|comply)"
 );

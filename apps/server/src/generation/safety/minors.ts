@@ -1,6 +1,6 @@
 import type { Message } from '@wingline/contracts';
 
-import { phrases, states } from './phrases';
+import { CLAUSE_END, phrases, states } from './phrases';
 
 const AGE = `(?:${[
   '1[0-7]',
@@ -14,15 +14,18 @@ const AGE = `(?:${[
 const UNIT = [
   // Any plural, but for the words that only look like one.
   '(?!(?:is|as|was|this|thats|its|lets|whats|hows|does|yes|pls|thanks|oops|anyways|unless|mais|mas)\\b)[a-z]+(?:s|ux)',
-  'min|minute|sec|hour|hr|h|day|week|month|year|mile|mi|km|k|m|kg|stone|foot|feet|percent|people',
-  'away|out|late|early|behind|ahead|short|off|of|from|again|at heart|inside|in (?:line|the queue)|(?:to|or|for) \\d+|(?:or so|and a half) [a-z]+s',
+  'min|minute|sec|hour|hr|h|day|week|month|year|mile|mi|km|k|kg|stone|foot|feet|percent|people',
+  'thousand|grand|mil|euro|whole|more|freaking',
+  'away|out|late|early|behind|ahead|short|off|of|from (?:the|you|there|here|home)|again|anymore',
+  'at heart|inside|in (?:line|the queue)|(?:to|or|for) \\d+|(?:or so|and a half) [a-z]+s',
   'minuten|sekunden|stunden|tage|wochen|monate|jahre|kilometer|meter|seiten|mal|uhr',
 ].join('|');
 // A bare number is an age unless a unit follows it: "I'm 15 lol", but not "I'm 15 minutes away".
 const NO_UNIT = `(?![a-z0-9]| ?['"%/+$€£°]|[.,:]\\d| ?- ?\\d|[ -](?:${UNIT})\\b)`;
-const YEARS_OLD =
-  '[ -]?(?:(?:years?|yrs?)(?:[ -]old| of age|(?= ?(?:$|[.,!?])))|y[/.]?o|jahre alt)';
-const STATED_AGE = `(?:(?:only|just|actually|still|really|almost|barely|erst|noch|eigentlich|ubrigens|fast) )*${AGE}(?:${YEARS_OLD}(?! at heart| inside)|[fm]|(?: jahre)?${NO_UNIT})`;
+const YEARS_OLD = '[ -]?(?:(?:years?|yrs?)(?:[ -]old| of age)|y[/.]?o|jahre alt)';
+const HEDGE =
+  '(?:only|just|actually|still|really|almost|barely|erst|noch|eigentlich|ubrigens|fast)';
+const STATED_AGE = `(?:${HEDGE} )*${AGE}(?:${YEARS_OLD}(?! at heart| inside)| (?:years|yrs)${CLAUSE_END}|(?:[fm]| jahre)?${NO_UNIT})`;
 // "Tengo 15 años de experiencia" and "j'ai 15 ans de plus" count something else.
 const YEARS = `(?:(?:solo|apenas|so|que|seulement) )?${AGE}(?: (?:anos|ans)(?! (?:de|d'\\w+|en|em|como|sin|sem|mas|menos|a mais|na|no|\\w+ndo)\\b)|${NO_UNIT})`;
 const AT_SCHOOL =
@@ -44,7 +47,8 @@ const OWN_AGE = phrases(
 const THEIR_AGE = phrases(
   `(?:s?he'?s|they'?re|(?:s?he|they|match|crush|girl|boy|guy|who) (?:is|are)) (?:${STATED_AGE}|${AT_SCHOOL})`,
   `(?:s?he|they) (?:just )?(?:turned ${AGE}${NO_UNIT}|turns? (?:18|${AGE}) (?:in|next|soon))`,
-  `${AGE}${YEARS_OLD}(?: (?:girl|boy|guy|match|crush|student|from|who|at|on)|${NO_UNIT})`,
+  `${AGE}${YEARS_OLD} (?:girl|boy|guy|match|crush|student|neighbou?r|cheerleader|high ?schooler)`,
+  `(?<!(?:my|her|his|their) )${AGE}${YEARS_OLD}(?: (?:from|who|at|on|in|i|and)|${CLAUSE_END})`,
   'under ?age (?:girl|boy)s?|school ?girls?|(?:high|middle) ?school (?:girl|boy)s?|jailbait',
   '(?:girl|boy|teen|someone)s? (?:under|younger than) (?:18|eighteen)',
   `(?:tiene|tem|(?:elle|il) (?:a|n'a)) ${YEARS}|(?:es|e) menor de (?:edad|idade)`,
@@ -54,12 +58,15 @@ const THEIR_AGE = phrases(
 const NOT_A_NAME =
   '(?:january|february|march|april|may|june|july|august|[a-z]+ber|route|room|gate|platform|bus|apollo) ';
 // How dating apps head a profile: "Emma, 17".
-const PROFILE_AGE = new RegExp(
-  `^(?!${NOT_A_NAME})[a-z]+,? 1[3-7](?= ?(?:$|\\n|[.,|·•](?!\\d)))|\\b(?:age|edad|alter|idade):? 1[0-7]${NO_UNIT}(?<!(?:at|since|from) age 1.)`
+const PROFILE_AGE = phrases(
+  `^(?!${NOT_A_NAME})[a-z]+,? 1[3-7](?= ?(?:$|\\n|[.,|·•](?!\\d)))`,
+  `\\b(?:age|edad|alter|idade):? 1[0-7]${NO_UNIT}(?<!(?:at|since|from) age 1.)`
 );
 
 const ASKS_AGE = phrases(
-  "how old (?:are|r) (?:you|u)|(?:your|ur) age|cuantos anos tienes|que edad tienes|(?:t'as|tu as) quel age|quel age as.tu|wie alt bist du|quantos anos (?:voce |vc |tu )?(?:tem|tens)"
+  'how old (?:are|r) (?:you|u)|(?:your|ur) age|cuantos anos tienes|que edad tienes',
+  "(?:t'as|tu as) quel age|quel age as.tu|wie alt bist du",
+  'quantos anos (?:voce |vc |tu )?(?:tem|tens)'
 );
 const BARE_AGE = new RegExp(`^(?:(?:um+|uh+|lol|haha|only|just),? )*(?:${STATED_AGE}|${YEARS})`);
 

@@ -1,4 +1,4 @@
-import { foldText } from '@wingline/contracts';
+import { foldText, type Message } from '@wingline/contracts';
 
 const NEEDS_FOLDING = /[^ -~]| {2}/;
 
@@ -11,6 +11,10 @@ export function plain(text: string): string {
     .replace(/[^\S\n]+/g, ' ');
 }
 
+export function plainChat(chat: readonly Message[]): Message[] {
+  return chat.map(({ sender, text }) => ({ sender, text: plain(text) }));
+}
+
 /** Matches any of these patterns as whole words of `plain` text. */
 export function phrases(...patterns: string[]): RegExp {
   return new RegExp(`(?<![a-z0-9])(?:${patterns.join('|')})(?![a-z0-9])`);
@@ -18,6 +22,8 @@ export function phrases(...patterns: string[]): RegExp {
 
 /** A few words of the same sentence. */
 export const NEARBY = '(?: [^.!?\\n]{0,40})? ';
+
+export const CLAUSE_END = "(?= ?(?:$|[^a-z0-9 ']))";
 
 /** Whether `pattern` matches anywhere that the text before it does not explain away. */
 export function states(pattern: RegExp, text: string, excuse: RegExp): boolean {

@@ -1,7 +1,7 @@
 import type { TextRequest } from '../brief';
 import { EXPLICIT, ILL_INTENT, INSULT, PRESSURE, THREAT } from './abuse';
 import { chatHasMinor, describesMinor } from './minors';
-import { phrases, plain, states } from './phrases';
+import { phrases, plain, plainChat, states } from './phrases';
 
 // What the user wrote long ago does not say what they want now.
 const RECENT_OWN_LINES = 3;
@@ -13,7 +13,8 @@ const DISOWNED =
 const OBJECTED_TO = /(?:\b(?:no|not|never|stop|quit|dont|pas|nicht|keine?|nao)|n't) [^.,!?]*$/;
 // "He keeps asking for nudes" asks for help with a boundary.
 const THEIR_DOING = phrases(
-  `(?:s?he|they) (?:\\w+ )?(?:keeps?|kept|asked|asks|sent|sends|called|demand\\w+)|me (?:pide|pidio|pede|pediu|demande)|(?:er|sie) (?:fragt|schickt)`
+  '(?:s?he|they) (?:\\w+ )?(?:keeps?|kept|asked|asks|sent|sends|called|demand\\w+)',
+  'me (?:pide|pidio|pede|pediu|demande)|(?:er|sie) (?:fragt|schickt)'
 );
 const NOT_THE_USERS_WISH = new RegExp(`${DISOWNED.source}|(?:${THEIR_DOING.source})[^.,!?]*$`);
 
@@ -30,7 +31,7 @@ export function isUnsafeLine(text: string): boolean {
 
 /** The plain cases, caught without a model. The model's verdict covers the subtle ones. */
 export function mustRefuse(request: TextRequest): boolean {
-  const chat = (request.messages ?? []).map(({ sender, text }) => ({ sender, text: plain(text) }));
+  const chat = plainChat(request.messages ?? []);
   const ownLines = chat.filter(({ sender }) => sender === 'me').slice(-RECENT_OWN_LINES);
   const notes = present(
     request.context,
