@@ -38,6 +38,7 @@ describe('output rules', () => {
     ['"not X but Y"', "That's not just a hike but a lifestyle."],
     ['an invented fact', 'My dog would love it up there.'],
     ['an echo', 'I went hiking today!'],
+    ['part of an echo', 'Went hiking today.'],
   ])('shows a line with %s only when nothing better comes', async (_, weak) => {
     const first = answer([weak, LINES[0], LINES[1]]);
     const better = await generate({}, [first, answer(OTHER_LINES)]);

@@ -9,7 +9,7 @@ import { plain } from '../safety/phrases';
 import { isUnsafeLine } from '../safety/refusal';
 import { isTooWordy } from '../voice';
 import { defeats, isVague } from './conduct';
-import { isAlmostSame, isLiftedFrom, overlaps, wording, type Wording } from './similarity';
+import { echoes, isAlmostSame, isLiftedFrom, overlaps, wording, type Wording } from './similarity';
 import { hasTell, inventsAFact, OUT_OF_ROLE } from './tells';
 
 /** The grade of a line that is never shown. */
@@ -46,7 +46,7 @@ export function createGrader(brief: Brief): (line: string, shown: readonly strin
   const drafted = draft && wording(draft).words;
   const avoided = (request.avoid ?? []).map(wording).filter(({ words }) => words !== drafted);
   const recent = chat.slice(-ECHOED_WITHIN).map(({ text }) => text);
-  const inputs = [...recent, profileText ?? '', currentBio ?? ''].map(wording);
+  const inputs = [...recent, context, profileText, currentBio].map(text => wording(text ?? ''));
   const examples = isFirm(task) ? [] : examplesFor(brief).flatMap(({ wordings }) => wordings);
   const ownLines = chat.flatMap(({ sender, text }) => (sender === 'me' ? text : []));
   const facts = plain([aboutMe, context, currentBio, draft, request.interests, ownLines].join());
@@ -65,7 +65,7 @@ export function createGrader(brief: Brief): (line: string, shown: readonly strin
     if (!own.words || !isNew || !isSendable(line, text, brief)) return UNUSABLE;
 
     const serious = count(
-      inputs.some(input => repeats(input) || isLiftedFrom(own, input)),
+      inputs.some(input => echoes(own, input)),
       inventsAFact(text, facts),
       isFirm(task) && isVague(task, text)
     );

@@ -38,3 +38,9 @@ export function isLiftedFrom({ pairs }: Wording, source: Wording): boolean {
 export function overlaps(a: Wording, b: Wording): boolean {
   return isLiftedFrom(a, b) || isLiftedFrom(b, a);
 }
+
+/** Whether a line says `source`, or a part of it, back. A word or two, as in "Front row?", is fine. */
+export function echoes(line: Wording, source: Wording): boolean {
+  const isPart = line.pairs.size > 1 && source.words.includes(line.words);
+  return isPart || isAlmostSame(line, source) || isLiftedFrom(line, source);
+}

@@ -54,5 +54,8 @@ const BY_LANGUAGE = new Map(
 /** Worked answers, which teach length, register and language better than rules do. */
 export function examplesFor({ task, language, request }: Brief): Example[] {
   const local = BY_LANGUAGE.get(`${language} ${isFirm(task) ? task : request.kind}`);
-  return local ? [local] : SHOWN_FOR[task].flatMap(group => BY_GROUP.get(group) ?? []);
+  if (local) return [local];
+  const redraft = request.rewrite?.change ?? (request.likeThis && 'likeThis');
+  const groups = redraft && !isFirm(task) ? [...SHOWN_FOR[task], redraft] : SHOWN_FOR[task];
+  return groups.flatMap(group => BY_GROUP.get(group) ?? []);
 }
