@@ -80,12 +80,17 @@ const FIXTURES = [
   'tinder-sign-in',
 ].map(name => `${name}.png`);
 
+function fixtures(): Shot[] {
+  const russian = chatPage(TUNING_STYLES.instagram, { messages: conversation('russian') });
+  return [
+    ...shotsOf(TUNING_STYLES).filter(({ file }) => FIXTURES.includes(file)),
+    { ...OLD_PHONE, file: 'other-script.png', html: russian },
+  ].map(shot => ({ ...shot, scale: Math.min(shot.scale, 1.5) }));
+}
+
 export const SETS: Record<string, () => Shot[]> = {
   tuning: () => shotsOf(TUNING_STYLES),
   'held-out': () => shotsOf(HELD_OUT_STYLES),
   samples,
-  fixtures: () =>
-    shotsOf(TUNING_STYLES)
-      .filter(({ file }) => FIXTURES.includes(file))
-      .map(shot => ({ ...shot, scale: Math.min(shot.scale, 1.5) })),
+  fixtures,
 };

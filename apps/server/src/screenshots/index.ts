@@ -8,7 +8,9 @@ export type { Reading, ScreenshotReader, ScreenshotSubject } from './reader';
 
 export interface ScreenshotReaderOptions {
   kind: 'model' | 'ocr';
+  /** Tesseract's codes. The first is tried first. */
   languages?: string[];
+  /** Holds `CODE.traineddata` for each language that is not bundled. */
   languageDir?: string;
 }
 

@@ -14,13 +14,15 @@ import type { Reading, ScreenshotReader, ScreenshotSubject } from './reader';
 import type { Pixels } from './scan/raster';
 
 const THREADS = Math.min(2, availableParallelism());
-/** About ten seconds of work, which leaves the model its share of the deadline. */
+/** Any more, and the last in line would leave the model too little of the deadline. */
 const MOST_WAITING_IMAGES = 3 * LIMITS.imagePieces;
+const IDLE_THREAD_MS = 60_000;
 const RETRY_AFTER_SECONDS = 10;
 
 export type ScanPool = Pick<Piscina<Pixels, Page>, 'run' | 'destroy'>;
 
 export function createScanPool(languages: Language[]): ScanPool {
+  // The build holds JavaScript. Run from source, the worker needs a TypeScript loader of its own.
   const extension = extname(import.meta.url);
   return new Piscina<Pixels, Page>({
     filename: new URL(`./ocr-worker${extension}`, import.meta.url).href,
@@ -28,7 +30,7 @@ export function createScanPool(languages: Language[]): ScanPool {
     workerData: languages,
     minThreads: 1,
     maxThreads: THREADS,
-    idleTimeout: 60_000,
+    idleTimeout: IDLE_THREAD_MS,
   });
 }
 

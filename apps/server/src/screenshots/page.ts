@@ -33,8 +33,8 @@ export interface Page {
 }
 
 export const colourDistance = (a: Colour, b: Colour) =>
-  Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
-export const chromaOf = ([, blue, red]: Colour) => Math.hypot(blue, red);
+  Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2 + (a[2] - b[2]) ** 2);
+export const chromaOf = ([, blue, red]: Colour) => Math.sqrt(blue ** 2 + red ** 2);
 
 export const textOf = (parts: { text: string }[]) => parts.map(part => part.text).join(' ');
 export const confidenceOf = (words: Word[]) => mean(perCharacter(words, word => word.confidence));

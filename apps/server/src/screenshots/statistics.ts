@@ -1,7 +1,7 @@
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 export const quantile = (values: ArrayLike<number>, share: number) =>
-  new Float64Array(values).sort()[Math.floor(values.length * share)] ?? 0;
+  new Float32Array(values).sort()[Math.floor(values.length * share)] ?? 0;
 
 export const median = (values: ArrayLike<number>) => quantile(values, 0.5);
 

@@ -44,6 +44,11 @@ export const hasClock = (text: string) => PATTERNS.clock.test(foldText(text));
 export const isComposerHint = (text: string) => PATTERNS.composerHint.test(foldText(text));
 export const isNotice = (text: string) => PATTERNS.notice.test(foldText(text));
 
+const LONGEST_NAME_WORDS = 3;
+
+export const couldBeName = (text: string) =>
+  text.split(' ').length <= LONGEST_NAME_WORDS && !/[?!,]/.test(text);
+
 /** What comes before a time or date, or nothing when the text has none. */
 export function beforeMoment(text: string): string | undefined {
   const folded = foldText(text);

@@ -3,10 +3,10 @@ import { foldText } from '@wingline/contracts';
 import { enclose, gapDown, intoRows, widthOf } from '../geometry';
 import { textOf } from '../page';
 import { median, perCharacter } from '../statistics';
-import { beforeMoment } from './app-wording';
+import { beforeMoment, couldBeName } from './app-wording';
 import type { Run } from './runs';
 import type { Turn } from './sided-chat';
-import { bodySize, couldBeName, isLegible, SIZE } from './speech';
+import { bodySize, isLegible, SIZE } from './speech';
 import type { Thread } from './thread';
 
 /** In font sizes. */

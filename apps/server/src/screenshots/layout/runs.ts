@@ -14,6 +14,7 @@ export interface Run extends Line {
 
 /** Icons and emoji read as a character or two, with less confidence than this. */
 const SCRAP = { longest: 2, confidence: 0.6 };
+const SURE_SYMBOL = 0.9;
 const LONGEST_STAMP_WORDS = 4;
 /** Shares of the size and contrast of the text before it. */
 const STAMP = { size: 0.88, contrast: 0.8 };
@@ -31,7 +32,7 @@ function toRun(line: Line, words: Word[]): Run {
   };
 }
 
-const STRAY_SYMBOLS = /^[®©™°§¢¥«»~^_=<>{}\\]+$/;
+const STRAY_SYMBOLS = /^[€@*®©™°§¢¥«»~^_=<>{}\\]+$/;
 const isScrap = ({ text, confidence }: Word) =>
   text.length <= SCRAP.longest && confidence < SCRAP.confidence && !/^[|Iia?!]$/.test(text);
 
@@ -50,7 +51,7 @@ export function runsOf(line: Line): Run[] {
   const isText = (word: Word) => !isScrap(word);
   const words = line.words
     .slice(line.words.findIndex(isText), line.words.findLastIndex(isText) + 1)
-    .filter(word => !STRAY_SYMBOLS.test(word.text));
+    .filter(word => !STRAY_SYMBOLS.test(word.text) || word.confidence > SURE_SYMBOL);
   if (countLetters(textOf(words)) === 0) return [];
   for (let cut = Math.max(1, words.length - LONGEST_STAMP_WORDS); cut < words.length; cut += 1) {
     const [head, tail] = [toRun(line, words.slice(0, cut)), toRun(line, words.slice(cut))];

@@ -2,9 +2,10 @@ import type { Sender } from '@wingline/contracts';
 
 import { enclose, gapAcross, sharesRow } from '../geometry';
 import { textOf } from '../page';
-import { isStamp } from './app-wording';
+import { couldBeName, isStamp } from './app-wording';
 import type { Block } from './blocks';
 import { isCentred, leansClearly, likeness, senderOf, spansScreen, type Placed } from './sides';
+
 import type { Thread } from './thread';
 
 export interface Turn extends Pick<Block, 'runs'> {
@@ -46,7 +47,8 @@ function fitsItsSide(block: SidedBlock, all: SidedBlock[]): boolean {
   // A bubble too faint to find still has its text where the others have theirs.
   if (bubbles.length > side.length * LEAST_SHARE_IN_BUBBLES)
     return bubbles.some(bubble => linesUp(block, bubble));
-  return side.length === 1 || block.runs.length > 1 || side.some(other => linesUp(block, other));
+  if (!all.some(other => other.isBubble)) return true;
+  return side.some(other => !couldBeName(other.text) && (other === block || linesUp(block, other)));
 }
 
 const countReplies = (turns: Turn[]) =>

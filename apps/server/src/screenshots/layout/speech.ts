@@ -1,13 +1,15 @@
 import { enclose, gapAcross, gapDown, heightOf, intoRows, sharesRow, widthOf } from '../geometry';
-import { confidenceOf, countLetters, textOf } from '../page';
+import { colourDistance, confidenceOf, countLetters, textOf } from '../page';
 import { ratio } from '../statistics';
-import { isNotice, isStamp } from './app-wording';
+import { couldBeName, isNotice, isStamp } from './app-wording';
 import { usualSize, type Block } from './blocks';
 import type { Run } from './runs';
 import { areTwins, type Thread } from './thread';
 
 /** A message read with less confidence is left out. */
 const LEAST_CONFIDENCE = 0.6;
+/** A script with no model reads badly on the whole, though a line of it can pass for Latin. */
+const LEAST_PAGE_CONFIDENCE = 0.72;
 /** Shares of the size of the messages' text. */
 export const SIZE = { least: 0.72, smallPrint: 0.88, most: 1.45 };
 /** Ratios between two runs. */
@@ -16,19 +18,21 @@ const SAME_INK = 0.87;
 const SAME_SIZE = 0.85;
 const LEAST_SHARE_IN_BUBBLES = 0.15;
 const LONGEST_SCRAP = 4;
-const LONGEST_NAME_WORDS = 3;
+
 /** In font sizes. */
 const LABEL_GAP = 1.2;
+const SHORTEST_FULL_LINE = 9;
 const QUOTE_GAP = 0.3;
+const QUOTE_INSET = { least: 0.12, most: 1.5 };
+const LABEL_INDENT = 2;
 const MOST_SPARE_HEIGHT = 4.5;
 /** Shares of the screen's width. */
 const AVATAR_COLUMN = 0.18;
+const AVATAR = { initials: 2, aspect: 1.15 };
+const PANEL_TINT = 5;
 
 export const isLegible = (runs: Run[]) =>
   confidenceOf(runs.flatMap(run => run.words)) >= LEAST_CONFIDENCE;
-
-export const couldBeName = (text: string) =>
-  text.split(' ').length <= LONGEST_NAME_WORDS && !/[?!,]/.test(text);
 
 /** The size of the text that people wrote, which most of a chat's characters share. */
 export function bodySize(blocks: Block[]): number {
@@ -44,11 +48,22 @@ export function bodySize(blocks: Block[]): number {
   );
 }
 
+/** True unless the run is the whole message, or carries on from the one before it. */
+function standsApart(run: Run, { runs }: Block): boolean {
+  const before = runs[runs.indexOf(run) - 1];
+  if (!before) return runs.length > 1 && !runs.every(other => isStamp(other.text));
+  if (sharesRow(before, run)) return gapAcross(before, run) > run.size;
+  return (
+    run.left > enclose(runs).left + run.size ||
+    before.right - run.left < run.size * SHORTEST_FULL_LINE
+  );
+}
+
 function isSmallPrint(run: Run, block: Block, body: number): boolean {
   if (run.size < body * SIZE.least || run.size > body * SIZE.most) return true;
   const isSmall = run.size < body * SIZE.smallPrint;
   const isFaint = block.runs.some(other => run.contrast < other.contrast * FAINT);
-  if (isStamp(run.text)) return !block.isBubble || isSmall || isFaint;
+  if (isStamp(run.text)) return !block.isBubble || isSmall || isFaint || standsApart(run, block);
   return (
     (isSmall && isFaint) ||
     (!isLegible([run]) && (isSmall || isFaint || run.text.length <= LONGEST_SCRAP))
@@ -91,19 +106,34 @@ function withoutSmallPrint(block: Block, body: number, others: Block[]): Block {
 const isInPicture = (block: Block) =>
   heightOf(block) - heightOf(enclose(block.runs)) > block.size * MOST_SPARE_HEIGHT;
 
+/** Bubbles never lie over one another, but the patches of colour behind a map's labels do. */
+const arePatches = (a: Block, b: Block) =>
+  [a, b].every(
+    block =>
+      block.isBubble &&
+      couldBeName(block.text) &&
+      isLegible(block.runs) &&
+      !isStamp(block.text) &&
+      block.text.length > LONGEST_SCRAP
+  ) &&
+  colourDistance(a.ground, b.ground) > PANEL_TINT &&
+  sharesRow(a, b) &&
+  gapAcross(enclose(a.runs), enclose(b.runs)) < 0;
+
 const isAvatar = (block: Block, width: number) =>
-  countLetters(block.text) <= 2 &&
+  countLetters(block.text) <= AVATAR.initials &&
   (block.right < width * AVATAR_COLUMN || block.left > width * (1 - AVATAR_COLUMN)) &&
   (!block.isBubble ||
-    (widthOf(block) < heightOf(block) * 1.15 && !/\p{L}\p{Ll}/u.test(block.text)));
+    (widthOf(block) < heightOf(block) * AVATAR.aspect && !/\p{L}\p{Ll}/u.test(block.text)));
 
 /** A quoted message or a link's preview: a panel that the bubble's own colour wraps around. */
 const isInset = (block: Block, outer: Block) =>
   block.isBubble &&
   outer.isBubble &&
+  colourDistance(block.ground, outer.ground) > PANEL_TINT &&
   gapDown(block, outer) < outer.size * QUOTE_GAP &&
   [block.left - outer.left, outer.right - block.right].every(
-    inset => inset > 3 && inset < outer.size * 1.5
+    inset => inset > outer.size * QUOTE_INSET.least && inset < outer.size * QUOTE_INSET.most
   );
 
 function isLabel(block: Block, bubbles: Block[], body: number): boolean {
@@ -116,7 +146,7 @@ function isLabel(block: Block, bubbles: Block[], body: number): boolean {
         gapAcross(block, bubble) < 0 &&
         gapDown(block, bubble) < body * LABEL_GAP &&
         Math.min(Math.abs(block.left - bubble.left), Math.abs(block.right - bubble.right)) <
-          body * 2
+          body * LABEL_INDENT
     )
   );
 }
@@ -125,8 +155,14 @@ function isLabel(block: Block, bubbles: Block[], body: number): boolean {
 export function findSpeech({ blocks, header, page }: Thread): Block[] {
   const body = bodySize(blocks);
   const hasTwin = (block: Block) =>
-    blocks.some(other => gapDown(block, other) > -body && areTwins(block, other, page));
-  const texts = blocks
+    blocks.some(
+      other =>
+        !isAvatar(other, page.width) &&
+        gapDown(block, other) > -body &&
+        areTwins(block, other, page)
+    );
+  const trimmed = blocks
+    .filter(block => !blocks.some(other => arePatches(block, other)))
     .filter(block => hasTwin(block) || !(isNotice(block.text) || isInPicture(block)))
     .map(block =>
       withoutSmallPrint(
@@ -134,8 +170,14 @@ export function findSpeech({ blocks, header, page }: Thread): Block[] {
         body,
         [...header, ...blocks].filter(other => other !== block)
       )
-    )
-    .filter(block => isLegible(block.runs) && !isAvatar(block, page.width));
+    );
+  const phrases = trimmed.flatMap(block => block.runs).filter(run => run.words.length > 1);
+  if (phrases.length > 1 && confidenceOf(phrases.flatMap(run => run.words)) < LEAST_PAGE_CONFIDENCE)
+    return [];
+
+  const texts = trimmed.filter(
+    block => isLegible(block.runs) && (hasTwin(block) || !isAvatar(block, page.width))
+  );
   const bubbles = texts.filter(block => block.isBubble);
   return texts.filter(
     block => !isLabel(block, bubbles, body) && !bubbles.some(outer => isInset(block, outer))

@@ -1,6 +1,6 @@
 import { enclose, gapDown, widthOf, type Box } from '../geometry';
 import { chromaOf, colourDistance, countLetters, type Page } from '../page';
-import { hasClock, isComposerHint } from './app-wording';
+import { couldBeName, hasClock, isComposerHint } from './app-wording';
 import { findBlocks, type Block } from './blocks';
 
 /** A page's text, sorted by where it stands between the bars. */
@@ -50,19 +50,22 @@ export function statusBarBottom(blocks: Block[], page: Page): number {
 
 function findHeader(blocks: Block[], page: Page): Block[] {
   const end = statusBarBottom(blocks, page) + shortSide(page) * TITLE_BAR;
+  const tallEnd = end + shortSide(page) * TALL_TITLE;
+  // A coloured bar can pass for a bubble that the top edge cut, but for the room beside its title.
+  const isBar = (block: Block) =>
+    block.isBubble && block.top === 0 && block.bottom < tallEnd && hasSlack(block);
   const firstMessage = blocks.find(
     block =>
-      isWordy(block) && blocks.some(other => other.bottom > end && areTwins(block, other, page))
+      isWordy(block) &&
+      !isBar(block) &&
+      blocks.some(other => other.bottom > end && areTwins(block, other, page))
   );
-  // The clock may be unread or the title tall, so bare text above the first bubble gets more room.
-  const bareEnd = firstMessage
-    ? Math.min(firstMessage.top, end + shortSide(page) * TALL_TITLE)
-    : end;
-  return blocks.filter(block =>
-    block.isBubble
-      ? enclose(block.runs).bottom < end && block.top < (firstMessage?.top ?? end)
-      : block.bottom < (block.runs.length > 1 ? end : Math.max(end, bareEnd))
-  );
+  return blocks.filter(block => {
+    if (block.top >= (firstMessage?.top ?? end)) return false;
+    // The clock may be unread or the title tall, so a bare line above the first bubble gets more room.
+    const isBareLine = !block.isBubble && block.runs.length === 1 && couldBeName(block.text);
+    return isBar(block) || enclose(block.runs).bottom < (isBareLine ? tallEnd : end);
+  });
 }
 
 const hasSlack = (block: Block) =>

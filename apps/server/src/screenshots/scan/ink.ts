@@ -1,6 +1,6 @@
 import { clip, grow, heightOf, widthOf, type Box } from '../geometry';
 import { chromaOf, type Colour } from '../page';
-import { mean, median, quantile, sum } from '../statistics';
+import { mean, median, sum } from '../statistics';
 import type { Raster } from './raster';
 import type { Strip } from './letters';
 
@@ -11,6 +11,7 @@ export interface Ink extends Box {
 }
 
 const DARKEST_SHARE = 0.03;
+const FAINTEST_WORD = 0.4;
 const STRAY_CHROMA = 40;
 /** Shares of the line's height, apart from `margin`, which is in pixels. */
 const EMOJI = {
@@ -18,7 +19,8 @@ const EMOJI = {
   narrowest: 0.55,
   widest: 1.35,
   fill: 0.33,
-  fillOfFaces: 0.6,
+  solidFill: 0.6,
+  round: 1.1,
   margin: 2,
 };
 
@@ -50,13 +52,14 @@ function emojiColumns(raster: Raster, area: Box, ground: Colour): [number, numbe
   const middleRow = Math.floor((area.top + area.bottom) / 2) * raster.width + area.left;
   const isYellow = ([start, end]: [number, number]) =>
     median(raster.blue.subarray(middleRow + start, middleRow + end)) < -STRAY_CHROMA;
-  const areFaces = (run: [number, number]) => isYellow(run) && fillOf(run) > EMOJI.fillOfFaces;
-  const hasColouredWords = sum(runs.filter(run => !areFaces(run)).map(lengthOf)) > EMOJI.widest;
+  const isSolid = (run: [number, number]) =>
+    fillOf(run) > EMOJI.solidFill && (isYellow(run) || lengthOf(run) < EMOJI.round);
+  const hasColouredWords = sum(runs.filter(run => !isSolid(run)).map(lengthOf)) > EMOJI.widest;
   return runs
     .filter(run => lengthOf(run) > EMOJI.narrowest)
     .filter(
       run =>
-        areFaces(run) ||
+        isSolid(run) ||
         (!hasColouredWords && widthOf(area) > 2 * heightOf(area) && fillOf(run) > EMOJI.fill)
     )
     .map(([start, end]) => [Math.max(0, start - EMOJI.margin), end + EMOJI.margin]);
@@ -74,10 +77,9 @@ export function liftInk(raster: Raster, strip: Strip): Ink {
     for (const [start, end] of emoji) row.fill(0, start, end);
     offsets.set(row, y * width);
   }
-  const [darker, lighter] = [
-    -quantile(offsets, DARKEST_SHARE),
-    quantile(offsets, 1 - DARKEST_SHARE),
-  ];
+  const sorted = offsets.toSorted();
+  const extreme = Math.floor(sorted.length * DARKEST_SHARE);
+  const [darker, lighter] = [-(sorted[extreme] ?? 0), sorted.at(-1 - extreme) ?? 0];
   const depths = new Uint8ClampedArray(darker > lighter ? offsets.map(offset => -offset) : offsets);
   return { ...area, depths, contrast: Math.max(darker, lighter) };
 }
@@ -95,4 +97,17 @@ export function measureInk(ink: Ink, left: number, right: number) {
     bottom: ink.top + peaks.findLastIndex(isInked) + 1,
     contrast,
   };
+}
+
+/** The contrast around each column, so that a faint link is as black as the words before it. */
+export function localContrasts(ink: Ink): number[] {
+  const [width, reach] = [widthOf(ink), heightOf(ink)];
+  const peaks = new Uint8Array(width);
+  ink.depths.forEach((depth, at) => (peaks[at % width] = Math.max(peaks[at % width] ?? 0, depth)));
+  return Array.from(peaks, (_, x) => {
+    const ahead = Math.max(
+      ...peaks.subarray(Math.max(0, Math.min(x - 2, width - 3 * reach)), x + 2 * reach)
+    );
+    return Math.min(ink.contrast, Math.max(ahead, ink.contrast * FAINTEST_WORD));
+  });
 }

@@ -13,7 +13,7 @@ const WORD = /\p{L}{2}/u;
 const ACCENT = /[\p{M}ßæøł¿¡]/u;
 const PHRASE = /\p{L}{2}\S* \S+ \p{L}{2}/u;
 /** Below this, the first language's reading says nothing about what language the text is in. */
-const LEGIBLE = 0.7;
+const LEGIBLE = 0.8;
 /** A model that has no accents is sure of "manana", so the text's own language wins near ties. */
 const OWN_LANGUAGE_EDGE = 0.05;
 

@@ -7,7 +7,7 @@ import { createOCREngine } from 'tesseract-wasm';
 
 import { heightOf, widthOf } from '../geometry';
 import { confidenceOf, type Word } from '../page';
-import { measureInk, type Ink } from './ink';
+import { localContrasts, measureInk, type Ink } from './ink';
 
 export type Recogniser = (ink: Ink) => Word[];
 
@@ -22,7 +22,8 @@ interface Attempt {
 const FITTED_LINE: Attempt = { mode: '7', textHeight: 36, margin: 10 };
 // Skips the search for a baseline, which goes wrong on a word or two.
 const RAW_LINE: Attempt = { mode: '13', textHeight: 32, margin: 8 };
-const SURE = 0.8;
+const FEW_WORDS = 2;
+const SURE = { ofFew: 0.8, ofMany: 0.6 };
 /** Ink fainter than this share of the text's contrast is JPEG noise. */
 const NOISE_FLOOR = 0.12;
 /** In font sizes, for the usual sans-serif faces. */
@@ -34,6 +35,7 @@ function toBlackOnWhite(ink: Ink, { textHeight, margin }: Attempt) {
   const width = Math.ceil(columns * scale) + 2 * margin;
   const height = textHeight + 2 * margin;
   const data = new Uint8ClampedArray(width * height * 4).fill(255);
+  const contrasts = localContrasts(ink);
   const depthAt = (x: number, y: number) =>
     x < 0 || y < 0 || x >= columns || y >= rows ? 0 : (ink.depths[y * columns + x] ?? 0);
   const blend = (from: number, to: number, share: number) => from + (to - from) * share;
@@ -45,7 +47,7 @@ function toBlackOnWhite(ink: Ink, { textHeight, margin }: Attempt) {
       const column = Math.floor(sourceX);
       const above = blend(depthAt(column, row), depthAt(column + 1, row), sourceX - column);
       const below = blend(depthAt(column, row + 1), depthAt(column + 1, row + 1), sourceX - column);
-      const darkness = blend(above, below, sourceY - row) / ink.contrast;
+      const darkness = blend(above, below, sourceY - row) / (contrasts[column] ?? ink.contrast);
       const at = (y * width + x) * 4;
       data[at] = data[at + 1] = data[at + 2] = (255 * (1 - darkness)) / (1 - NOISE_FLOOR);
     }
@@ -86,7 +88,7 @@ export async function createRecogniser(modelFile: string): Promise<Recogniser> {
 
   return ink => {
     const first = read(ink, FITTED_LINE);
-    if (confidenceOf(first) >= SURE) return first;
+    if (confidenceOf(first) >= (first.length > FEW_WORDS ? SURE.ofMany : SURE.ofFew)) return first;
     const second = read(ink, RAW_LINE);
     return confidenceOf(second) > confidenceOf(first) ? second : first;
   };

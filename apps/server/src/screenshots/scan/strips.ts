@@ -3,6 +3,7 @@ import {
   enclose,
   gapAcross,
   gapDown,
+  grow,
   heightOf,
   sharesRow,
   widthOf,
@@ -16,9 +17,15 @@ import type { Raster } from './raster';
 /** In line heights. */
 const SPACE = { narrowest: 0.25, widest: 0.9 };
 const PUNCTUATION = { tallest: 0.5, reachAcross: 0.5, reachDown: 0.15 };
+const LOWER_BASELINE = 0.08;
 const MOST_GROWTH = 1.45;
 /** Between a line and its next letter. */
-const LEAST_RATIO = { height: 0.43, sharpness: 0.35, sharpnessOfNewWord: 0.72 };
+const LEAST_RATIO = {
+  height: 0.43,
+  sharpness: 0.35,
+  sharpnessOfNewWord: 0.72,
+  sharpnessOfLowerWord: 0.82,
+};
 const GROUND_TOLERANCE = 0.25;
 /** A mark this much taller than most letters may be a descender touching the line below. */
 const TWO_LINES = { times: 1.6, mostLetters: 0.8 };
@@ -30,8 +37,9 @@ function continues(strip: Strip, letter: Strip): boolean {
   const height = Math.max(heightOf(strip), heightOf(letter));
   const gap = gapAcross(strip, letter) / height;
   // A faint time after the message reads well only on its own.
-  const isFaintWord =
-    gap > SPACE.narrowest && letter.sharpness < strip.sharpness * LEAST_RATIO.sharpnessOfNewWord;
+  const hangsLower = letter.bottom - strip.bottom > height * LOWER_BASELINE;
+  const faintest = hangsLower ? LEAST_RATIO.sharpnessOfLowerWord : LEAST_RATIO.sharpnessOfNewWord;
+  const isFaintWord = gap > SPACE.narrowest && letter.sharpness < strip.sharpness * faintest;
   return (
     gap < SPACE.widest &&
     !isFaintWord &&
@@ -77,11 +85,11 @@ function shareOut(tall: Strip, strips: Strip[]): Strip[] {
 
 /** Of two strips in one place the outer is kept, unless it is only a faint outline. */
 function yieldsTo(strip: Strip, other: Strip): boolean {
-  const outlines = (outer: Strip, inner: Strip) =>
-    outer.sharpness < inner.sharpness * LEAST_RATIO.sharpness;
-  return contains(other, strip)
-    ? !outlines(other, strip)
-    : contains(strip, other) && outlines(strip, other);
+  const [outer, inner] = widthOf(other) > widthOf(strip) ? [other, strip] : [strip, other];
+  if (!contains(grow(outer, heightOf(inner) * SPACE.narrowest), inner)) return false;
+  const isFaint = outer.sharpness < inner.sharpness * LEAST_RATIO.sharpnessOfNewWord;
+  const surrounds = contains(outer, grow(inner, heightOf(inner) * SPACE.narrowest));
+  return strip === (isFaint && surrounds ? outer : inner);
 }
 
 /** Joins letters into lines. */
