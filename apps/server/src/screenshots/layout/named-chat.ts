@@ -3,7 +3,7 @@ import { foldText } from '@wingline/contracts';
 import { enclose, gapDown, intoRows, widthOf } from '../geometry';
 import { textOf } from '../page';
 import { median, perCharacter } from '../statistics';
-import { beforeMoment, couldBeName } from './app-wording';
+import { beforeMoment, couldBeName, isStamp } from './app-wording';
 import type { Run } from './runs';
 import type { Turn } from './sided-chat';
 import { bodySize, isLegible, SIZE } from './speech';
@@ -27,8 +27,7 @@ function timedName([first, ...rest]: Run[], body: number): string | undefined {
   const endsSmall = end !== undefined && end.size < body * SIZE.smallPrint;
   const isTimeApart =
     rest.length > 0 &&
-    ((endsSmall && first.size > body * SIZE.smallPrint) ||
-      beforeMoment(textOf(rest)) !== undefined);
+    ((endsSmall && first.size > body * SIZE.smallPrint) || isStamp(textOf(rest)));
   const name = isTimeApart ? first.text : endsSmall && beforeMoment(first.text)?.trim();
   return name && couldBeName(name) ? asName(name) || undefined : undefined;
 }
