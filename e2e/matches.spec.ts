@@ -125,3 +125,35 @@ for (const [answer, left] of [
     await expect(app.sessions).toHaveCount(left);
   });
 }
+
+test('moving a form or a session to another match takes nothing of the first along', async ({
+  app,
+}) => {
+  await startChat(app, 'Bartek', 'keeps bees', 'my hives swarmed today');
+  await app.tap('Back');
+  await app.tap(/^Who is this/);
+  await app.tap('New match');
+  await app.field('Name').fill('Noor');
+  await app.tap('Save');
+  await app.answer('Clear it');
+  await expect(app.field('Message 1')).toHaveValue('');
+
+  await app.openLatestSession();
+  await app.tap(/^Who is this/);
+  await app.chip('Noor').click();
+  await expect(app.button('Who is this?, Noor')).toBeVisible();
+  await app.tap('Reuse input');
+  await expect(app.field('What you know about them')).toHaveValue('');
+});
+
+test('rows left behind a screenshot stay as a draft, without the match', async ({ app }) => {
+  await app.typeReply('typed first');
+  await app.createMatch('Bartek', 'keeps bees');
+  await app.tab('Screenshot').click();
+  await app.pick('chat.png');
+  await app.generate();
+  await app.open('Reply to a chat');
+  await expect(app.field('Message 1')).toHaveValue('typed first');
+  await expect(app.field('What you know about them')).toHaveValue('');
+  await expect(app.button('Who is this?, Optional')).toBeVisible();
+});

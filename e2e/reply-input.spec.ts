@@ -77,6 +77,7 @@ test('refused input stays on screen and out of storage', async ({ app, page }) =
   await expect(app.text("This request can't be helped with")).toBeVisible();
   await app.tap('Edit input');
   await app.chip('Witty').click();
+  await app.field('What you know about them').fill('likes maths');
   await expect(app.field('Message 1')).toHaveValue("I'm 15 years old btw");
   expect(String(await readStored(page, 'wingline'))).not.toContain('years old');
 });

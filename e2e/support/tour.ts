@@ -80,7 +80,8 @@ export const TOURS = {
     await app.stars.first().click();
     await stop('save-failed');
     await app.setServer({ behaviour: 'rate-limit' });
-    await app.generate('Regenerate');
+    await app.tap('Regenerate');
+    await expect(app.button(/^Retry in/)).toBeVisible();
     await stop('regeneration-failed');
     await app.tap('Back');
     await app.page.context().setOffline(true);

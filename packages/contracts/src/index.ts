@@ -1,5 +1,6 @@
 export * from './chat';
 export * from './chat-overlap';
+export * from './json';
 export * from './limits';
 export * from './request';
 export * from './response';

@@ -33,10 +33,13 @@ const list = <Item extends z.ZodType>(item: Item, max: number) =>
 
 const id = z.guid('must be a UUID').toLowerCase();
 
+// The total comes before each row's own limit, so that a huge chat is never counted through.
 const messages = list(
-  z.object({ sender: z.enum(SENDERS), text: filledText(LIMITS.messageChars) }),
+  z.object({ sender: z.enum(SENDERS), text: z.string().trim() }),
   LIMITS.chatChars
-).refine(chatFits, `must total ${LIMITS.chatChars} characters or fewer`);
+)
+  .refine(chatFits, `must total ${LIMITS.chatChars} characters or fewer`)
+  .pipe(z.array(z.object({ sender: z.enum(SENDERS), text: filledText(LIMITS.messageChars) })));
 
 export const generationRequestSchema = z
   .object({

@@ -9,5 +9,4 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   tight: { gap: space.sm },
-  stack: { gap: space.lg },
 });

@@ -7,6 +7,7 @@ import { layout } from './layout';
 import { Text } from './text';
 import { useColors } from './theme-provider';
 import { radius, size, space } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 export interface TextFieldProps extends Omit<InputProps, 'onFocus' | 'onBlur'> {
   /** Shown in the field in place of the label above it. */
@@ -21,6 +22,7 @@ export function TextField({ icon, counter, error, trailing, ...input }: TextFiel
   const [focused, setFocused] = useState(false);
   const Control = input.multiline ? GrowingInput : Input;
   const borderColor = error ? colors.danger : focused ? colors.accent : colors.line;
+  useAnnouncement(error);
 
   return (
     <View style={layout.tight}>
@@ -44,7 +46,7 @@ export function TextField({ icon, counter, error, trailing, ...input }: TextFiel
         {trailing}
       </View>
       {!!error && (
-        <Text role="alert" aria-live="polite" variant="meta" color="danger">
+        <Text role="alert" variant="meta" color="danger">
           {error}
         </Text>
       )}

@@ -20,7 +20,7 @@ export const size = {
 
 export const iconSize = { xs: 14, sm: 18, md: 22, lg: 28, xl: 40 } as const;
 
-export const duration = { fast: 120, base: 200, slow: 320, shimmer: 1280, toast: 2400 } as const;
+export const duration = { base: 200, shimmer: 1280, toast: 2400 } as const;
 
 export const opacity = { pressed: 0.65, disabled: 0.55 } as const;
 

@@ -3,6 +3,7 @@ import {
   generationResponseSchema,
   LIMITS,
   NDJSON,
+  parseJson,
   suggestionLineSchema,
   type GenerationRequest,
   type GenerationResponse,
@@ -24,14 +25,6 @@ export type GenerateClient = (
   options: GenerateOptions
 ) => Promise<GenerationResponse>;
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 function linesSoFar({ event }: AxiosProgressEvent): SuggestionLine[] {
   const text = (event as { target?: { responseText?: string } } | undefined)?.target?.responseText;
   return (text ?? '')
@@ -40,7 +33,7 @@ function linesSoFar({ event }: AxiosProgressEvent): SuggestionLine[] {
 }
 
 function readAnswer(request: GenerationRequest, status: number, body: string): GenerationResponse {
-  const lastLine = parseJson(body) ?? parseJson(body.trimEnd().split('\n').pop() ?? '');
+  const lastLine = parseJson(body) ?? parseJson(body.trimEnd().split('\n').pop());
   const problem = errorResponseSchema.safeParse(lastLine).data ?? {};
   if (status !== 200 || problem.error) throw failureFrom(status, problem);
 

@@ -1,17 +1,18 @@
-import type {
-  GenerationRequest,
-  GenerationResponse,
-  Message,
-  ReportReason,
-  Rewrite,
-  SuggestionLine,
-  Tone,
+import {
+  foldText,
+  type GenerationRequest,
+  type GenerationResponse,
+  type Message,
+  type ReportReason,
+  type Rewrite,
+  type SuggestionLine,
+  type Tone,
 } from '@wingline/contracts';
 
 import { GenerationFailure } from '../api';
 import type { Services } from '../state';
-import type { Screenshot, SessionInput, Suggestion } from '../storage';
-import { holdsUnsentText, toInput } from './input/drafts';
+import type { Screenshot, Session, SessionInput, Suggestion } from '../storage';
+import { toInput, unsentPartOf } from './input/drafts';
 import { buildRequest } from './requests';
 import { createSessionKeeper } from './sessionKeeper';
 import {
@@ -36,10 +37,11 @@ type OnLines = (lines: SuggestionLine[]) => void;
 
 /** The one path from a submitted input to saved suggestions, and on through every regeneration. */
 export function createGenerationRun(services: Services, { input, screenshots }: Submission) {
-  const { store, connection, now, newId } = services;
+  const { store, connection, feedback, refusedRounds, now, newId } = services;
   const keeper = createSessionKeeper(services);
   let call = new AbortController();
   let acceptedMessages = input.messages;
+  let goal: BatchOptions['goal'];
 
   async function send(fields: Partial<GenerationRequest>, onLines?: OnLines) {
     const { session } = keeper.state.getState();
@@ -47,7 +49,7 @@ export function createGenerationRun(services: Services, { input, screenshots }: 
     const base = session ? buildRequest(stored, session) : buildRequest(stored, input, screenshots);
     call = new AbortController();
     const response = await services.generate(
-      { ...base, ...fields },
+      { ...base, goal, ...fields },
       { signal: call.signal, onLines }
     );
     const { remaining } = response;
@@ -63,30 +65,31 @@ export function createGenerationRun(services: Services, { input, screenshots }: 
     createdAt: now().toISOString(),
   });
 
-  /** The stored draft, unless the user has gone back and written something else since. */
-  function submittedDraft() {
+  /** Removes what was sent from the draft, unless the user has written something else since. */
+  async function retireDraft() {
     const draft = store.state.getState().drafts[input.kind];
-    const submitted = draft && toInput(draft, screenshots);
-    return JSON.stringify(submitted) === JSON.stringify(input) ? draft : undefined;
+    if (!draft || JSON.stringify(toInput(draft, screenshots)) !== JSON.stringify(input)) return;
+    await feedback.saved(store.saveDraft(input.kind, unsentPartOf(draft)));
   }
-  const dropDraft = () => services.feedback.saved(store.saveDraft(input.kind, null));
 
   async function keepFirst(response: GenerationResponse, tone: Tone) {
     const { messages = [], profileText = null, transcript } = response;
     const read = screenshots.length > 0 ? { messages, profileText, transcript } : {};
     const session = { ...startSession({ ...input, ...read }, newId(), now()), ...read };
-    await keeper.create(addBatch(session, toBatch(response, tone)), screenshots);
-
-    const draft = submittedDraft();
-    if (draft && !holdsUnsentText(draft) && !keeper.state.getState().saveFailed) await dropDraft();
+    await keeper.create(addBatch(session, toBatch(response, tone)), screenshots, retireDraft);
   }
 
   const correct = (messages: Message[]) =>
     keeper.change(session => correctMessages(session, messages));
 
-  async function forgetRefusedInput() {
-    if (submittedDraft()) await dropDraft();
-    if (screenshots.length > 0 && input.kind === 'reply') await correct(acceptedMessages);
+  /** Refused input stays on screen, but leaves storage. */
+  async function withdraw(session: Session | null) {
+    refusedRounds.add(input.roundId);
+    if (!session) return retireDraft();
+    if (session.messages === acceptedMessages) return;
+    await feedback.saved(
+      store.updateSession(session.id, stored => correctMessages(stored, acceptedMessages))
+    );
   }
 
   const editLine = (id: string, change: LineChange) =>
@@ -100,13 +103,18 @@ export function createGenerationRun(services: Services, { input, screenshots }: 
     editLine,
 
     async generate(options: BatchOptions, onLines?: OnLines): Promise<void> {
+      const { session } = keeper.state.getState();
       const response = await send(options, onLines).catch(async (error: unknown) => {
-        const refused = error instanceof GenerationFailure && error.reason === 'refused';
-        if (refused) await forgetRefusedInput();
+        if (error instanceof GenerationFailure && error.reason === 'refused')
+          await withdraw(session);
         throw error;
       });
-      if (keeper.state.getState().session) await keeper.append(toBatch(response, options.tone));
-      else await keepFirst(response, options.tone);
+      goal = options.goal;
+      const wasWithdrawn = refusedRounds.delete(input.roundId);
+      if (!session) return keepFirst(response, options.tone);
+      if (wasWithdrawn && input.inputMode === 'screenshot' && input.kind === 'reply')
+        void correct(acceptedMessages);
+      await keeper.append(toBatch(response, options.tone));
     },
 
     /** The new wording is only offered: the card changes if the user saves it. */
@@ -125,8 +133,10 @@ export function createGenerationRun(services: Services, { input, screenshots }: 
         report: { requestId: line.requestId, reason },
         avoid: others.map(other => other.text),
       });
-      await editLine(line.id, { ...UNTOUCHED, text: suggestions[0] ?? line.text, requestId });
-      services.feedback.toast('Reported and replaced');
+      const text = suggestions.find(candidate => foldText(candidate) !== foldText(line.text));
+      if (!text) throw new GenerationFailure('server');
+      await editLine(line.id, { ...UNTOUCHED, text, requestId });
+      feedback.toast('Reported and replaced');
     },
   };
 }

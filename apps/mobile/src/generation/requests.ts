@@ -5,7 +5,7 @@ import { chatFor } from './thread';
 
 const unlessEmpty = <Item>(items: Item[]) => (items.length > 0 ? items : undefined);
 
-/** Names every field that leaves the phone. A match's name and app are not among them. */
+/** Names every stored field that leaves the phone. A match's name and app are not among them. */
 export function buildRequest(
   { settings, sessions }: Pick<StoredState, 'settings' | 'sessions'>,
   input: SessionInput | Session,
@@ -19,7 +19,6 @@ export function buildRequest(
     tone: input.tone,
     messages: unlessEmpty(fitChat(chatFor(sessions, input)).messages),
     context: input.context ?? undefined,
-    goal: input.goal ?? undefined,
     openerKind: input.openerKind ?? undefined,
     profileText: input.profileText ?? undefined,
     interests: unlessEmpty(input.interests),

@@ -30,8 +30,8 @@ export function createSessionKeeper({ store, now, newId }: Services) {
     return save();
   }
 
-  const create = (session: Session, screenshots: readonly Screenshot[]) =>
-    show(session, () => store.createSession(session, screenshots));
+  const create = (session: Session, screenshots: readonly Screenshot[], onSaved: () => unknown) =>
+    show(session, () => store.createSession(session, screenshots).then(onSaved));
 
   async function change(edit: (session: Session) => Session): Promise<void> {
     const { session } = state.getState();

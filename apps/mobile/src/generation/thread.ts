@@ -1,69 +1,77 @@
-import { countChatCharacters, countOverlap, type Message } from '@wingline/contracts';
+import { countOverlap, toTranscript, type Message } from '@wingline/contracts';
 
 import type { Session, SessionInput } from '../storage';
 
-type Round = Pick<SessionInput, 'messages' | 'continuesChat'> &
-  Partial<Pick<Session, 'suggestions'>>;
-
-// People do say "haha" twice. They don't repeat this much, word for word.
-const DISTINCTIVE_CHARS = 25;
-
-/** Whether lines that match earlier ones were supplied twice, rather than said twice. */
-const wereSuppliedTwice = (round: Round, lines: Message[]) =>
-  !round.continuesChat || countChatCharacters(lines) >= DISTINCTIVE_CHARS;
-
-function extend(thread: Message[], endsWithSentLine: boolean, round: Round): Message[] {
-  const { messages } = round;
-  const overlap = countOverlap(thread, messages);
-  if (overlap > 0 || !endsWithSentLine) return [...thread, ...messages.slice(overlap)];
-
-  // The marked line may have been reworded before it was sent, or be missing from these messages.
-  const beforeSent = thread.slice(0, -1);
-  const repeated = countOverlap(beforeSent, messages);
-  const rest = messages.slice(repeated);
-  if (repeated > 0 && rest[0]?.sender === 'me') return [...beforeSent, ...rest];
-  return [...thread, ...(wereSuppliedTwice(round, messages.slice(0, repeated)) ? rest : messages)];
+/** One exchange of a chat, however many sessions it took to find the right words. */
+interface Round {
+  input: SessionInput;
+  sessions: Session[];
 }
 
-/** The chat that some rounds, oldest first, add up to: their messages and the lines sent. */
-export function threadOf(rounds: readonly Round[]): Message[] {
-  const inputsSeen = new Set<string>();
-  let thread: Message[] = [];
-  let lastSent: Message | null = null;
+const sentIn = ({ sessions }: Round): Message[] =>
+  sessions
+    .flatMap(session => session.suggestions.filter(line => line.sent))
+    .map(({ text }) => ({ sender: 'me', text }));
 
-  for (const round of rounds) {
-    const input = JSON.stringify(round.messages);
-    if (!inputsSeen.has(input) || !wereSuppliedTwice(round, round.messages)) {
-      thread = extend(thread, thread.at(-1) === lastSent, round);
-    }
-    inputsSeen.add(input);
+/** The same form sent again: unchanged, or retyped before any line from it was sent. */
+function isRetake(round: Round, { roundId, messages }: SessionInput): boolean {
+  if (roundId === null || roundId !== round.input.roundId) return false;
+  const abandoned = round.input.inputMode === 'text' && sentIn(round).length === 0;
+  return abandoned || toTranscript(messages) === toTranscript(round.input.messages);
+}
 
-    const sent = round.suggestions?.find(line => line.sent);
-    if (sent) {
-      lastSent = { sender: 'me', text: sent.text };
-      thread.push(lastSent);
-    }
+function toRounds(sessions: readonly Session[]): Round[] {
+  const rounds: Round[] = [];
+  for (const session of sessions) {
+    const retaken = rounds.findLast(round => isRetake(round, session));
+    const round = retaken ?? { input: session, sessions: [] };
+    if (!retaken) rounds.push(round);
+    round.input = session;
+    round.sessions.push(session);
   }
-  return thread;
+  return rounds;
+}
+
+/** Adds an input to a chat whose last lines, `sent`, were only marked as sent. */
+function extend(chat: Message[], sent: Message[], input: SessionInput): Message[] {
+  const { messages } = input;
+  const whole = [...chat, ...sent];
+  const overlap = countOverlap(whole, messages);
+  if (overlap > 0 || sent.length === 0) return [...whole, ...messages.slice(overlap)];
+
+  const repeated = countOverlap(chat, messages);
+  const rest = messages.slice(repeated);
+  const wasReworded = repeated > 0 && rest[0]?.sender === 'me';
+  if (wasReworded) return [...chat, ...rest];
+  // People do answer "haha" twice running.
+  const saidAgain = repeated === 1 && input.continuesChat && input.inputMode === 'text';
+  return [...whole, ...(saidAgain ? messages : rest)];
+}
+
+function joinRounds(rounds: readonly Round[]): Message[] {
+  let chat: Message[] = [];
+  let sent: Message[] = [];
+  for (const round of rounds) {
+    chat = extend(chat, sent, round.input);
+    sent = sentIn(round);
+  }
+  return [...chat, ...sent];
 }
 
 /** A match's sessions, oldest first. */
-export function roundsWith(sessions: readonly Session[], matchId: string | null): Session[] {
+export function sessionsWith(sessions: readonly Session[], matchId: string | null): Session[] {
   return matchId ? sessions.filter(session => session.matchId === matchId).reverse() : [];
 }
 
-/** The chat that an input answers: its own messages, after the rounds that it continues. */
-export function chatFor(sessions: readonly Session[], input: SessionInput | Session): Message[] {
+/** The chat that some sessions, oldest first, add up to: their messages and the lines sent. */
+export const threadOf = (sessions: readonly Session[]): Message[] => joinRounds(toRounds(sessions));
+
+/** The chat that an input answers. A round asked again never sees what came after it. */
+export function chatFor(history: readonly Session[], input: SessionInput & { id?: string }) {
   if (!input.continuesChat) return input.messages;
-  const { messages, continuesChat } = input;
-  const rounds = roundsWith(sessions, input.matchId);
-  // A round asked again is answered from where it first stood, not from what came after it.
-  const firstAsked = rounds.findIndex(
-    round =>
-      ('id' in input && round.id === input.id) ||
-      (wereSuppliedTwice(input, messages) &&
-        JSON.stringify(round.messages) === JSON.stringify(messages))
+  const rounds = toRounds(sessionsWith(history, input.matchId));
+  const place = rounds.findLastIndex(round =>
+    input.id ? round.sessions.some(({ id }) => id === input.id) : isRetake(round, input)
   );
-  const earlier = firstAsked < 0 ? rounds : rounds.slice(0, firstAsked);
-  return threadOf([...earlier, { messages, continuesChat }]);
+  return joinRounds([...(place < 0 ? rounds : rounds.slice(0, place)), { input, sessions: [] }]);
 }

@@ -6,8 +6,10 @@ import { useServices } from '../state';
 import type { Suggestion } from '../storage';
 import { createGenerationRun, type BatchOptions, type Submission } from './generationRun';
 import { linesOf } from './sessions';
+import { useCountdown } from './useCountdown';
 import { useRequest } from './useRequest';
 
+type Choices = Omit<BatchOptions, 'likeThis'>;
 type Task = BatchOptions | { reported: Suggestion; reason: ReportReason };
 
 /** A place on Results: still being written, just received, or part of the session. */
@@ -19,6 +21,8 @@ export function useGeneration(submission: Submission) {
   const [run] = useState(() => createGenerationRun(services, submission));
   const { session, saveFailed } = useStore(run.state);
   const [incoming, setIncoming] = useState<SuggestionLine[]>([]);
+  const { tone, goal } = submission.input;
+  const [choices, setChoices] = useState<Choices>({ tone, goal: goal ?? undefined });
   const request = useRequest((task: Task) =>
     'reported' in task ? run.report(task.reported, task.reason) : run.generate(task, setIncoming)
   );
@@ -27,7 +31,7 @@ export function useGeneration(submission: Submission) {
     if (request.start(task)) setIncoming([]);
   }
 
-  const begin = useEffectEvent(() => start({ tone: submission.input.tone }));
+  const begin = useEffectEvent(() => start(choices));
   // Someone who copies the first card and leaves still expects to find it in History.
   const leave = useEffectEvent(() => incoming.length > 0 || run.cancel());
   useEffect(() => {
@@ -37,7 +41,7 @@ export function useGeneration(submission: Submission) {
 
   const { task, status, failure } = request;
   const busy = status === 'idle' || status === 'pending';
-  const reported = busy && task && 'reported' in task ? task.reported : null;
+  const reported = status !== 'success' && task && 'reported' in task ? task.reported : null;
   const streaming = busy && !reported;
   const batch = streaming ? undefined : session?.batches.at(-1);
   const cards: Card[] = streaming
@@ -53,10 +57,15 @@ export function useGeneration(submission: Submission) {
     session,
     saveFailed,
     busy,
-    cards,
+    // A reported card stays hidden even if its replacement fails.
+    cards: busy ? cards : cards.filter(Boolean),
+    choices,
+    choose: (change: Partial<Choices>) => setChoices({ ...choices, ...change }),
     coach: batch?.coach,
     caution: streaming ? incoming.at(-1)?.caution : batch?.caution,
     failure,
+    /** Seconds until the server takes another request. */
+    wait: useCountdown(failure?.retryAfter ?? 0),
     start,
     retry: () => task && start(task),
   };

@@ -6,8 +6,8 @@ import type { Screenshot, Session, Suggestion } from '../storage';
 export function prefillForReuse(session: Session, screenshots: readonly Screenshot[]): Prefill {
   const draft = { ...inputOf(session), inputMode: null, pendingText: '' };
   if (session.kind !== 'reply') return { draft, screenshots };
-  const messages = session.messages.length > 0 ? session.messages : [EMPTY_ROW];
   const inputMode = screenshots.length > 0 ? 'screenshot' : 'text';
+  const messages = inputMode === 'text' && session.messages[0] ? session.messages : [EMPTY_ROW];
   return { draft: { ...draft, messages, inputMode }, screenshots };
 }
 

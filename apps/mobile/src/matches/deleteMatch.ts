@@ -1,4 +1,4 @@
-import { countOf, roundsWith } from '../generation';
+import { countOf, sessionsWith } from '../generation';
 import type { Services } from '../state';
 import type { Match } from '../storage';
 
@@ -6,11 +6,11 @@ const WITH_SESSIONS = 'Delete match and sessions';
 
 export async function confirmDeleteMatch({ store, feedback }: Services, match: Match) {
   await store.loadHistory();
-  const { length } = roundsWith(store.state.getState().sessions, match.id);
+  const { length } = sessionsWith(store.state.getState().sessions, match.id);
   const answer = await feedback.ask({
     title: `Delete ${match.name}?`,
     detail: length
-      ? `Their notes will be removed. You have ${countOf(length, 'session')} with them, which can stay in History or go too.`
+      ? `You have ${countOf(length, 'session')} with them. A session you keep will still hold the messages and notes it was made from.`
       : 'Their notes will be removed from this phone.',
     answers: length ? [WITH_SESSIONS, 'Delete match only'] : ['Delete'],
   });

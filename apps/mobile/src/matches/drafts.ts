@@ -1,16 +1,23 @@
 import { fitChat, type Tone } from '@wingline/contracts';
 
 import { blankDraft, EMPTY_ROW, threadOf, type Prefill } from '../generation';
-import type { Draft, Match, Session } from '../storage';
+import type { Match, Session, SessionInput } from '../storage';
 
-/** What changes in a form when it is given a match. Nothing of the previous match is left in it. */
-export function switchMatch(draft: Draft, match: Match | null): Partial<Draft> {
+type MatchFields = Partial<Pick<SessionInput, 'matchId' | 'context' | 'continuesChat'>>;
+
+/** A match's notes replace the previous match's. Text typed for no one in particular is kept. */
+export function switchMatch(input: SessionInput, match: Match | null): MatchFields {
   const matchId = match?.id ?? null;
-  if (matchId === draft.matchId) return {};
+  if (matchId === input.matchId) return {};
   const notes = match?.notes ?? '';
-  const typed = draft.matchId ? '' : (draft.context?.trim() ?? '');
+  const typed = input.matchId ? '' : (input.context?.trim() ?? '');
   const context = notes.includes(typed) ? notes : `${notes}\n${typed}`.trim();
-  return { matchId, context, continuesChat: false };
+  return { matchId, context: context || null, continuesChat: false };
+}
+
+/** A session that had no match keeps its input as it was. */
+export function assignSession(session: Session, match: Match | null): MatchFields {
+  return session.matchId ? switchMatch(session, match) : { matchId: match?.id ?? null };
 }
 
 /** Reply, ready for a match's answer. The chat so far is read from their sessions when sending. */

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { roundsWith, threadOf } from '../generation';
+import { sessionsWith, threadOf } from '../generation';
 import { useStored, useStoredList } from '../state';
 
 export function useMatch(matchId: string | null) {
@@ -9,6 +9,6 @@ export function useMatch(matchId: string | null) {
 
 /** A match's sessions, oldest first, and the chat that they add up to. */
 export function useChatSoFar(matchId: string | null) {
-  const rounds = useStoredList(state => roundsWith(state.sessions, matchId));
-  return { rounds, thread: useMemo(() => threadOf(rounds), [rounds]) };
+  const sessions = useStoredList(state => sessionsWith(state.sessions, matchId));
+  return { sessions, thread: useMemo(() => threadOf(sessions), [sessions]) };
 }

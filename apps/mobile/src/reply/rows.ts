@@ -1,11 +1,9 @@
-import { fitChat, type Message } from '@wingline/contracts';
+import { fitChat } from '@wingline/contracts';
 
+import type { Draft } from '../storage';
 import { senderNamed, type PastedMessage } from './paste';
 
-/** A pasted row remembers the name it came under, until the user says which name is theirs. */
-export interface ChatRow extends Message {
-  speaker?: string;
-}
+export type ChatRow = Draft['messages'][number];
 
 export const flipSender = (row: ChatRow): ChatRow => ({
   ...row,

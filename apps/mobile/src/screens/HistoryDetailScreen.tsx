@@ -10,6 +10,7 @@ import { MatchPicker } from '../components/matches/MatchPicker';
 import { CautionBanner } from '../components/results/Advice';
 import { kindLabel, toneLabel } from '../generation';
 import { fullDateLabel, prefillForReuse, saveSessionChange, useKeptScreenshots } from '../history';
+import { assignSession } from '../matches';
 import { Leave } from '../navigation/Leave';
 import type { ScreenProps } from '../navigation/routes';
 import { useOpenForm } from '../navigation/useOpenForm';
@@ -53,7 +54,7 @@ function SessionPage({ session }: { session: Session }) {
         <MatchPicker
           input={session}
           onChange={match =>
-            void saveSessionChange(services, session, { matchId: match?.id ?? null })
+            void saveSessionChange(services, session, assignSession(session, match))
           }
         />
       )}

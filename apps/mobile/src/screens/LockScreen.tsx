@@ -1,9 +1,12 @@
 import { Button, EmptyState, useColors } from '@wingline/design';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useAndroidBack } from '../navigation/useAndroidBack';
 import { useServices } from '../state';
+
+const leaveApp = () => BackHandler.exitApp();
 
 /** Covers the app while it is locked or out of view. What is under it keeps its state. */
 export function LockScreen() {
@@ -11,6 +14,7 @@ export function LockScreen() {
   const { locked, away } = useStore(appLock.state);
   const [denied, setDenied] = useState(false);
   const asked = useRef(false);
+  useAndroidBack(leaveApp);
 
   const unlock = useCallback(() => {
     asked.current = true;

@@ -22,7 +22,7 @@ function MatchPage({ match }: { match: Match }) {
   const services = useServices();
   const openForm = useOpenForm();
   const defaultTone = useStored(state => state.settings.defaultTone);
-  const { rounds, thread } = useChatSoFar(match.id);
+  const { sessions, thread } = useChatSoFar(match.id);
   const [editing, setEditing] = useState(false);
   const [shown, setShown] = useState(SESSIONS_PER_PAGE);
 
@@ -41,7 +41,7 @@ function MatchPage({ match }: { match: Match }) {
       large
       icon="chatbubbles"
       label={thread.length > 0 ? 'Continue this chat' : 'Reply to a chat'}
-      onPress={() => openForm(continueWithMatch(match, rounds.at(-1)?.tone ?? defaultTone))}
+      onPress={() => openForm(continueWithMatch(match, sessions.at(-1)?.tone ?? defaultTone))}
     />
   );
 
@@ -74,10 +74,10 @@ function MatchPage({ match }: { match: Match }) {
           </Panel>
         </Section>
       )}
-      {rounds.length > 0 && (
-        <Section title={countOf(rounds.length, 'session')}>
-          <SessionGroup sessions={rounds.slice(-shown).reverse()} />
-          {rounds.length > shown && (
+      {sessions.length > 0 && (
+        <Section title={countOf(sessions.length, 'session')}>
+          <SessionGroup sessions={sessions.slice(-shown).reverse()} />
+          {sessions.length > shown && (
             <Button
               look="link"
               label="Show older"

@@ -18,7 +18,7 @@ export function OpenerScreen({ route }: ScreenProps<'Opener'>) {
       title="Opener / pickup line"
       form={form}
       screenshots={screenshots}
-      extras={<DraftMatchPicker form={form} />}
+      extras={<DraftMatchPicker form={form} screenshots={screenshots} />}
     >
       <SegmentedControl
         label="Kind"

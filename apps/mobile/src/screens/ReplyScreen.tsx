@@ -37,7 +37,7 @@ export function ReplyScreen({ route, navigation }: ScreenProps<'Reply'>) {
 
   const extras = (
     <>
-      <DraftMatchPicker form={form} />
+      <DraftMatchPicker form={form} screenshots={screenshots} />
       <Disclosure icon="flag-outline" label="Goal" value={goalLabel(goal)}>
         <ChipGroup
           label="Goal"

@@ -1,5 +1,5 @@
 import { Banner, Button, useAnnouncement } from '@wingline/design';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { FooterNotes } from '../components/form/FooterNotes';
 import { TonePicker } from '../components/form/TonePicker';
@@ -8,6 +8,7 @@ import { ContinueButton } from '../components/matches/ContinueButton';
 import { CautionBanner, CoachNote } from '../components/results/Advice';
 import { FailureNotice } from '../components/results/FailureNotice';
 import { ResultCards } from '../components/results/ResultCards';
+import { TopicButton } from '../components/results/TopicButton';
 import { WhatIRead } from '../components/results/WhatIRead';
 import { kindLabel, useGeneration } from '../generation';
 import type { ScreenProps } from '../navigation/routes';
@@ -17,11 +18,10 @@ import { useOnline } from '../state';
 export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   const { input } = route.params;
   const generation = useGeneration(route.params);
-  const { session, busy, failure, coach, caution, saveFailed, start, retry } = generation;
+  const { session, busy, failure, wait, coach, caution, saveFailed, choices, start } = generation;
   const corrections = useCorrections(generation);
-  const [tone, setTone] = useState(input.tone);
   const online = useOnline();
-  const canGenerate = online && !busy && !corrections.problem;
+  const canGenerate = online && !busy && !wait && !corrections.problem;
   const isReply = input.kind === 'reply';
   const title = isReply ? 'Your replies' : `Your ${kindLabel(input).toLowerCase()}s`;
 
@@ -32,7 +32,12 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   useAnnouncement(busy || failure ? undefined : `${title} are ready`);
 
   const notice = failure && !noConversation && (
-    <FailureNotice failure={failure} besideCards={session !== null} onRetry={retry} />
+    <FailureNotice
+      failure={failure}
+      besideCards={session !== null}
+      wait={wait}
+      onRetry={generation.retry}
+    />
   );
   if (failure && !session) {
     return (
@@ -50,14 +55,14 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   const footer = (
     <>
       <FooterNotes problem={corrections.problem} />
-      <TonePicker scrolls value={tone} onChange={setTone} />
+      <TonePicker scrolls value={choices.tone} onChange={tone => generation.choose({ tone })} />
       <Button
         large
         look="secondary"
         icon="refresh"
         label="Regenerate"
         disabled={!canGenerate}
-        onPress={() => start({ tone })}
+        onPress={() => start(choices)}
       />
     </>
   );
@@ -82,18 +87,12 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
       <ResultCards
         generation={generation}
         canGenerate={canGenerate}
-        onMoreLike={likeThis => start({ tone, likeThis })}
+        onMoreLike={likeThis => start({ ...choices, likeThis })}
       />
-      {session && <ContinueButton session={session} />}
+      {session && !saveFailed && <ContinueButton session={session} />}
       {coach && <CoachNote coach={coach} />}
       {isReply && !busy && !caution && (
-        <Button
-          look="soft"
-          icon="shuffle"
-          label="Start a new topic"
-          disabled={!canGenerate}
-          onPress={() => start({ tone, goal: 'newTopic' })}
-        />
+        <TopicButton generation={generation} disabled={!canGenerate} />
       )}
     </Screen>
   );

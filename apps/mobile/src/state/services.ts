@@ -37,6 +37,8 @@ export async function createServices(options: ServicesOptions) {
     withPhotos,
     sweepPhotos: () => withPhotos(() => Promise.resolve()),
     feedback: createFeedback(),
+    /** Forms whose input was refused, and so must not be stored as a draft. */
+    refusedRounds: new Set<string | null>(),
     connection: createStore<Connection>(() => ({ online: true, allowance: null })),
     appLock: createAppLock({
       lock: device.lock,

@@ -1,3 +1,4 @@
+import { parseJson } from '@wingline/contracts';
 import { z } from 'zod';
 
 import { draftKey, matchKey, sessionKey, SETTINGS_KEY, typeInKey } from './keys';
@@ -37,16 +38,6 @@ export function keyOf({ type, record }: Entry): string {
       return matchKey(record.id);
     case 'session':
       return sessionKey(record.id);
-  }
-}
-
-/** Undefined if the text is missing or is not JSON. */
-export function parseJson(text: string | null | undefined): unknown {
-  if (text == null) return undefined;
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
   }
 }
 

@@ -1,7 +1,7 @@
+import { parseJson } from '@wingline/contracts';
 import { z } from 'zod';
 
 import { inChunks } from './chunks';
-import { parseJson } from './entries';
 import { type Match, matchSchema, type Screenshot, type Session, sessionSchema } from './records';
 
 const FORMAT = 'wingline-history';

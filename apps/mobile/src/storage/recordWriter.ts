@@ -1,15 +1,8 @@
+import { parseJson } from '@wingline/contracts';
+
 import type { KeyValueStore } from '../native';
 import { inChunks } from './chunks';
-import {
-  ABSENT,
-  checked,
-  decode,
-  encode,
-  type Entry,
-  keyOf,
-  parseJson,
-  type Slot,
-} from './entries';
+import { ABSENT, checked, decode, encode, type Entry, keyOf, type Slot } from './entries';
 import { setAsideKey } from './keys';
 import type { LaunchHint } from './launchHint';
 import type { Mirror } from './mirror';

@@ -59,6 +59,8 @@ export const inputSchema = z.object({
   matchId: id.nullable(),
   /** The messages follow on from the match's earlier sessions. */
   continuesChat: z.boolean(),
+  /** Shared by the sessions that one form produced, which are attempts at the same message. */
+  roundId: id.nullable().default(null),
 });
 export type SessionInput = z.infer<typeof inputSchema>;
 
@@ -79,6 +81,8 @@ export const sessionSchema = inputSchema.extend({
 export type Session = z.infer<typeof sessionSchema>;
 
 export const draftSchema = inputSchema.extend({
+  /** A pasted row keeps the name it came under, so the user can say which one is theirs. */
+  messages: z.array(messageSchema.extend({ speaker: z.string().optional() })),
   /** Text in the paste box or the interest field that has not been added yet. */
   pendingText: z.string(),
 });

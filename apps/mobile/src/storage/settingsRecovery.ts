@@ -1,4 +1,5 @@
-import { parseJson } from './entries';
+import { parseJson } from '@wingline/contracts';
+
 import { hasFields } from './newerFields';
 import { type Settings, settingsSchema } from './records';
 

@@ -1,5 +1,7 @@
+import { parseJson } from '@wingline/contracts';
+
 import { inChunks } from './chunks';
-import { encode, type Entry, keyOf, parseJson } from './entries';
+import { encode, type Entry, keyOf } from './entries';
 import {
   type ExportBody,
   type ExportedRecords,

@@ -19,7 +19,8 @@ const round = (lines, sent, fields = {}) =>
     suggestions: sent ? [buildSuggestion({ text: sent, sent: true })] : [],
     ...fields,
   });
-const next = (lines, sent) => round(lines, sent, { continuesChat: true });
+const next = (lines, sent, fields) => round(lines, sent, { continuesChat: true, ...fields });
+const SAME_FORM = { roundId: newTestId() };
 
 describe('the chat so far', () => {
   it.each([
@@ -51,11 +52,28 @@ describe('the chat so far', () => {
     ],
     [
       'ignores an old input used again',
-      [round(['a'], 's'), next(['b']), round(['a'])],
+      [round(['a'], 's', SAME_FORM), next(['b']), round(['a'], null, SAME_FORM)],
+      ['a', '>s', 'b'],
+    ],
+    [
+      'takes the last attempt at a round',
+      [round(['tuesday?'], null, SAME_FORM), round(['thursday?'], 's', SAME_FORM)],
+      ['thursday?', '>s'],
+    ],
+    [
+      'moves on once a line from the form was sent',
+      [round(['a'], 's', SAME_FORM), round(['b'], null, SAME_FORM)],
       ['a', '>s', 'b'],
     ],
   ])('%s', (_, rounds, expected) => {
     expect(threadOf(rounds)).toEqual(chat(...expected));
+  });
+
+  it('tells a form sent again from the same words said again', () => {
+    const history = [next(['haha'], 'd', SAME_FORM), round(['a'], 'b')];
+    const input = buildInput({ matchId, continuesChat: true, messages: chat('haha') });
+    expect(chatFor(history, { ...input, ...SAME_FORM })).toEqual(chat('a', '>b', 'haha'));
+    expect(chatFor(history, input)).toEqual(chat('a', '>b', 'haha', '>d', 'haha'));
   });
 
   it('gives an earlier round only what came before it', () => {

@@ -26,6 +26,7 @@ export const buildInput = (fields: Partial<SessionInput> = {}): SessionInput => 
   profilePrompt: null,
   matchId: null,
   continuesChat: false,
+  roundId: null,
   ...fields,
 });
 

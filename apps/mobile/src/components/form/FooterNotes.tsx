@@ -1,4 +1,4 @@
-import { Banner, Text } from '@wingline/design';
+import { Banner, Text, useAnnouncement } from '@wingline/design';
 
 import { useAllowanceNote } from '../../generation';
 import { useOnline } from '../../state';
@@ -7,9 +7,10 @@ import { useOnline } from '../../state';
 export function FooterNotes({ problem }: { problem: string | null }) {
   const online = useOnline();
   const allowance = useAllowanceNote();
+  const note = problem ?? allowance;
+  useAnnouncement(note ?? undefined);
   if (!online) return <Banner look="warning" icon="cloud-offline" title="You're offline" />;
 
-  const note = problem ?? allowance;
   return (
     note && (
       <Text aria-live="polite" variant="meta" color={problem ? 'muted' : 'warning'} centered>

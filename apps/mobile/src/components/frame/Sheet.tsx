@@ -1,9 +1,10 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { duration, IconButton, layout, space, Text } from '@wingline/design';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '../../navigation/useAndroidBack';
 import { useServices } from '../../state';
 import { SheetContext } from './sheetContext';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
@@ -44,14 +45,7 @@ export function Sheet({ title, onClosed, children }: SheetProps) {
     return feedback.coverScreen();
   }, [feedback]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      leave();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [leave]);
+  useAndroidBack(leave);
 
   const Backdrop = useCallback(() => <SheetBackdrop onPress={leave} />, [leave]);
 
@@ -75,6 +69,7 @@ export function Sheet({ title, onClosed, children }: SheetProps) {
         <View
           role="dialog"
           aria-modal
+          accessibilityViewIsModal
           aria-label={title}
           onAccessibilityEscape={leave}
           style={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}

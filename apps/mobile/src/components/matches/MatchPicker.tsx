@@ -12,7 +12,8 @@ import { MatchForm } from './MatchForm';
 
 interface MatchPickerProps {
   input: SessionInput;
-  onChange: (match: Match | null) => void;
+  /** A match that `isNew` was offered the input's context as its notes. */
+  onChange: (match: Match | null, isNew?: boolean) => void;
 }
 
 function Choices({ input: { matchId, context }, onChange }: MatchPickerProps) {
@@ -28,7 +29,10 @@ function Choices({ input: { matchId, context }, onChange }: MatchPickerProps) {
     return (
       <>
         <Text color="muted">Save them once, and their notes and chat are ready next time.</Text>
-        <MatchForm suggestedNotes={matchId ? '' : (context ?? '')} onSaved={onChange} />
+        <MatchForm
+          suggestedNotes={matchId ? '' : (context ?? '')}
+          onSaved={match => onChange(match, true)}
+        />
       </>
     );
   }

@@ -63,7 +63,10 @@ export function LineSheet({ generation, line, onClosed }: LineSheetProps) {
 
   const report = (close: () => void) => (
     <>
-      <Text color="muted">We'll count the reason and replace the card. Its text isn't sent.</Text>
+      <Text color="muted">
+        We'll count the reason and replace the card. Its text isn't sent.
+        {(line.favourite || line.sent) && ' It will no longer be starred or marked as sent.'}
+      </Text>
       <RowGroup>
         {REPORT_REASONS.map(reason => (
           <Row

@@ -30,6 +30,7 @@ export function blankDraft(kind: Kind, tone: Tone): Draft {
     profilePrompt: null,
     matchId: null,
     continuesChat: false,
+    roundId: null,
     pendingText: '',
   };
 }
@@ -51,9 +52,16 @@ export function toMessages(rows: readonly Message[]): Message[] {
   return rows.flatMap(row => splitLongText(row.text).map(text => ({ sender: row.sender, text })));
 }
 
-/** Whether generating leaves some of the draft's text behind. */
-export function holdsUnsentText(draft: Draft): boolean {
-  return draft.inputMode === 'screenshot' && textOf({ ...draft, context: null }) !== '';
+/** What is still unfinished once a draft is sent: rows typed before switching to a screenshot. */
+export function unsentPartOf({
+  kind,
+  tone,
+  inputMode,
+  messages,
+  pendingText,
+}: Draft): Draft | null {
+  const rest: Draft = { ...blankDraft(kind, tone), inputMode: 'text', messages, pendingText };
+  return inputMode === 'screenshot' && textOf(rest) ? rest : null;
 }
 
 const tidy = (text: string | null) => text?.trim() || null;

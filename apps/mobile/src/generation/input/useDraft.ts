@@ -13,10 +13,11 @@ export interface DraftForm {
 
 /** A form's state. Every change to its text is stored, so it outlives the screen and the app. */
 export function useDraft(kind: Kind, prefilled?: Draft): DraftForm {
-  const { store, feedback } = useServices();
-  const [draft, setDraft] = useState(() => {
+  const { store, feedback, refusedRounds, newId } = useServices();
+  const [draft, setDraft] = useState<Draft>(() => {
     const { drafts, settings } = store.state.getState();
-    return prefilled ?? drafts[kind] ?? blankDraft(kind, settings.defaultTone);
+    const start = prefilled ?? drafts[kind] ?? blankDraft(kind, settings.defaultTone);
+    return { ...start, roundId: start.roundId ?? newId() };
   });
   const latest = useRef(draft);
 
@@ -27,14 +28,16 @@ export function useDraft(kind: Kind, prefilled?: Draft): DraftForm {
       latest.current = next;
       setDraft(next);
 
-      // Choosing a tone must not store again text that was just answered or refused.
       const text = textOf(next);
-      if (text !== textOf(before) || store.state.getState().drafts[kind]) {
+      if (!text) refusedRounds.delete(next.roundId);
+      // Choosing a tone must not store again text that was just answered.
+      const isStored = store.state.getState().drafts[kind]?.roundId === next.roundId;
+      if ((isStored || text !== textOf(before)) && !refusedRounds.has(next.roundId)) {
         void feedback.saved(store.saveDraft(kind, text ? next : null));
       }
       return next;
     },
-    [feedback, kind, store]
+    [feedback, kind, refusedRounds, store]
   );
 
   return { draft, update };

@@ -46,6 +46,7 @@ export function useScreenshots(prefilled: readonly Screenshot[] = []) {
     pick: (origin: PhotoOrigin) =>
       add(photos => appLock.runErrand(() => photos.pick(origin, room))),
     addShared: (uris: string[]) => add(() => ({ status: 'picked', uris })),
+    clear: () => setItems([]),
     remove(index: number) {
       setItems(items.filter((_, position) => position !== index));
       setProblem(null);
