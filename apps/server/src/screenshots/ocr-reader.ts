@@ -15,7 +15,9 @@ import type { Pixels } from './scan/raster';
 
 const THREADS = Math.min(2, availableParallelism());
 /** Any more, and the last in line would leave the model too little of the deadline. */
-const MOST_WAITING_IMAGES = 3 * LIMITS.imagePieces;
+const MOST_WAITING_IMAGES = 2 * LIMITS.imagePieces;
+/** A small heap is collected often, which frees the pixels and engines that it points to. */
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 256 };
 const IDLE_THREAD_MS = 60_000;
 const RETRY_AFTER_SECONDS = 10;
 
@@ -31,6 +33,7 @@ export function createScanPool(languages: Language[]): ScanPool {
     minThreads: 1,
     maxThreads: THREADS,
     idleTimeout: IDLE_THREAD_MS,
+    resourceLimits: HEAP_LIMITS,
   });
 }
 

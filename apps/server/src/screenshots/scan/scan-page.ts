@@ -11,8 +11,8 @@ import { toRaster, type Pixels } from './raster';
 import { findStrips } from './strips';
 import { createSurfaceFinder } from './surfaces';
 
-/** Bounds the time that one image can take. */
-const MOST_LINES = 90;
+/** These bound the time that one image can take. `length` is in line heights. */
+const MOST_TEXT = { lines: 90, length: 1200 };
 const FAINTEST_TEXT = 32;
 /** Width over height. Narrower strips are icons, tails and scraps of photos. */
 const NARROWEST_TEXT = 0.6;
@@ -30,7 +30,14 @@ const ICON_SIDE = { least: 0.025, most: 0.2 };
 
 const MOST_LETTERS_IN_ICON = 2;
 
-const prominence = (ink: Ink) => widthOf(ink) * ink.contrast;
+function mostProminent<Item extends Ink>(inks: Item[]): Item[] {
+  const prominence = (ink: Ink) => widthOf(ink) * ink.contrast;
+  let length = 0;
+  return inks
+    .toSorted((a, b) => prominence(b) - prominence(a))
+    .slice(0, MOST_TEXT.lines)
+    .filter(ink => (length += widthOf(ink) / heightOf(ink)) <= MOST_TEXT.length);
+}
 
 function isOrnament(mark: Mark, fontSize: number): boolean {
   const [width, height] = [widthOf(mark) / fontSize, heightOf(mark) / fontSize];
@@ -54,12 +61,11 @@ export async function scanPage(pixels: Pixels, readLines: LinesReader): Promise<
   );
 
   const isWhole = (strip: Box) => strip.top > 1 && strip.bottom < (keyboardTop ?? height - 1);
-  const inks = findStrips(raster, letters, marks)
+  const candidates = findStrips(raster, letters, marks)
     .filter(strip => isWhole(strip) && widthOf(strip) > heightOf(strip) * NARROWEST_TEXT)
     .map(strip => ({ ...liftInk(raster, strip), ground: strip.ground }))
-    .filter(ink => ink.contrast >= FAINTEST_TEXT)
-    .sort((a, b) => prominence(b) - prominence(a))
-    .slice(0, MOST_LINES);
+    .filter(ink => ink.contrast >= FAINTEST_TEXT);
+  const inks = mostProminent(candidates);
   const readings = await readLines(inks);
   const lines = inks
     .map((ink, index) => ({ ...enclose([ink]), ground: ink.ground, words: readings[index] ?? [] }))
