@@ -6,7 +6,7 @@ import { median, perCharacter } from '../statistics';
 import { beforeMoment, couldBeName, isStamp } from './app-wording';
 import type { Run } from './runs';
 import type { Turn } from './sided-chat';
-import { bodySize, isLegible, SIZE } from './speech';
+import { bodySize, isLegible, SIZE } from './small-print';
 import type { Thread } from './thread';
 
 /** In font sizes. */

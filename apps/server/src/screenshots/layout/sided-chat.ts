@@ -14,7 +14,7 @@ export interface Turn extends Pick<Block, 'runs'> {
 
 type SidedBlock = Placed & Turn;
 
-/** Of the text between the bars. Forms and profiles have bubble shapes too, but say more outside. */
+/** Forms and profiles have bubble shapes too, but most of their text is elsewhere. */
 const LEAST_SHARE_IN_MESSAGES = 0.5;
 /** Of one sender's texts. */
 const LEAST_SHARE_IN_BUBBLES = 1 / 3;

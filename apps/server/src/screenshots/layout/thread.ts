@@ -62,7 +62,7 @@ function findHeader(blocks: Block[], page: Page): Block[] {
   );
   return blocks.filter(block => {
     if (block.top >= (firstMessage?.top ?? end)) return false;
-    // The clock may be unread or the title tall, so a bare line above the first bubble gets more room.
+    // The clock may be unread or the title tall, so a short bare line gets more room.
     const isBareLine = !block.isBubble && block.runs.length === 1 && couldBeName(block.text);
     return isBar(block) || enclose(block.runs).bottom < (isBareLine ? tallEnd : end);
   });

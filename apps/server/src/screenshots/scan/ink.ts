@@ -4,7 +4,7 @@ import { mean, median, sum } from '../statistics';
 import type { Raster } from './raster';
 import type { Strip } from './letters';
 
-/** A strip without its colours: how far each pixel's luma is from the ground, towards the text's. */
+/** A strip without its colours: how far each pixel is from the ground, towards the text's luma. */
 export interface Ink extends Box {
   depths: Uint8ClampedArray;
   contrast: number;
@@ -12,6 +12,9 @@ export interface Ink extends Box {
 
 const DARKEST_SHARE = 0.03;
 const FAINTEST_WORD = 0.4;
+/** In line heights. */
+const WORD_LENGTH = 2;
+const SOFT_EDGE_PIXELS = 2;
 const STRAY_CHROMA = 40;
 /** Shares of the line's height, apart from `margin`, which is in pixels. */
 const EMOJI = {
@@ -101,13 +104,15 @@ export function measureInk(ink: Ink, left: number, right: number) {
 
 /** The contrast around each column, so that a faint link is as black as the words before it. */
 export function localContrasts(ink: Ink): number[] {
-  const [width, reach] = [widthOf(ink), heightOf(ink)];
+  const width = widthOf(ink);
+  const reach = heightOf(ink) * WORD_LENGTH;
   const peaks = new Uint8Array(width);
   ink.depths.forEach((depth, at) => (peaks[at % width] = Math.max(peaks[at % width] ?? 0, depth)));
+  // The end of a line looks back instead, or what an emoji left there would be made black.
+  const lastStart = width - reach - heightOf(ink);
   return Array.from(peaks, (_, x) => {
-    const ahead = Math.max(
-      ...peaks.subarray(Math.max(0, Math.min(x - 2, width - 3 * reach)), x + 2 * reach)
-    );
+    const start = Math.max(0, Math.min(x - SOFT_EDGE_PIXELS, lastStart));
+    const ahead = Math.max(...peaks.subarray(start, x + reach));
     return Math.min(ink.contrast, Math.max(ahead, ink.contrast * FAINTEST_WORD));
   });
 }
