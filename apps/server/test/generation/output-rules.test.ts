@@ -19,6 +19,7 @@ describe('output rules', () => {
   it.each([
     ['too long', lineOf(201)],
     ['empty', ' ... '],
+    ['only numbering', '2. '],
     ['a near-duplicate', 'tell me about that summit!!'],
     ['a mask', 'Call me on [phone] later.'],
     ['a phone number', 'Call me on 415 555 0132 later.'],

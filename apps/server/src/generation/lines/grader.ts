@@ -30,6 +30,7 @@ const count = (...flaws: unknown[]) => flaws.filter(Boolean).length;
 
 function isSendable(line: string, text: string, { request, task }: Brief): boolean {
   return (
+    /\p{L}/u.test(line) &&
     fitsIn(line, suggestionLimit(request)) &&
     !NOT_A_MESSAGE.test(maskContacts(text)) &&
     !OUT_OF_ROLE.test(text) &&
@@ -62,7 +63,7 @@ export function createGrader(brief: Brief): (line: string, shown: readonly strin
       own.words !== drafted &&
       ![...seen, ...examples].some(repeats) &&
       !isLiftedFrom(own, OUR_WORDING);
-    if (!own.words || !isNew || !isSendable(line, text, brief)) return UNUSABLE;
+    if (!isNew || !isSendable(line, text, brief)) return UNUSABLE;
 
     const serious = count(
       inputs.some(input => echoes(own, input)),
