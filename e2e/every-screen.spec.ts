@@ -1,6 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { typography } from '../packages/design/src/tokens';
 import { expect, test } from './support/fixtures';
 import { TOURS } from './support/tour';
 
@@ -12,11 +11,26 @@ const LOOKS = {
 };
 
 /** A browser has no system text size, so the text faces themselves are enlarged. */
-const LARGE_TEXT = Object.entries(typography).map(([variant, { fontSize, lineHeight }]) => {
-  const inputs = variant === 'body' ? ', input, textarea, :has(+ textarea)' : '';
-  return `[style*="font-size: ${fontSize}px"]:not([style*=Ionicons], a[role=tab] *)${inputs}
-    { font-size: ${fontSize * 1.6}px !important; line-height: ${lineHeight * 1.6}px !important }`;
-});
+function enlargeText() {
+  const fixedSize = '[style*=Ionicons], a[role=tab] *, [data-enlarged]';
+  [
+    ...document.querySelectorAll(
+      `:is([dir=auto], [dir=auto] span, input, textarea):not(${fixedSize})`
+    ),
+  ]
+    .map(element => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return {
+        element,
+        fontSize: `calc(${fontSize} * 1.6)`,
+        lineHeight: `calc(${lineHeight} * 1.6)`,
+      };
+    })
+    .forEach(({ element, ...larger }) => {
+      Object.assign(element.style, larger);
+      element.dataset.enlarged = '';
+    });
+}
 
 /** Text that runs out of a box that doesn't scroll, and controls too small for a thumb. */
 function findLayoutFaults() {
@@ -44,7 +58,7 @@ function findLayoutFaults() {
 
 for (const [look, options] of Object.entries(LOOKS)) {
   const inspect = page => async name => {
-    if (look === 'large-text') await page.addStyleTag({ content: LARGE_TEXT.join('\n') });
+    if (look === 'large-text') await page.evaluate(enlargeText);
     await page.waitForTimeout(350);
     await page.screenshot({ path: `test-results/screens/${look}/${name}.png` });
     expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);

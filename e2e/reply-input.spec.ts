@@ -25,12 +25,12 @@ test('one tap sets the sides of a pasted export', async ({ app }) => {
 });
 
 test('a long export keeps the newest messages and says how many were left out', async ({ app }) => {
-  const texts = Array.from({ length: 500 }, (_, index) => `message ${index}`.padEnd(40, '!'));
+  const texts = Array.from({ length: 5000 }, (_, index) => `message ${index}`.padEnd(40, '!'));
   await app.typeReply('');
   await app.paste(texts.join('\n'));
-  await expect(app.text('400 older messages were left out')).toBeVisible();
+  await expect(app.text('4,900 older messages were left out')).toBeVisible();
   await app.generate();
-  expect(app.requests[0].messages).toEqual(texts.slice(400).map(them));
+  expect(app.requests[0].messages).toEqual(texts.slice(4900).map(them));
 });
 
 test('rows can be added, switched and removed', async ({ app }) => {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
 import { Text } from './text';
-import { useColors } from './theme-provider';
+import { usePaints } from './paints';
 import type { ColorName } from './themes';
 import { radius, size, space } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
@@ -27,14 +27,14 @@ interface ButtonProps extends TouchableProps {
 }
 
 export function Button({ title, icon, look = 'primary', large, style, ...rest }: ButtonProps) {
-  const colors = useColors();
+  const paints = usePaints();
   const { fill, ink } = rest.disabled && look === 'primary' ? UNAVAILABLE : LOOKS[look];
   return (
     <Touchable
       {...rest}
       style={[
         styles.button,
-        fill && { backgroundColor: colors[fill], paddingHorizontal: space.md },
+        fill && [paints.fill[fill], styles.filled],
         large && styles.large,
         style,
       ]}
@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.field,
   },
+  filled: { paddingHorizontal: space.md },
   large: { minHeight: size.action, borderRadius: radius.row },
 });

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
 import { Text } from './text';
-import { useColors } from './theme-provider';
+import { usePaints } from './paints';
 import { radius, size, space } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -16,17 +16,12 @@ interface ChipProps extends TouchableProps {
 }
 
 export function Chip({ title, icon, trailingIcon, selected, ...rest }: ChipProps) {
-  const colors = useColors();
+  const { fill, edge } = usePaints();
   const ink = selected ? 'onAccent' : 'text';
   return (
     <Touchable
       {...rest}
-      style={[
-        styles.chip,
-        selected
-          ? { backgroundColor: colors.accent, borderColor: colors.accent }
-          : { backgroundColor: colors.surface, borderColor: colors.line },
-      ]}
+      style={[styles.chip, selected ? [fill.accent, edge.accent] : [fill.surface, edge.line]]}
     >
       {icon && <Icon name={icon} color="accent" size="sm" />}
       <Text variant="label" color={ink} style={layout.shrink}>

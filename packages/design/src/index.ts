@@ -6,6 +6,7 @@ export * from './empty-state';
 export * from './growing-input';
 export * from './icon';
 export * from './layout';
+export * from './paints';
 export * from './panel';
 export * from './row';
 export * from './segmented-control';

@@ -3,33 +3,28 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { layout } from './layout';
 import { Text } from './text';
-import { useColors } from './theme-provider';
+import { usePaints } from './paints';
 import { radius, size, space } from './tokens';
 
 /** `flush` drops the padding, for children that reach the edges. */
 export function Panel({ flush, style, ...rest }: ViewProps & { flush?: boolean }) {
-  const colors = useColors();
+  const { fill, edge } = usePaints();
   return (
     <View
       {...rest}
-      style={[
-        styles.panel,
-        !flush && styles.padded,
-        { backgroundColor: colors.surface, borderColor: colors.line },
-        style,
-      ]}
+      style={[styles.panel, !flush && styles.padded, fill.surface, edge.line, style]}
     />
   );
 }
 
 /** A panel of rows with a line between each. */
 export function RowGroup({ children }: { children: ReactNode }) {
-  const colors = useColors();
+  const { fill } = usePaints();
   return (
     <Panel flush>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
-          {index > 0 && <View style={{ height: size.line, backgroundColor: colors.line }} />}
+          {index > 0 && <View style={[styles.divider, fill.line]} />}
           {row}
         </Fragment>
       ))}
@@ -50,5 +45,6 @@ export function Section({ title, children }: { title: string; children: ReactNod
 
 const styles = StyleSheet.create({
   panel: { borderRadius: radius.panel, borderWidth: size.line, overflow: 'hidden' },
+  divider: { height: size.line },
   padded: { padding: space.lg, gap: space.md },
 });

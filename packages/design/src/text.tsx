@@ -1,6 +1,6 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useColors } from './theme-provider';
+import { usePaints } from './paints';
 import type { ColorName } from './themes';
 import { typography, type TextVariant } from './tokens';
 
@@ -11,16 +11,13 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', centered, style, ...rest }: TextProps) {
-  const colors = useColors();
+  const { ink } = usePaints();
   return (
     <NativeText
       {...rest}
-      style={[
-        typography[variant],
-        { color: colors[color] },
-        centered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles[variant], ink[color], centered && styles.centered, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });

@@ -6,7 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useColors } from './theme-provider';
+import { usePaints } from './paints';
 import { opacity, size } from './tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -16,7 +16,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 export function Touchable({ label, role = 'button', style, ...rest }: TouchableProps) {
-  const colors = useColors();
+  const { focusRing } = usePaints();
   return (
     <Pressable
       {...rest}
@@ -24,7 +24,7 @@ export function Touchable({ label, role = 'button', style, ...rest }: TouchableP
       aria-label={label}
       style={({ pressed }) => [
         styles.target,
-        { outlineColor: colors.accent },
+        focusRing,
         style,
         pressed && styles.pressed,
         rest.disabled && styles.disabled,

@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
-import { useStored } from '../state';
+import { useSessionsOnScreen, useStored } from '../state';
 import type { Session } from '../storage';
 import { filterSessions, NO_FILTER, searchableText, type HistoryFilter } from './search';
 
@@ -23,7 +23,7 @@ function useSearchWarmUp(sessions: readonly Session[]) {
 }
 
 export function useHistory() {
-  const sessions = useStored(state => state.sessions);
+  const sessions = useSessionsOnScreen();
   const matches = useStored(state => state.matches);
   const [filter, setFilter] = useState(NO_FILTER);
   const narrow = (change: Partial<HistoryFilter>) => setFilter(last => ({ ...last, ...change }));

@@ -52,6 +52,7 @@ export interface Device {
   shareInbox: ShareInbox;
   network: Network;
   copyText(text: string): void;
+  readClipboard(): Promise<string>;
   hapticTap(): void;
   /** Makes the system's own bars and pickers match the app. */
   setAppearance(appearance: 'system' | 'dark' | 'light'): void;

@@ -5,7 +5,10 @@ import { trigger } from 'react-native-haptic-feedback';
 
 import type { Device } from './device';
 
-type PortableAdapters = Pick<Device, 'keyValue' | 'network' | 'copyText' | 'hapticTap'>;
+type PortableAdapters = Pick<
+  Device,
+  'keyValue' | 'network' | 'copyText' | 'readClipboard' | 'hapticTap'
+>;
 
 /** The adapters whose libraries run under every React Native renderer. */
 export function createPortableAdapters(): PortableAdapters {
@@ -20,6 +23,7 @@ export function createPortableAdapters(): PortableAdapters {
         NetInfo.addEventListener(state => listener(state.isConnected !== false)),
     },
     copyText: text => Clipboard.setString(text),
+    readClipboard: () => Clipboard.getString(),
     hapticTap: () => trigger('impactLight'),
   };
 }

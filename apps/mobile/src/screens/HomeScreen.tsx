@@ -7,12 +7,12 @@ import { TabScreen } from '../components/frame/Screen';
 import { SessionGroup } from '../components/history/SessionGroup';
 import { HomeCards } from '../components/HomeCards';
 import { useAppNavigation } from '../navigation/routes';
-import { useStoredList } from '../state';
+import { useSessionsOnScreen } from '../state';
 import { RECENT_SESSIONS } from '../storage';
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
-  const recent = useStoredList(state => state.sessions.slice(0, RECENT_SESSIONS));
+  const recent = useSessionsOnScreen(RECENT_SESSIONS);
 
   const actions = (
     <IconButton

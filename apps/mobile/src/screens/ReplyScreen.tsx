@@ -26,7 +26,7 @@ export function ReplyScreen({ route, navigation }: ScreenProps<'Reply'>) {
 
   const takeShare = useEffectEvent(() => {
     if (prefill?.sharedImages) screenshots.addShared(prefill.sharedImages);
-    if (prefill?.sharedText) paste.add(prefill.sharedText);
+    if (prefill?.sharedText) void paste.add(prefill.sharedText);
   });
   useEffect(() => takeShare(), []);
 

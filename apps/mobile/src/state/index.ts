@@ -1,3 +1,4 @@
 export type { Toast } from './feedback';
 export * from './services';
 export * from './servicesContext';
+export * from './useSessionsOnScreen';

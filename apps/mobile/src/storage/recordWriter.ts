@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { parseJson } from '@wingline/contracts';
 
 import type { KeyValueStore } from '../native';
@@ -25,7 +26,8 @@ export type RecordWriter = ReturnType<typeof createRecordWriter>;
 /** Changes records, and shows a change only once it is stored. */
 export function createRecordWriter({ keyValue, mirror, hint, newId }: WriterOptions) {
   async function show(changes: { key: string; slot: Slot }[]) {
-    for (const { key, slot } of changes) mirror.set(key, slot);
+    // The unchanged parts of a record keep their identity, so that only what changed is redrawn.
+    for (const { key, slot } of changes) mirror.set(key, replaceEqualDeep(mirror.get(key), slot));
     mirror.publish();
     await hint.refresh();
   }

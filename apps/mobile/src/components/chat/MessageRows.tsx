@@ -12,7 +12,7 @@ import {
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { flipSender, isBulkPaste, type ChatRow } from '../../reply';
+import { FIELD_CAPACITY, flipSender, isBulkPaste, type ChatRow } from '../../reply';
 import { Bubble, senderLabel } from './Bubble';
 import { LatestMessages } from './LatestMessages';
 
@@ -66,6 +66,7 @@ const MessageRow = memo(function MessageRow(props: MessageRowProps) {
             label={`Message ${index + 1}`}
             placeholder={row.sender === 'me' ? 'What you wrote' : 'What they wrote'}
             autoFocus={autoFocus}
+            maxLength={FIELD_CAPACITY}
             value={row.text}
             onChangeText={onChangeText}
             onFocus={() => setFocused(true)}

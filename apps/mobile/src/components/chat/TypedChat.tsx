@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { EMPTY_ROW, type DraftForm } from '../../generation';
 import {
   chooseSpeaker,
+  FIELD_CAPACITY,
   isBulkPaste,
   speakerChosen,
   speakersIn,
@@ -45,7 +46,7 @@ export function TypedChat({ form: { draft, update }, paste }: TypedChatProps) {
 
   function addPaste(text: string) {
     setPasting(false);
-    paste.add(text);
+    void (text.trim() ? paste.addFromField(text) : paste.addFromClipboard());
   }
 
   return (
@@ -62,7 +63,7 @@ export function TypedChat({ form: { draft, update }, paste }: TypedChatProps) {
           />
         </Section>
       )}
-      <MessageRows rows={rows} newRow={newRow} editRows={editRows} onPaste={paste.add} />
+      <MessageRows rows={rows} newRow={newRow} editRows={editRows} onPaste={paste.addFromField} />
       <View style={styles.actions}>
         <Button look="link" icon="add" label="Add message" onPress={addRow} />
         <Button
@@ -80,6 +81,7 @@ export function TypedChat({ form: { draft, update }, paste }: TypedChatProps) {
             multiline
             autoFocus={pasting}
             label="Paste box"
+            maxLength={FIELD_CAPACITY}
             placeholder="Paste messages from any app, or type one on each line"
             value={pendingText}
             onChangeText={text =>
@@ -88,8 +90,8 @@ export function TypedChat({ form: { draft, update }, paste }: TypedChatProps) {
           />
           <Button
             look="soft"
-            label="Add to chat"
-            disabled={!pendingText.trim() || paste.reading}
+            label={pendingText.trim() ? 'Add to chat' : 'Paste from clipboard'}
+            disabled={paste.reading}
             onPress={() => addPaste(pendingText)}
           />
         </>

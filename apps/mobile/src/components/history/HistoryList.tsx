@@ -1,6 +1,6 @@
-import { radius, size, space, Text, useColors } from '@wingline/design';
+import { radius, size, space, Text, usePaints } from '@wingline/design';
 import { isSameDay } from 'date-fns/isSameDay';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { dayLabel } from '../../history';
@@ -21,7 +21,9 @@ export const HistoryList = memo(function HistoryList({
   showsFavourites,
 }: HistoryListProps) {
   const { now } = useServices();
-  const { line: borderColor } = useColors();
+  const { edge } = usePaints();
+  // Rows beyond the screen would slow every search, so they wait for the first scroll.
+  const [scrolled, setScrolled] = useState(false);
 
   function renderItem({ item, index }: ListRenderItemInfo<Session>) {
     const [opensDay, closesDay] = [sessions[index - 1], sessions[index + 1]].map(
@@ -34,9 +36,7 @@ export const HistoryList = memo(function HistoryList({
             {dayLabel(item.createdAt, now())}
           </Text>
         )}
-        <View
-          style={[styles.item, opensDay && styles.top, closesDay && styles.bottom, { borderColor }]}
-        >
+        <View style={[styles.item, opensDay && styles.top, closesDay && styles.bottom, edge.line]}>
           <HistoryItem session={item} showsFavourites={showsFavourites} />
         </View>
       </>
@@ -50,7 +50,8 @@ export const HistoryList = memo(function HistoryList({
       keyExtractor={keyByPlace}
       initialNumToRender={8}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={scrolled ? 5 : 1}
+      onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > 0)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
