@@ -73,7 +73,7 @@ export const generationRequestSchema = z
     rewrite: z
       .object({ text: filledText(LIMITS.suggestionChars), change: z.enum(REWRITES) })
       .nullish(),
-    /** Reports a card of an earlier response and asks for one suggestion to replace it. */
+    /** Reports a card of an earlier response without its text. The app picks a replacement. */
     report: z.object({ requestId: z.string().max(64), reason: z.enum(REPORT_REASONS) }).nullish(),
   })
   .superRefine((request, context) => {
@@ -100,8 +100,8 @@ export function suggestionLimit(request: Pick<GenerationRequest, 'kind' | 'bioLe
   return request.kind === 'bio' ? LIMITS.bioChars[request.bioLength ?? 'short'] : LIMITS.lineChars;
 }
 
-export function suggestionsWanted(request: Pick<GenerationRequest, 'rewrite' | 'report'>): number {
-  return request.rewrite || request.report ? 1 : LIMITS.suggestions;
+export function suggestionsWanted(request: Pick<GenerationRequest, 'rewrite'>): number {
+  return request.rewrite ? 1 : LIMITS.suggestions;
 }
 
 /** The size that base64 text decodes to. */

@@ -116,13 +116,13 @@ test.each([
   expect(suggestionLimit(request)).toBe(limit);
 });
 
-test('a rewrite or a report asks for one suggestion, and anything else for three', () => {
+test('a rewrite asks for one suggestion, and anything else for three', () => {
   const requests = [
     { rewrite: { text: 'hi', change: 'bolder' } },
     { report: { requestId: 'r', reason: 'pushy' } },
     {},
   ];
-  expect(requests.map(suggestionsWanted)).toEqual([1, 1, 3]);
+  expect(requests.map(suggestionsWanted)).toEqual([1, 3, 3]);
 });
 
 test('decodedBytes is the size of what was encoded, padded or not', () => {

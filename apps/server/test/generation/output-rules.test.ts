@@ -172,10 +172,10 @@ describe('asking again', () => {
     expect((await generate({ rewrite })).suggestions).toEqual(['Which trail was it?']);
   });
 
-  it('replaces a reported line with one new line, keeping the request ID from the model', async () => {
+  it('offers replacements for a reported line, keeping the request ID from the model', async () => {
     const report = { requestId: 'earlier-id', reason: 'pushy' };
     const { suggestions, prompts } = await generate({ report, avoid: [LINES[0]] });
-    expect(suggestions).toEqual([LINES[1]]);
+    expect(suggestions).toEqual(LINES.slice(1));
     expect(prompts[0].input).toContain('pushy');
     expect(prompts[0].input).not.toContain('earlier-id');
   });
