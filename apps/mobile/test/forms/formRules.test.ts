@@ -6,6 +6,7 @@ import { switchMatch } from '../../src/matches';
 import {
   appendPaste,
   chooseSpeaker,
+  completePaste,
   prefillForShare,
   replyProblem,
   speakersIn,
@@ -49,6 +50,13 @@ describe('a reply', () => {
     expect(toInput(buildDraft({ messages }), []).messages).toEqual(
       [...'abc'].map(text => ({ sender: 'me', text }))
     );
+  });
+
+  it('completes a paste that filled the field, but only from the same text', () => {
+    const copied = 'a line of the export\r\n'.repeat(50);
+    const whole = `typed ${copied.replaceAll('\r', '')}`;
+    expect(completePaste(whole.slice(0, 400), copied)).toBe(whole);
+    expect(completePaste(whole.slice(0, 400), 'something else '.repeat(50))).toBeNull();
   });
 
   it('takes the images of a share over its caption, and ignores an empty share', () => {
