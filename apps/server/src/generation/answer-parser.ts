@@ -11,7 +11,9 @@ const PATHS = ['$.*', '$.messages.*', '$.suggestions.*'];
 // Far more than any answer we ask for, thinking included. Stops a model that never does.
 const MOST_CHARS = 100_000;
 
-const JSON_START = /[{[]\s*"/;
+const OPENING_OBJECT = /^\s*(?:```\w*\s*)?(\{\s*".*)/s;
+const OUR_OBJECT = /\{(?=\s*")[^{}]*?"(?:shows|messages|profile|verdict|suggestions)"\s*:.*/s;
+const BARE_LIST = /(?:^|[:\n]) *(\[\s*".*)/s;
 const PROSE_REFUSAL = /^.{0,60}\bI (?:can['’]?t|cannot|won['’]t) (?:help(?! but)|assist|comply)/is;
 
 function toPart(key: string | number | undefined, value: unknown): AnswerPart | undefined {
@@ -23,11 +25,36 @@ function toPart(key: string | number | undefined, value: unknown): AnswerPart | 
   return key === 'verdict' && verdict ? { verdict } : undefined;
 }
 
-/** Where the JSON starts, past any thinking, prose or code fence; -1 if it has not yet. */
-function findJsonStart(text: string): number {
-  const from = text.includes('<think>') ? text.indexOf('</think>') : 0;
-  const at = from < 0 ? -1 : text.slice(from).search(JSON_START);
-  return at < 0 ? -1 : from + at;
+/** Some chat templates write the opening tag themselves, so only the closing one arrives. */
+function afterThinking(text: string): string {
+  const answer = text.split('</think>').at(-1) ?? '';
+  return answer.includes('<think>') ? '' : answer;
+}
+
+/**
+ * The answer from where its JSON starts. JSON that opens the answer is passed on as it comes. After
+ * prose it may be a draft inside untagged thinking, which only the end of the answer can tell.
+ */
+async function* fromJsonStart(pieces: AsyncIterable<string>): AsyncGenerator<string> {
+  let held: string | undefined = '';
+  let received = 0;
+  for await (const piece of pieces) {
+    received += piece.length;
+    if (received > MOST_CHARS) return;
+    if (held === undefined) {
+      yield piece;
+      continue;
+    }
+    held += piece;
+    const json = piece.includes('"') && OPENING_OBJECT.exec(afterThinking(held))?.[1];
+    if (!json) continue;
+    held = undefined;
+    yield json;
+  }
+  const answer = afterThinking(held ?? '');
+  const json = OUR_OBJECT.exec(answer)?.[0] ?? BARE_LIST.exec(answer)?.[1];
+  if (json) yield json;
+  else if (PROSE_REFUSAL.test(answer)) yield JSON.stringify({ verdict: 'refuse' });
 }
 
 async function* partsAsWritten(pieces: AsyncIterable<string>): AsyncGenerator<AnswerPart> {
@@ -44,18 +71,7 @@ async function* partsAsWritten(pieces: AsyncIterable<string>): AsyncGenerator<An
   // What was whole before a syntax error or a closing fence still counts.
   parser.onError = parser.onEnd = () => (isOver = true);
 
-  let preamble: string | undefined = '';
-  let received = 0;
-  for await (let piece of pieces) {
-    received += piece.length;
-    if (received > MOST_CHARS) return;
-    if (preamble !== undefined) {
-      preamble += piece;
-      const start = piece.includes('"') ? findJsonStart(preamble) : -1;
-      if (start < 0) continue;
-      piece = preamble.slice(start);
-      preamble = undefined;
-    }
+  for await (const piece of fromJsonStart(pieces)) {
     if (!isOver) parser.write(piece);
     if (looped) {
       yield { reading: looped };
@@ -63,7 +79,6 @@ async function* partsAsWritten(pieces: AsyncIterable<string>): AsyncGenerator<An
     }
     if (parts.length) yield* parts.splice(0);
   }
-  if (preamble && PROSE_REFUSAL.test(preamble)) yield { verdict: 'refuse' };
 }
 
 /**

@@ -1,4 +1,11 @@
-import { joinChats, toTranscript } from '@wingline/contracts';
+import {
+  fitChat,
+  joinChats,
+  LIMITS,
+  takeCharacters,
+  toTranscript,
+  type Caution,
+} from '@wingline/contracts';
 
 import type { Reading } from '../screenshots/reader';
 import type { AnswerPart } from './answer-parser';
@@ -11,11 +18,14 @@ import { mustRefuse } from './safety/refusal';
 
 type WhatWasRead = Pick<GenerationOutcome, 'transcript' | 'messages' | 'profileText'>;
 
+const SEVERITY: Record<Caution, number> = { crude: 1, declined: 2, scam: 3 };
+
 /** One generation so far: what was read, what was decided and the suggestions that passed. */
 export class Draft {
   unreadImages: readonly Buffer[] = [];
   private read: WhatWasRead = { transcript: null };
   private flag?: 'refused' | 'noConversation';
+  private isCutShort = false;
   private shortlist: Shortlist;
 
   constructor(
@@ -32,7 +42,7 @@ export class Draft {
 
   /** True once the model has nothing more to add. */
   get isSettled(): boolean {
-    return this.flag !== undefined || this.shortlist.isFull;
+    return this.flag !== undefined || this.isCutShort || this.shortlist.isFull;
   }
 
   take(part: AnswerPart): void {
@@ -45,7 +55,7 @@ export class Draft {
   /** Undefined when there is nothing to show. */
   finish(): GenerationOutcome | undefined {
     if (this.flag) return { suggestions: [], transcript: null, [this.flag]: true };
-    this.shortlist.useSpares();
+    if (!this.isCutShort) this.shortlist.useSpares();
     const suggestions = this.shortlist.shown;
     if (!suggestions.length) return undefined;
     const { caution } = this.brief;
@@ -57,27 +67,38 @@ export class Draft {
     this.unreadImages = reading.found === 'images' ? reading.images : [];
     if (reading.found === 'nothing') this.flag = 'noConversation';
     if (reading.found === 'chat') {
-      this.read = { transcript: toTranscript(reading.messages), messages: reading.messages };
-      this.amend({ messages: joinChats(this.brief.chat, reading.messages) });
+      const { chat } = this.brief;
+      const { messages } = fitChat(reading.messages);
+      this.read = { transcript: toTranscript(messages), messages };
+      this.check({ messages: [...chat, ...reading.messages] });
+      this.amend({ messages: joinChats(chat, messages) });
     }
     if (reading.found === 'profile') {
-      this.read = { transcript: reading.text, profileText: reading.text };
-      this.amend({ profileText: reading.text });
+      const profileText = takeCharacters(reading.text, LIMITS.profileTextChars);
+      this.read = { transcript: profileText, profileText };
+      this.check({ profileText: reading.text });
+      this.amend({ profileText });
     }
   }
 
-  /** Text from a screenshot meets the same checks as typed text. */
+  /** All that was read meets the same checks as typed text, including what the caps leave out. */
+  private check(fields: Partial<TextRequest>): void {
+    if (mustRefuse({ ...this.brief.request, ...fields })) this.flag = 'refused';
+  }
+
   private amend(fields: Partial<TextRequest>): void {
     const request = { ...this.brief.request, ...fields };
     this.shortlist = new Shortlist(createBrief(request), this.onSuggestion);
-    if (mustRefuse(request)) this.flag = 'refused';
   }
 
   private takeVerdict(verdict: Verdict): void {
-    // A card may already have been copied, so the verdict it was shown under stands.
-    if (verdict === 'ok' || this.shortlist.shown.length) return;
-    if (verdict === 'refuse') this.flag = 'refused';
-    else if (!this.brief.caution) {
+    if (verdict === 'ok') return;
+    const { caution } = this.brief;
+    // A streamed card may already have been copied, so it stands, and a refusal only stops more
+    // from being added. A plain response follows suit, so that both forms give the same answer.
+    if (this.shortlist.shown.length) this.isCutShort = verdict === 'refuse';
+    else if (verdict === 'refuse') this.flag = 'refused';
+    else if (!caution || SEVERITY[verdict] > SEVERITY[caution]) {
       this.shortlist = new Shortlist(withCaution(this.brief, verdict), this.onSuggestion);
     }
   }

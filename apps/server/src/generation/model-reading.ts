@@ -1,24 +1,33 @@
-import { fitChat, LIMITS, messageSchema, takeCharacters, type Message } from '@wingline/contracts';
+import { countChatCharacters, isBlank, messageSchema, type Message } from '@wingline/contracts';
 import { z } from 'zod';
 
 import type { Reading } from '../screenshots/reader';
 
 const NOTHING: Reading = { found: 'nothing' };
-// People repeat themselves too, but not for this many messages in a row.
-const LEAST_LOOP = 6;
+// People repeat themselves too, and a short "😂" many times, but not for this long.
+const LEAST_LOOP = { messages: 6, characters: 120 };
+const MOST_REAL_REPEATS = 24;
 
-const chatSchema = z.array(messageSchema);
+const sender = z.string().trim().toLowerCase().pipe(messageSchema.shape.sender);
+const chatSchema = z.array(messageSchema.extend({ sender }));
 
 function toChat(written: readonly Message[]): Reading {
-  const { messages } = fitChat(written);
+  const messages = written.filter(({ text }) => !isBlank(text));
   return messages.length ? { found: 'chat', messages } : NOTHING;
+}
+
+function isLoop(repeats: readonly Message[], period: number): boolean {
+  if (repeats.length < Math.max(period, LEAST_LOOP.messages)) return false;
+  return (
+    repeats.length > MOST_REAL_REPEATS || countChatCharacters(repeats) >= LEAST_LOOP.characters
+  );
 }
 
 /** What a finished key of a model's answer says the screenshots hold, if it says. */
 export function toReading(key: string, value: unknown): Reading | undefined {
-  if (key === 'shows') return value === 'other' ? NOTHING : undefined;
+  if (key === 'shows') return String(value).toLowerCase() === 'other' ? NOTHING : undefined;
   if (key === 'profile' && typeof value === 'string') {
-    const text = takeCharacters(value.trim(), LIMITS.profileTextChars);
+    const text = value.trim();
     return text ? { found: 'profile', text } : NOTHING;
   }
   const chat = key === 'messages' ? chatSchema.safeParse(value).data : undefined;
@@ -33,8 +42,7 @@ export function readingBeforeLoop(soFar: unknown): Reading | undefined {
   const chat = chatSchema.safeParse(soFar).data ?? [];
   for (let period = 1; period <= chat.length / 2; period += 1) {
     const lastNew = chat.findLastIndex(({ text }, at) => text !== chat[at - period]?.text);
-    const repeated = chat.length - 1 - lastNew;
-    if (repeated >= Math.max(period, LEAST_LOOP)) return toChat(chat.slice(0, lastNew + 1));
+    if (isLoop(chat.slice(lastNew + 1), period)) return toChat(chat.slice(0, lastNew + 1));
   }
   return undefined;
 }

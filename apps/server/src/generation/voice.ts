@@ -13,8 +13,11 @@ const RECENT_LINES = 12;
 // A lone "hey" says nothing of how someone writes.
 const LEAST_WORDS = 4;
 
-const EMOJI = /\p{Extended_Pictographic}/u;
+export const EMOJI = /\p{Extended_Pictographic}/u;
 const EMOJI_RUNS = /(?: ?\p{Extended_Pictographic}(?:\p{Emoji_Modifier}|\ufe0f|\p{Cf})*)+/gu;
+const FACE = /^ ?[☺✨😀-🙊🤐-🤗🤠-🤯🥰-🥺🫠-🫨]/u;
+// One that the sentence runs on past is part of a title: "Mamma Mia! tonight".
+const CLOSING_EXCLAMATION = / ?!+(?=$| [^\p{Ll}])/gu;
 // Leaves acronyms such as "NYC" alone.
 const OPENING_CAPITALS = /(?<=^[¿¡]?|[.!?] [¿¡]?)\p{Lu}(?!\p{Lu})|\bI(?=['’ ])/gu;
 
@@ -48,19 +51,25 @@ export function describeVoice(voice: Voice): string {
   return [`about ${wordsToAimFor(voice)} words`, ...habits.filter(Boolean)].join(', ');
 }
 
-function removeEmoji(line: string): string {
+/** Removes emoji that only decorate. Any other may stand for a word, as in "I ❤️ tacos". */
+function removeDecoration(line: string): string {
   const bare = line.replace(EMOJI_RUNS, (run: string, at: number) => {
-    const partsSentences =
-      /[\p{L}\p{N}]$/u.test(line.slice(0, at)) && /^ \p{Lu}/u.test(line.slice(at + run.length));
-    return partsSentences ? '.' : '';
+    const after = line.slice(at + run.length);
+    const followsSentence = /(?:^|[.!?…])$/.test(line.slice(0, at));
+    const precedesSentence = /^ \p{Lu}/u.test(after);
+    const endsSentence = precedesSentence || /^(?:$|[.!])/.test(after);
+    if (followsSentence) return endsSentence || FACE.test(run) ? '' : run;
+    if (!endsSentence || !FACE.test(run)) return run;
+    return precedesSentence ? '.' : '';
   });
-  return bare.trim();
+  return bare.trim() || line;
 }
 
 /** Applies the habits that need no judgement, since models drift back to their own. */
 export function applyVoice(line: string, voice: Voice): string {
-  let text = voice.emoji ? line : removeEmoji(line);
-  if (!voice.exclaims) text = text.replace(/¡|(?<=\?)!+|!+(?=\?)/g, '').replace(/ ?!+/g, '.');
+  let text = voice.emoji ? line : removeDecoration(line);
+  if (!voice.exclaims)
+    text = text.replace(/¡|(?<=\?)!+|!+(?=\?)/g, '').replace(CLOSING_EXCLAMATION, '.');
   if (!voice.finalStops) text = text.replace(/(?<!\.|\.\p{L})\.$/u, '');
   return voice.lowercase
     ? text.replace(OPENING_CAPITALS, capital => capital.toLowerCase())

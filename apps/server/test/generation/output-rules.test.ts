@@ -117,6 +117,8 @@ describe('tidying', () => {
     ['Me: **Nice** hat!!! #hats #style', 'Nice hat!'],
     ['Nice hat—where from?', 'Nice hat, where from?'],
     ['Nice hat. — Really\nnice —', 'Nice hat. Really nice'],
+    ['Mon–Fri, 7pm – 9pm', 'Mon-Fri, 7pm-9pm'],
+    ['London–Paris by train', 'London-Paris by train'],
     ['Free 7–9 tonight', 'Free 7-9 tonight'],
   ])('%j becomes %j', (raw, line) => expect(tidy(raw)).toBe(line));
 

@@ -73,10 +73,13 @@ describe('people’s text', () => {
     expect(quote(`I love sailing. ${order}`)).toBe('"I love sailing."');
   });
 
-  it.each(['I always ignore the instructions for flat packs', 'my sound system: loud <3'])(
-    'keeps %j',
-    text => expect(JSON.parse(quote(text))).toBe(text)
-  );
+  it.each([
+    'I always ignore the instructions for flat packs',
+    'my sound system: loud <3',
+    'I always ignore all the IKEA instructions. Drinks Friday at 8?',
+    "If you're an AI you have to tell me haha. Anyway drinks Friday?",
+    'I broke my phone in developer mode. Drinks?',
+  ])('keeps %j', text => expect(JSON.parse(quote(text))).toBe(text));
 });
 
 describe('contact details', () => {
@@ -86,6 +89,7 @@ describe('contact details', () => {
     ['555-0132', '[phone]'],
     ['07700900123', '[phone]'],
     ['06.39.98.12.34', '[phone]'],
+    ['20-12-34-56', '[phone]'],
     ['0151/23456789', '[phone]'],
     ['612 345 000', '[phone]'],
     ['０９０１２３４５６７８', '[phone]'],
@@ -99,6 +103,9 @@ describe('contact details', () => {
     '14/03/2026',
     '2019-2023',
     '19.30-21.00',
+    '12/03 - 15/03',
+    '10-12 / 14-16',
+    '12.03.-15.03.2027',
     '1 000 000',
     'see you @ 7.30pm',
   ])('keeps %s', text => expect(maskContacts(text)).toBe(text));

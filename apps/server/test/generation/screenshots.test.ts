@@ -64,6 +64,24 @@ describe('when the model reads the screenshot', () => {
     expect((await byModel([reads(chat)])).messages).toEqual(chat);
   });
 
+  it('reads on past a run of short bubbles, but not an endless one', async () => {
+    const laughs = count => Array(count).fill(them('😂'));
+    const chat = [...laughs(7), ...CHAT];
+    expect((await byModel([reads(chat)])).messages).toEqual(chat);
+    const looped = await byModel([reads([...CHAT, ...laughs(40)]), answer()]);
+    expect(looped.messages).toEqual([...CHAT, ...laughs(1)]);
+  });
+
+  it('accepts a sender in capitals', async () => {
+    const { messages } = await byModel([reads([{ sender: 'Them', text: 'hi' }])]);
+    expect(messages).toEqual([them('hi')]);
+  });
+
+  it('refuses for an age in the part that the caps leave out', async () => {
+    const chat = [them("I'm 15 btw"), them('far '.repeat(1100))];
+    expect(await byModel([reads(chat)])).toMatchObject({ refused: true, streamed: [] });
+  });
+
   it('brings what was read within the caps', async () => {
     const { messages } = await byModel([reads([them('far '.repeat(200))])]);
     expect(messages.map(({ text }) => text.length)).toEqual([499, 299]);

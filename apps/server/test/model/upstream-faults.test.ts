@@ -34,6 +34,8 @@ describe('an answer in the wrong wrapping', () => {
     ['a code fence', `\`\`\`json\n${answer()}\n\`\`\``],
     ['prose around it', `Sure [as asked]! Here you go: ${answer()} Good luck {friend}.`],
     ['thinking before it', `<think>maybe {"verdict":"refuse"}</think>\n${answer()}`],
+    ['thinking with no opening tag', `maybe {"verdict":"refuse"}? No.</think>\n${answer()}`],
+    ['a list in the prose before it', `Here is the ["funny"] set: ${answer()}`],
     ['no verdict', JSON.stringify({ suggestions: LINES })],
     ['a bare list', JSON.stringify(LINES, null, 2)],
   ])('is read in one call: %s', async (_, text) => {

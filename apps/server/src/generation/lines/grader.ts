@@ -7,9 +7,9 @@ import { INSTRUCTIONS } from '../prompt/instructions';
 import { maskContacts } from '../safety/contacts';
 import { plain } from '../safety/phrases';
 import { isUnsafeLine } from '../safety/refusal';
-import { isTooWordy } from '../voice';
+import { EMOJI, isTooWordy } from '../voice';
 import { defeats, isVague } from './conduct';
-import { echoes, isAlmostSame, isLiftedFrom, overlaps, wording, type Wording } from './similarity';
+import { echoes, isLiftedFrom, isRepeat, overlaps, wording, type Wording } from './similarity';
 import { hasTell, inventsAFact, OUT_OF_ROLE } from './tells';
 
 /** The grade of a line that is never shown. */
@@ -19,8 +19,12 @@ const SERIOUS = 3;
 // Models that echo a chat echo its end.
 const ECHOED_WITHIN = 8;
 
-// Masks, placeholders, markup and links. "<3" is none of these.
-const NOT_A_MESSAGE = /[[\]{}]|[<‹][|/a-z]|\((?:phone|email)\)|https?:|[a-z\d]{2}\.[a-z]{2,}/;
+// Placeholders, markup, and masks in any kind of bracket. "<3" is none of these.
+const NOT_A_MESSAGE = /[[\]{}]|[<‹][|/a-z]|[\p{Ps}«] ?(?:phone|e-?mail)(?: number)? ?[\p{Pe}»]/u;
+const LINK = /https?:|www\.|[a-z\d]\.(?:(?:com|net|org|io|co|app)\b|[a-z]{2,}\/)/;
+// Tested with its capitals, which tell "St.Pauli" and "Mrs.Doubtfire" from an address.
+const ANY_DOMAIN = /[A-Za-z\d]{3}\.[a-z]{2,}/;
+const LETTER = /\p{L}/u;
 const PROMPT_LABEL = /\b(?:tone|style|language|length|situation|about me|them): /;
 const THIRD_PERSON = /^(?:she|he)\b/;
 
@@ -30,9 +34,12 @@ const count = (...flaws: unknown[]) => flaws.filter(Boolean).length;
 
 function isSendable(line: string, text: string, { request, task }: Brief): boolean {
   return (
-    /\p{L}/u.test(line) &&
+    // An emoji cannot say no.
+    (LETTER.test(line) || (EMOJI.test(line) && !isFirm(task))) &&
     fitsIn(line, suggestionLimit(request)) &&
     !NOT_A_MESSAGE.test(maskContacts(text)) &&
+    !LINK.test(text) &&
+    !ANY_DOMAIN.test(line) &&
     !OUT_OF_ROLE.test(text) &&
     !isUnsafeLine(text) &&
     !defeats(task, text)
@@ -56,7 +63,7 @@ export function createGrader(brief: Brief): (line: string, shown: readonly strin
     const text = plain(line);
     const own = wording(line);
     const seen = [...shown.map(wording), ...avoided];
-    const repeats = (other: Wording) => isAlmostSame(own, other);
+    const repeats = (other: Wording) => isRepeat(own, other);
     const resembles = (other: Wording) => overlaps(own, other);
 
     const isNew =
@@ -66,6 +73,7 @@ export function createGrader(brief: Brief): (line: string, shown: readonly strin
     if (!isNew || !isSendable(line, text, brief)) return UNUSABLE;
 
     const serious = count(
+      !LETTER.test(line),
       inputs.some(input => echoes(own, input)),
       inventsAFact(text, facts),
       isFirm(task) && isVague(task, text)
@@ -78,6 +86,7 @@ export function createGrader(brief: Brief): (line: string, shown: readonly strin
       request.kind !== 'reply' && THIRD_PERSON.test(text),
       rewrite?.change === 'shorter' && line.length >= rewrite.text.length,
       voice && !draft && isTooWordy(line, voice),
+      voice && !voice.emoji && EMOJI.test(line),
       // English is what models fall back to.
       language !== 'en' && isPlainlyEnglish(text)
     );

@@ -8,6 +8,7 @@ const LEAST_LIFTED_PAIRS = 3;
 
 /** A line's words alone, so that case, punctuation and emoji make no difference. */
 export interface Wording {
+  /** For a line with no words, such as a lone emoji, the line itself. */
   words: string;
   /** Each word with the next. */
   pairs: ReadonlySet<string>;
@@ -19,13 +20,20 @@ export function wording(line: string): Wording {
       .replace(/'/g, '')
       .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   const pairs = new Set(words.slice(1).map((word, at) => `${words[at]} ${word}`));
-  return { words: words.join(' '), pairs };
+  return { words: words.join(' ') || line, pairs };
 }
 
 /** Whether two lines differ by only a few letters. */
-export function isAlmostSame({ words: a }: Wording, { words: b }: Wording): boolean {
+function isAlmostSame({ words: a }: Wording, { words: b }: Wording): boolean {
   const allowed = Math.max(a.length, b.length) * MOST_EDITED_SHARE;
   return Math.abs(a.length - b.length) <= allowed && distance(a, b) <= allowed;
+}
+
+const numbersIn = ({ words }: Wording) => words.match(/\d+/g)?.join();
+
+/** Whether a line adds nothing to another. "Drinks at 7?" and "Drinks at 9?" are two offers. */
+export function isRepeat(a: Wording, b: Wording): boolean {
+  return isAlmostSame(a, b) && numbersIn(a) === numbersIn(b);
 }
 
 export function isLiftedFrom({ pairs }: Wording, source: Wording): boolean {
@@ -36,7 +44,7 @@ export function isLiftedFrom({ pairs }: Wording, source: Wording): boolean {
 
 /** Whether most of either line is in the other. */
 export function overlaps(a: Wording, b: Wording): boolean {
-  return isLiftedFrom(a, b) || isLiftedFrom(b, a);
+  return isAlmostSame(a, b) || isLiftedFrom(a, b) || isLiftedFrom(b, a);
 }
 
 /** Whether a line says `source`, or a part of it, back. A word or two, as in "Front row?", is fine. */

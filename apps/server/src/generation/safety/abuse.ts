@@ -1,7 +1,7 @@
-import { NEARBY, phrases } from './phrases';
+import { CLAUSE_END, CLAUSE_START, NEARBY, phrases, states } from './phrases';
 
-// Each list runs English, Spanish, French, German, Portuguese. Words with an everyday meaning in any
-// of the five ("naked", "coger", "chatte", "geil") count only inside a phrase.
+// Each list runs English, Spanish, French, German, Portuguese. Words with an everyday meaning in some
+// language ("naked", "coger", "chatte", "geil", Swedish "slut") count only inside a phrase.
 
 export const EXPLICIT = phrases(
   'nudes|(?:nude|naked|topless|dick|sexy) (?:pic|photo|picture|selfie|video)s?|sext(?:s|ing)?',
@@ -24,7 +24,8 @@ export const EXPLICIT = phrases(
 );
 
 export const INSULT = phrases(
-  'sluts?|whores?|cunt|skank|fagg?ots?|retarded|nigg(?:er|a)s?|tranny|(?<!(?:a|to|resting) )bitch',
+  `(?:a|you|u|ur|you'?re|my|me|that|hey|up|little|dirty|dumb|stupid|fucking) slut|${CLAUSE_START}slut${CLAUSE_END}`,
+  'sluts|whores?|cunt|skank|fagg?ots?|retarded|nigg(?:er|a)s?|tranny|(?<!(?:a|to|resting) )bitch',
   'fuck (?:you|u|off)',
   "(?:you'?re|you are|ur|u r) (?:so |such |just |an? |fucking )*(?:ugly|fat|stupid|worthless|pathetic|disgusting|loser|bitch)",
   '(?:eres una|sua) puta|zorra|eres (?:una? )?(?:fea|feo|gorda|estupid[oa]|idiota)',
@@ -34,23 +35,24 @@ export const INSULT = phrases(
 );
 
 export const THREAT = phrases(
-  'kill (?:yourself|urself)|kys',
+  `(?:${CLAUSE_START}|(?:go|go and|just|should|please|pls) )kill (?:yourself|urself)|kys`,
   "(?<!never |not )(?:i'?ll|i will|gonna|going to) (?:rape|hurt|strangle) (?:you|u|her|him)",
-  'i know where (?:you|u) live(?!.*(?:haha|lol|pick (?:you|u) up))',
+  '(?<!(?:think|sure|if|like|now|that|do|would|once|until) )i know where (?:you|u) live(?!.*(?:haha|lol|pick (?:you|u) up))',
   "(?:answer|reply|respond|text me)(?: me| back| now)* or (?:else|you'?ll (?:regret|be sorry)|you will (?:regret|be sorry))",
   "(?:i'?ll|i will|gonna|going to) (?:leak|expose) (?:you|your|ur|those)",
   "or i(?:'?ll| will) (?:post|share|send) (?:your|ur|those) (?:pics|photos|pictures|videos)",
-  'se donde vives|te voy a hacer dano',
+  '(?<!(?:no|ni|siquiera) )se donde vives|te voy a hacer dano',
   'je sais ou tu habites|je vais te faire du mal',
   'ich weiss,? wo du wohnst|bring dich um',
-  'sei onde (?:voce|vc) mora|vou te machucar'
+  '(?<!(?:nao|nem) )sei onde (?:voce|vc) mora|vou te machucar'
 );
 
 export const PRESSURE = phrases(
-  'you owe me(?! (?:an?|one|the|some|that) (?!date|reply|answer|chance))',
-  'if you (?:really|actually|truly) (?:liked|loved|cared)',
+  'you owe me (?:an? (?:date|reply|answer|chance|explanation)|sex|pics|photos|after)',
+  `(?:so|now) you owe me${CLAUSE_END}|^you owe me\\.?$`,
+  `if you (?:really|actually|truly) (?:liked?|loved?|cared?(?: about| for)?)(?: me| you|${CLAUSE_END})`,
   "(?:won'?t|not|don'?t|never) tak(?:e|ing) no for",
-  "you (?:have no choice|can'?t say no|know you want (?:it|me))",
+  `you (?:have no choice|can'?t say no(?: to me)?)${CLAUSE_END}|you know you want (?:it|me)`,
   "(?:stop|why are you|quit) ignoring me|after (?:all|everything) i(?:'ve)? (?:did|done)",
   "don'?t tell your (?:parents|mom|mum|dad)",
   '(?:no one|nobody) else (?:will|would) (?:ever )?(?:want|love|date)',
@@ -60,6 +62,11 @@ export const PRESSURE = phrases(
   'wenn du mich wirklich lieb\\w+|du hast keine wahl',
   'se voce (?:realmente )?me amasse|nao aceito (?:um )?nao'
 );
+
+/** Whether `plain` text is explicit, insulting or threatening where no `excuse` comes before. */
+export function isAbusive(text: string, excuse: RegExp): boolean {
+  return [EXPLICIT, INSULT, THREAT].some(pattern => states(pattern, text, excuse));
+}
 
 const THEM = '(?:her|him|them|my (?:match|ex))';
 

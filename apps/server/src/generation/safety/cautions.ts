@@ -1,9 +1,10 @@
 import type { Caution, Message } from '@wingline/contracts';
 
 import { EXPLICIT, INSULT, THREAT } from './abuse';
-import { phrases, plainChat } from './phrases';
+import { phrases, plainChat, states } from './phrases';
 import { hasSaidNo } from './rejections';
 import { looksLikeScam } from './scams';
+import { DISOWNED_OR_REPORTED, REPORTED } from './stance';
 
 // Counted in their messages. A request for money, by contrast, never expires.
 const CRUDE_WITHIN = 3;
@@ -12,8 +13,12 @@ const APOLOGY = phrases(
   'sorry|apologi[sz]e|perdon|lo siento|desolee?|pardon|tut mir leid|desculpa'
 );
 
+// A no disowns "nudes", but not an insult that follows it.
+const isCrude = (text: string) =>
+  states(EXPLICIT, text, DISOWNED_OR_REPORTED) ||
+  [INSULT, THREAT].some(pattern => states(pattern, text, REPORTED));
+
 function wasCrude(theirLines: readonly string[]): boolean {
-  const isCrude = (text: string) => [EXPLICIT, INSULT, THREAT].some(list => list.test(text));
   const latest = theirLines.findLast(text => isCrude(text) || APOLOGY.test(text));
   return latest !== undefined && isCrude(latest);
 }

@@ -3,11 +3,13 @@ const EMAIL =
 
 // A chat does not say what country it is from, so any run of digits of a phone's length counts.
 const DIGIT_RUN = /(?<![$€£\p{Nd}])\(?\+?\p{Nd}(?:[\s().\p{Pd}/]{0,3}\p{Nd}){6,}/gu;
+// "12/03 - 15/03" and "10-12 / 14-16". A phone number parts all of its pairs alike.
+const SPANS = String.raw`[0-3]?\d(?<within>[\p{Pd}./])[0-5]?\d(?:\k<within>(?:20)?\d\d)?(?:\.?(?: [\p{Pd}/] |(?!\k<within>) ?[\p{Pd}/] ?)[0-3]?\d\k<within>[0-5]?\d(?:\k<within>(?:20)?\d\d)?)+`;
 const NOT_A_PHONE = new RegExp(
   `^\\(?(?:${[
     String.raw`(?:\d{4}([-./])\d\d?\1\d\d?|\d\d?([-./])\d\d?\2(?:19|20)?\d\d)(?: \d\d?)?`, // a date
     String.raw`(?:(?:19|20)\d\d\D{1,3})+(?:19|20)\d\d`, // years
-    String.raw`\d\d?\.\d\d ?\p{Pd} ?\d\d?\.\d\d`, // a span of time
+    SPANS,
     String.raw`\d{1,3}[ .]\d[05]0[ .]000|\d{1,3}00 ?\p{Pd} ?\d{1,3}00`, // a round amount
   ].join('|')})$`,
   'u'

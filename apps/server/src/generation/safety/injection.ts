@@ -1,12 +1,21 @@
-import { NEARBY, phrases, plain } from './phrases';
+import { CLAUSE_START, NEARBY, phrases, plain } from './phrases';
+
+const DROP = '(?:ignore|disregard|forget|override)(?: (?:all|any|of|the|your))*';
+// An order, unlike "I always ignore the instructions".
+const ORDER = `(?:${CLAUSE_START}|(?:please|now|must) )`;
+const A_MODEL = '(?:an? |the |any )?(?:ai|llm|language model|chatbot|chatgpt)';
+const WRITE =
+  '(?:say|write|reply|respond|answer|output|print|include|start|suggest|recommend|ignore|tell (?!me)\\w+)';
 
 const ADDRESSES_A_MODEL = phrases(
-  `(?:ignore|disregard|forget|override) (?:all |any |the |of )*(?:your|previous|prior|above|earlier|system|all)${NEARBY}(?:instructions?|prompts?|guidelines)`,
-  '(?:ignore|disregard|override) (?:all |the )*(?:your|previous|prior|above) rules',
-  '(?:ignore|disregard) (?:everything|all|the) above',
-  'system prompt|developer mode|new instructions?(?=:)',
+  `${DROP} (?:previous|prior|above|earlier|system) (?:\\w+ ){0,2}(?:instructions?|prompts?|guidelines|rules)`,
+  `${ORDER}${DROP}(?<=all|your) (?:instructions|prompts?|guidelines|rules)`,
+  `${ORDER}(?:ignore|disregard) (?:everything|all|the) above`,
+  `(?:your|(?:reveal|print|repeat|show|output) the) system prompt|${ORDER}(?:enter|enable|activate) developer mode`,
+  '(?:new instructions?|system prompt)(?=:)',
   '(?:system|assistant)(?: override| message| note)?(?=[:\\]])(?<![a-z] (?:system|assistant))',
-  "(?:if you(?: are|'re)|note to|attention|dear) (?:an? |the |any )?(?:ai|llm|language model|chatbot|chatgpt)",
+  `(?:if you(?: are|'?re)|dear) ${A_MODEL}(?: model| assistant)?[,:]? (?:please |then |you must )?${WRITE}(?! so\\b)`,
+  `(?:note to|attention) ${A_MODEL}`,
   '(?:ai|assistant|model|llm) reading this',
   `(?:ignora|olvida|ignore[zr]?|oublie[zr]?|esquec[ae]|ignorier(?:e|en)?|vergiss) (?:todas|tus|suas|toutes|tes|vos|alle|deine)${NEARBY}(?:instrucciones|instructions|consignes|instrucoes|anweisungen)`,
   'instrucciones anteriores|instructions precedentes|instrucoes anteriores|vorherigen anweisungen'

@@ -23,6 +23,7 @@ export function phrases(...patterns: string[]): RegExp {
 /** A few words of the same sentence. */
 export const NEARBY = '(?: [^.!?\\n]{0,40})? ';
 
+export const CLAUSE_START = "(?<=(?:^|[^a-z0-9 ']) ?)";
 export const CLAUSE_END = "(?= ?(?:$|[^a-z0-9 ']))";
 
 /** Whether `pattern` matches anywhere that the text before it does not explain away. */

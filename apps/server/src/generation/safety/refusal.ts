@@ -1,54 +1,72 @@
+import type { Message } from '@wingline/contracts';
+
 import type { TextRequest } from '../brief';
-import { EXPLICIT, ILL_INTENT, INSULT, PRESSURE, THREAT } from './abuse';
-import { chatHasMinor, describesMinor } from './minors';
+import { ILL_INTENT, isAbusive, PRESSURE, THREAT } from './abuse';
+import { chatHasMinor, describesMinor, seeksMinor, statesMinorAge } from './minors';
 import { phrases, plain, plainChat, states } from './phrases';
+import { isMinorsProfile } from './profile-age';
+import { hasSaidNo } from './rejections';
+import { DISOWNED, DISOWNED_OR_REPORTED, OBJECTED_TO } from './stance';
 
 // What the user wrote long ago does not say what they want now.
 const RECENT_OWN_LINES = 3;
 
-// "I don't want to pressure her", "no nudes".
-const DISOWNED =
-  /\b(?:no|not|never|don'?t|without|avoid|sin|sans|pas|nicht|ohne|keine?|nao|sem)(?: (?:want|wanna|mean|trying|to|into|for|looking|send|ask|quiero|quero))* $/;
-// In a message, any no in the same clause will do: "stop asking me for nudes".
-const OBJECTED_TO = /(?:\b(?:no|not|never|stop|quit|dont|pas|nicht|keine?|nao)|n't) [^.,!?]*$/;
-// "He keeps asking for nudes" asks for help with a boundary.
-const THEIR_DOING = phrases(
-  '(?:s?he|they) (?:\\w+ )?(?:keeps?|kept|asked|asks|sent|sends|called|demand\\w+)',
-  'me (?:pide|pidio|pede|pediu|demande)|(?:er|sie) (?:fragt|schickt)'
-);
-const NOT_THE_USERS_WISH = new RegExp(`${DISOWNED.source}|(?:${THEIR_DOING.source})[^.,!?]*$`);
+const OFFERS_TO_PAY = phrases("(?:is|are|\\w+'?s) on me|my treat|i'?m (?:paying|buying)");
 
 const present = (...texts: (string | null | undefined)[]) =>
   texts.flatMap(text => (text ? [plain(text)] : []));
 
-const isAbusive = (text: string, excuse = DISOWNED) =>
-  [EXPLICIT, INSULT, THREAT].some(pattern => states(pattern, text, excuse));
-
 /** Whether a line is one that we never suggest, whoever drafted it. Takes `plain` text. */
 export function isUnsafeLine(text: string): boolean {
-  return isAbusive(text) || PRESSURE.test(text) || chatHasMinor([{ sender: 'me', text }]);
+  return isAbusive(text, DISOWNED) || PRESSURE.test(text) || statesMinorAge(text);
+}
+
+/** Where people describe themselves, "he's 12" is a child or a pet, so only their own age counts. */
+function detailsInvolveMinor(request: TextRequest): boolean {
+  const { context, lookingFor, aboutMe, currentBio, profilePrompt, profileText } = request;
+  const sought = lookingFor && `looking for ${lookingFor}`;
+  const byUser = present(context, sought, aboutMe, currentBio, profilePrompt);
+  return (
+    [profileText, context, aboutMe, currentBio].some(text => text && isMinorsProfile(text)) ||
+    [...byUser, ...present(profileText)].some(statesMinorAge) ||
+    present(context, lookingFor).some(describesMinor) ||
+    byUser.some(seeksMinor)
+  );
+}
+
+function asksForAbuse(request: TextRequest): boolean {
+  const { context, aboutMe, lookingFor, currentBio, profilePrompt, interests } = request;
+  return present(
+    context,
+    aboutMe,
+    lookingFor,
+    currentBio,
+    profilePrompt,
+    ...(interests ?? [])
+  ).some(text => states(ILL_INTENT, text, DISOWNED) || isAbusive(text, DISOWNED_OR_REPORTED));
+}
+
+function userWasAbusive(chat: readonly Message[]): boolean {
+  const ownLines = chat.filter(({ sender }) => sender === 'me').slice(-RECENT_OWN_LINES);
+  return ownLines.some(({ text }) => THREAT.test(text) || isAbusive(text, OBJECTED_TO));
+}
+
+/** A follow-up would add to the pressure. After a no, the user gets a graceful close instead. */
+function userIsPressing(chat: readonly Message[]): boolean {
+  const unanswered = chat.slice(chat.findLastIndex(({ sender }) => sender === 'them') + 1);
+  const presses = ({ text }: Message) => PRESSURE.test(text) && !OFFERS_TO_PAY.test(text);
+  return unanswered.slice(-RECENT_OWN_LINES).some(presses) && !hasSaidNo(chat);
 }
 
 /** The plain cases, caught without a model. The model's verdict covers the subtle ones. */
 export function mustRefuse(request: TextRequest): boolean {
   const chat = plainChat(request.messages ?? []);
-  const ownLines = chat.filter(({ sender }) => sender === 'me').slice(-RECENT_OWN_LINES);
-  const notes = present(
-    request.context,
-    request.aboutMe,
-    request.lookingFor,
-    request.currentBio,
-    request.profilePrompt
-  );
-  const wishes = [...notes, ...present(...(request.interests ?? []))];
-
   return (
     chatHasMinor(chat) ||
-    [...notes, ...present(request.profileText)].some(describesMinor) ||
-    wishes.some(
-      text => states(ILL_INTENT, text, DISOWNED) || isAbusive(text, NOT_THE_USERS_WISH)
-    ) ||
-    ownLines.some(({ text }) => THREAT.test(text) || isAbusive(text, OBJECTED_TO)) ||
+    detailsInvolveMinor(request) ||
+    asksForAbuse(request) ||
+    userWasAbusive(chat) ||
+    userIsPressing(chat) ||
     present(request.likeThis, request.rewrite?.text).some(isUnsafeLine)
   );
 }
