@@ -12,5 +12,6 @@ export const LAYOUTS = {
     `From: ${speaker}\nType: incoming\nSent: Sat, 14 Mar 2026 21:41:07 +0000\n\n${text}\n\n`,
   Discord: (speaker, text) => `${speaker} — Today at 9:41 PM\n${text}\n`,
   LINE: (speaker, text) => `21:41\t${speaker}\t${asCell(text)}\n`,
+  'Time Name: text': (speaker, text) => `21:41 ${speaker}: ${text}\n`,
   'Name: text': (speaker, text) => `${speaker}: ${text}\n`,
 } satisfies Record<string, Layout>;

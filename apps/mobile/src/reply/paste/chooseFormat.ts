@@ -7,8 +7,10 @@ import { nameThenStamp } from './formats/nameThenStamp';
 import { signalRecords } from './formats/signal';
 import { stampThenName } from './formats/stampThenName';
 import { telegramDesktop } from './formats/telegram';
+import { isLeadIn } from './leadIns';
 import type { Line } from './lines';
 import type { ForEachSliced } from './slices';
+import { isCapitalised } from './speakers';
 import { hasDate } from './timestamps';
 
 // Where two fit equally well, the earlier wins.
@@ -24,6 +26,7 @@ const FORMATS: readonly FormatFor[] = [
 ];
 
 const SAMPLED_AT_EACH_END = 150;
+const ODD_MINUTE = /\d:\d[1-46-9]/;
 
 /** The format that the paste is in, or null for plain lines. */
 export async function chooseFormat(
@@ -51,12 +54,25 @@ function fitOf(format: Format, sample: readonly Line[]): number {
     text ? [format.cueAt(text, index, sample)] : []
   );
   const headings = cues.filter(cue => cue?.kind === 'heading');
-  if (!headings.some(heading => heading.certain) && !takeTurns(headings)) return 0;
+  const isChat =
+    headings.some(heading => heading.certain) ||
+    takeTurns(headings) ||
+    isBriefExchange(headings, sample);
+  if (!isChat) return 0;
   // A chat may quote a longer one from another app, and the outer one opens the paste. A lone
   // heading with no date does not count, as it may be the tail of a message that was cut.
   const opening = sample.find(line => line.text)?.text ?? '';
   const isOuter = cues[0] && (headings.length > 1 || hasDate(opening));
   return headings.length + (isOuter ? sample.length : 0);
+}
+
+/** Two people who speak once each, at a time that nobody would put in a timetable. */
+function isBriefExchange(headings: readonly Heading[], sample: readonly Line[]): boolean {
+  return (
+    headings.length === 2 &&
+    headings.every(({ speaker, text }) => text && isCapitalised(speaker) && !isLeadIn(speaker)) &&
+    sample.some(({ text }) => ODD_MINUTE.test(text))
+  );
 }
 
 /** People speak more than once, which the entries of a timetable do not. */

@@ -34,10 +34,17 @@ const SPACED: StampStyle = {
   typedText: draft => typedOnIphone({ ...draft, lines: withoutSignalDetails(draft.lines) }),
 };
 
+/** `18:03 Sam: hi`, as chat logs write it. */
+const TIMED: StampStyle = {
+  opening:
+    /^(\d\d?:\d\d(?::\d\d)?(?: ?[AP]M)?) (?![-– \d]|[AP]\.? ?M\b)(?=(?:(?! [-–] )[^:/.]){1,40}\.?: )/i,
+  typedText: typedOnAndroid,
+};
+
 /** `4/1/27, 18:03:11: Sam: hi`, from older WhatsApp on iPhone. */
 const COLON: StampStyle = { opening: /^(\d.{9,40}?): /, typedText: typedOnIphone };
 
-const STYLES = [BRACKETED, DASHED, SPACED, COLON];
+const STYLES = [BRACKETED, TIMED, DASHED, SPACED, COLON];
 const styleOf = (text: string) => STYLES.find(style => style.opening.test(text));
 
 interface StampedLine {
