@@ -86,6 +86,21 @@ for (const [look, options] of Object.entries(LOOKS)) {
       await inspect(page)('welcome');
     });
 
+    test('storage that will not open at first', async ({ freshApp, page }) => {
+      await page.addInitScript(() => {
+        const { get } = IDBObjectStore.prototype;
+        IDBObjectStore.prototype.get = () => {
+          IDBObjectStore.prototype.get = get;
+          throw new Error('unreadable');
+        };
+      });
+      await page.goto(freshApp.url);
+      await expect(freshApp.text("Couldn't open your history")).toBeVisible();
+      await inspect(page)('trouble');
+      await freshApp.tap('Try again');
+      await expect(freshApp.button('Accept')).toBeVisible();
+    });
+
     for (const [name, tour] of Object.entries(TOURS)) {
       test(name, async ({ app, page }) => {
         test.slow();

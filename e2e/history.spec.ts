@@ -45,7 +45,15 @@ test('a long history is grouped by day and drawn only in part', async ({ app }) 
   await expect(app.sessions.first()).toHaveAccessibleName(/^0 days/);
   await expect(app.heading('Today')).toBeVisible();
   await expect(app.heading('Yesterday')).toBeVisible();
+  await app.sessions.first().hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 900);
+    await expect(app.button(/^60 days/)).toBeAttached({ timeout: 300 });
+  }).toPass({ intervals: [0] });
   expect(await app.sessions.count()).toBeLessThan(50);
+
+  await app.search.fill('1');
+  await expect(app.button(/^1 days/)).toBeInViewport();
 });
 
 test('a starred line is copied from the list', async ({ app }) => {

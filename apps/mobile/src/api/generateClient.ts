@@ -61,6 +61,7 @@ export function createGenerateClient(baseURL: string): GenerateClient {
     const stop = () => call.abort();
     const timer = setTimeout(stop, LIMITS.clientTimeoutMs);
     signal.addEventListener('abort', stop);
+    if (signal.aborted) stop();
 
     const { status, data } = await http
       .post<string>('/generate', request, {

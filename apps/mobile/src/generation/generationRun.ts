@@ -44,10 +44,13 @@ export function createGenerationRun(services: Services, { input, screenshots }: 
   let goal: BatchOptions['goal'];
 
   async function send(fields: Partial<GenerationRequest>, onLines?: OnLines) {
+    call = new AbortController();
+    // Just after launch, a match's older sessions may not have been read yet.
+    if (input.continuesChat && store.state.getState().history !== 'loaded')
+      await store.loadHistory();
     const { session } = keeper.state.getState();
     const stored = store.state.getState();
     const base = session ? buildRequest(stored, session) : buildRequest(stored, input, screenshots);
-    call = new AbortController();
     const response = await services.generate(
       { ...base, goal, ...fields },
       { signal: call.signal, onLines }

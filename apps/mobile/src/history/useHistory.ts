@@ -35,5 +35,5 @@ export function useHistory() {
     () => filterSessions(sessions, matches, applied),
     [sessions, matches, applied]
   );
-  return { filter, narrow, found, shelf: applied.shelf, isEmpty: sessions.length === 0 };
+  return { filter, narrow, found, applied, isEmpty: sessions.length === 0 };
 }

@@ -37,7 +37,7 @@ function NothingToShow({ isEmpty, onClear }: { isEmpty: boolean; onClear: () => 
 
 export function HistoryScreen() {
   const navigation = useAppNavigation();
-  const { filter, narrow, found, shelf, isEmpty } = useHistory();
+  const { filter, narrow, found, applied, isEmpty } = useHistory();
   const [filtering, setFiltering] = useState(false);
   const narrowed = Boolean(filter.tone ?? filter.matchId);
 
@@ -96,7 +96,7 @@ export function HistoryScreen() {
         <StorageNotices />
       </View>
       {found.length > 0 ? (
-        <HistoryList sessions={found} showsFavourites={shelf === 'favourites'} />
+        <HistoryList sessions={found} filter={applied} />
       ) : (
         <NothingToShow isEmpty={isEmpty} onClear={() => narrow(NO_FILTER)} />
       )}

@@ -2,6 +2,8 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { sessionKey } from '../../src/storage/keys';
+import { buildSession } from '../support/builders';
 import { disk, folders, onAndroid } from './fakes/disk';
 import { decodeImage, imageFile } from './fakes/images';
 import { security } from './fakes/keychain';
@@ -138,4 +140,16 @@ describe('with the app lock on', () => {
     await press('Unlock');
     expect(await screen.findByText('Reply to a chat')).toBeVisible();
   });
+});
+
+test('a screen reader deletes a session without swiping', async () => {
+  const session = buildSession();
+  await createAsyncStorage('wingline').setItem(sessionKey(session.id), JSON.stringify(session));
+  await openHome();
+  await press('See all');
+
+  const row = await screen.findByRole('button', { name: /^any plans for Saturday/ });
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await press('Delete');
+  expect(await screen.findByText(/^Nothing saved yet/)).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import { radius, size, space, Text, usePaints } from '@wingline/design';
 import { isSameDay } from 'date-fns/isSameDay';
-import { memo, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
-import { dayLabel } from '../../history';
+import { dayLabel, type HistoryFilter } from '../../history';
 import { useServices } from '../../state';
 import type { Session } from '../../storage';
 import { HistoryItem } from './HistoryItem';
@@ -13,17 +13,20 @@ const keyByPlace = (_: Session, index: number) => String(index);
 
 interface HistoryListProps {
   sessions: readonly Session[];
-  showsFavourites: boolean;
+  /** The filter that found them. */
+  filter: HistoryFilter;
 }
 
-export const HistoryList = memo(function HistoryList({
-  sessions,
-  showsFavourites,
-}: HistoryListProps) {
+export const HistoryList = memo(function HistoryList({ sessions, filter }: HistoryListProps) {
   const { now } = useServices();
   const { edge } = usePaints();
   // Rows beyond the screen would slow every search, so they wait for the first scroll.
   const [scrolled, setScrolled] = useState(false);
+  const list = useRef<FlatList<Session>>(null);
+  const offset = useRef(0);
+  useEffect(() => {
+    if (offset.current > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
 
   function renderItem({ item, index }: ListRenderItemInfo<Session>) {
     const [opensDay, closesDay] = [sessions[index - 1], sessions[index + 1]].map(
@@ -37,7 +40,7 @@ export const HistoryList = memo(function HistoryList({
           </Text>
         )}
         <View style={[styles.item, opensDay && styles.top, closesDay && styles.bottom, edge.line]}>
-          <HistoryItem session={item} showsFavourites={showsFavourites} />
+          <HistoryItem session={item} showsFavourites={filter.shelf === 'favourites'} />
         </View>
       </>
     );
@@ -45,13 +48,17 @@ export const HistoryList = memo(function HistoryList({
 
   return (
     <FlatList
+      ref={list}
       data={sessions}
       renderItem={renderItem}
       keyExtractor={keyByPlace}
       initialNumToRender={8}
       maxToRenderPerBatch={4}
       windowSize={scrolled ? 5 : 1}
-      onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > 0)}
+      onScroll={event => {
+        offset.current = event.nativeEvent.contentOffset.y;
+        setScrolled(offset.current > 0);
+      }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
