@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
-import { useSessionsOnScreen, useStored } from '../state';
+import { useStored } from '../state';
 import type { Session } from '../storage';
 import { filterSessions, NO_FILTER, searchableText, type HistoryFilter } from './search';
 
@@ -22,8 +22,7 @@ function useSearchWarmUp(sessions: readonly Session[]) {
   }, [sessions]);
 }
 
-export function useHistory() {
-  const sessions = useSessionsOnScreen();
+export function useHistory(sessions: readonly Session[]) {
   const matches = useStored(state => state.matches);
   const [filter, setFilter] = useState(NO_FILTER);
   const narrow = (change: Partial<HistoryFilter>) => setFilter(last => ({ ...last, ...change }));

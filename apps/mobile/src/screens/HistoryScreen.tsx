@@ -18,6 +18,7 @@ import { HistoryList } from '../components/history/HistoryList';
 import { StorageNotices } from '../components/history/StorageNotices';
 import { NO_FILTER, shelfLabel, SHELVES, useHistory } from '../history';
 import { useAppNavigation } from '../navigation/routes';
+import { useSessionsOnScreen } from '../navigation/useSessionsOnScreen';
 import { useStored } from '../state';
 
 function NothingToShow({ isEmpty, onClear }: { isEmpty: boolean; onClear: () => void }) {
@@ -37,7 +38,7 @@ function NothingToShow({ isEmpty, onClear }: { isEmpty: boolean; onClear: () => 
 
 export function HistoryScreen() {
   const navigation = useAppNavigation();
-  const { filter, narrow, found, applied, isEmpty } = useHistory();
+  const { filter, narrow, found, applied, isEmpty } = useHistory(useSessionsOnScreen());
   const [filtering, setFiltering] = useState(false);
   const narrowed = Boolean(filter.tone ?? filter.matchId);
 

@@ -7,7 +7,7 @@ import { TabScreen } from '../components/frame/Screen';
 import { SessionGroup } from '../components/history/SessionGroup';
 import { HomeCards } from '../components/HomeCards';
 import { useAppNavigation } from '../navigation/routes';
-import { useSessionsOnScreen } from '../state';
+import { useSessionsOnScreen } from '../navigation/useSessionsOnScreen';
 import { RECENT_SESSIONS } from '../storage';
 
 export function HomeScreen() {

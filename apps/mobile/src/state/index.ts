@@ -1,4 +1,3 @@
 export type { Toast } from './feedback';
 export * from './services';
 export * from './servicesContext';
-export * from './useSessionsOnScreen';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { useServices } from '../state';
 import type { Session } from '../storage';
-import { useServices } from './servicesContext';
 
 /** Every session. A hidden screen keeps its last list, so a save elsewhere doesn't redraw it. */
 export function useSessionsOnScreen(limit?: number): readonly Session[] {
