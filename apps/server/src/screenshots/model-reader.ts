@@ -8,8 +8,7 @@ export function createModelReader(): ScreenshotReader {
       const images: Buffer[] = [];
       // One at a time, since a decoded image is far larger than its upload.
       for (const [index, upload] of uploads.entries()) {
-        signal.throwIfAborted();
-        images.push(await toCleanJpeg(upload, index));
+        images.push(await toCleanJpeg(upload, index, signal));
       }
       return { found: 'images', images };
     },

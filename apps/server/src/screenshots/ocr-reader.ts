@@ -53,7 +53,7 @@ export function createOcrReader(pool: ScanPool): ScreenshotReader {
 
   async function scan(image: Buffer, index: number, signal: AbortSignal): Promise<Page> {
     signal.throwIfAborted();
-    const pixels = await toPixels(image, index);
+    const pixels = await toPixels(image, index, signal);
     return pool.run(pixels, { signal }).catch(() => {
       signal.throwIfAborted();
       throw new ServiceError('unavailable', 'The screenshot could not be read. Try again.', {

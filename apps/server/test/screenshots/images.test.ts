@@ -1,6 +1,6 @@
 import { LIMITS } from '@wingline/contracts';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { createScreenshotReader, decodeImages } from '../../src/screenshots';
 
@@ -39,6 +39,11 @@ describe('decodeImages', () => {
     ],
     ['too many bytes', () => Buffer.alloc(LIMITS.imageBytes + 1).toString('base64'), 'too_large'],
     ['too many pixels', () => base64Of(blank(4200, 4200).png()), 'too_large'],
+    [
+      'too many pixels for 16-bit colour',
+      () => base64Of(blank(3400, 3400).toColourspace('rgb16').png()),
+      'too_large',
+    ],
   ])('refuses %s and names the field', async (_, upload, code) => {
     await expect(decodeImages([await upload()])).rejects.toMatchObject({
       code,
@@ -68,6 +73,22 @@ describe('the model reader', () => {
     const metadata = await sharp(images[0]).metadata();
     expect(metadata).toMatchObject({ format: 'jpeg', width: 500, height: 1280 });
     expect(metadata.exif).toBeUndefined();
+  });
+
+  it('decodes large images one at a time across requests, while small ones go ahead', async () => {
+    const large = await blank(3000, 3000).png({ progressive: true }).toBuffer();
+    const small = await blank().png().toBuffer();
+    const waiting = new AbortController();
+    const first = reader.read([large], 'chat', signal);
+    await vi.waitUntil(() => sharp.counters().process > 0, { interval: 1 });
+    const second = reader.read([large], 'chat', waiting.signal);
+
+    await reader.read([small], 'chat', signal);
+    expect(sharp.counters().process).toBe(1);
+
+    waiting.abort();
+    await expect(second).rejects.toMatchObject({ name: 'AbortError' });
+    expect(await first).toMatchObject({ found: 'images' });
   });
 
   it('does not enlarge a small image', async () => {
