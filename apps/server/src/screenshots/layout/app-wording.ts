@@ -27,6 +27,10 @@ const PATTERNS = {
   stamp: new RegExp(`${MOMENT}|${RECEIPT}|^pm$`),
   stampParts: new RegExp(String.raw`\b(?:${MOMENT}|${RECEIPT}|at|on|via|[ap]m)(?![a-z])`, 'g'),
   clock: new RegExp(CLOCK),
+  blurredClock: /^[0-2]?\d[0-5]\d(?: ?\D{1,3})?$/,
+  reaction: /^(?:\S{1,2} ?)?\d{1,2}$/,
+  fileName: /^(?:\S{1,2} )?[^\s/]+\.(?:pdf|zip|docx?|xlsx?|pptx?|txt|jpe?g|png|mp[34])$/,
+  sendButton: /^send$/,
   composerHint: new RegExp(
     String.raw`^(?:\S{1,2} ){0,2}\W*` +
       anyOf(
@@ -42,6 +46,12 @@ const PATTERNS = {
 
 export const hasClock = (text: string) => PATTERNS.clock.test(foldText(text));
 export const isComposerHint = (text: string) => PATTERNS.composerHint.test(foldText(text));
+export const isSendLabel = (text: string) => PATTERNS.sendButton.test(foldText(text));
+export const isFileName = (text: string) => PATTERNS.fileName.test(foldText(text));
+/** A time whose colon was too small to read, with any ticks after it. */
+export const couldBeClock = (text: string) => PATTERNS.blurredClock.test(text);
+/** A count, after whatever its emoji was read as. */
+export const couldBeReaction = (text: string) => PATTERNS.reaction.test(text);
 export const isNotice = (text: string) => PATTERNS.notice.test(foldText(text));
 
 const LONGEST_NAME_WORDS = 3;

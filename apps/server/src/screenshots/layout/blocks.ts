@@ -26,12 +26,14 @@ const BLANK_LINE_GAP = 2.4;
 const LINE_GAP = 0.85;
 const TIGHT_LINE_GAP = 0.65;
 const WORD_GAP = 2.5;
+const SAME_WALL = 0.2;
 const MOST_PADDING = { across: 2.2, down: 2.6 };
 /** Shares of the screen's width. */
 const SCREEN_EDGE = 0.006;
 const WIDEST_BUBBLE = 0.93;
 const SAME_SIZE = 0.8;
 const SAME_SURFACE_COLOUR = 45;
+const SAME_FILL = 4;
 
 function cluster(runs: Run[], belongTogether: (a: Run, b: Run) => boolean): Run[][] {
   let groups: Run[][] = [];
@@ -45,11 +47,18 @@ function cluster(runs: Run[], belongTogether: (a: Run, b: Run) => boolean): Run[
 const sees = (from: Run, other: Run) =>
   gapAcross(from.surface, other) < 0 && -gapDown(from.surface, other) > heightOf(other) / 2;
 
+const shareWalls = (a: Run, b: Run) =>
+  colourDistance(a.ground, b.ground) < SAME_FILL &&
+  Math.abs(a.surface.left - b.surface.left) < a.size * SAME_WALL &&
+  Math.abs(a.surface.right - b.surface.right) < a.size * SAME_WALL;
+
 function onOneSurface(a: Run, b: Run): boolean {
   if (colourDistance(a.ground, b.ground) > SAME_SURFACE_COLOUR) return false;
   const gap = gapDown(a, b) / Math.max(a.size, b.size);
-  // Lines this close are in one bubble even if a gloss or noise stopped the rays of one of them.
-  const isNextLine = gap < TIGHT_LINE_GAP && Math.abs(a.left - b.left) < a.size;
+  const isFlush = Math.abs(a.left - b.left) < a.size;
+  // Lines this close are in one bubble even if a gloss or noise stopped the rays between them.
+  if (isFlush && gap < LINE_GAP && shareWalls(a, b)) return true;
+  const isNextLine = isFlush && gap < TIGHT_LINE_GAP;
   return isNextLine ? sees(a, b) || sees(b, a) : gap < BLANK_LINE_GAP && sees(a, b) && sees(b, a);
 }
 

@@ -4,7 +4,7 @@ import { intoRows } from '../geometry';
 import { textOf, type Page } from '../page';
 
 import { joinPages, type Row } from './join-pages';
-import { readNamedChat } from './named-chat';
+import { readNamedChat, withNamedSenders } from './named-chat';
 import { findParagraphs } from './profile';
 import { readSidedChat, type Turn } from './sided-chat';
 import { place } from './sides';
@@ -25,7 +25,9 @@ export function readChat(pages: Page[]): Message[] {
   const peers = threads.flatMap(({ speech }) => speech);
   const turns = threads.map(({ thread, speech }) => {
     const named = readNamedChat(thread);
-    return named.length > 0 ? named : readSidedChat(thread, speech, peers);
+    return named.length > 0
+      ? named
+      : withNamedSenders(readSidedChat(thread, speech, peers), thread);
   });
   return fitChat(joinPages(turns.map(toRows))).messages;
 }

@@ -4,6 +4,7 @@ import { enclose, gapDown, intoRows, widthOf } from '../geometry';
 import { textOf } from '../page';
 import { median, perCharacter } from '../statistics';
 import { beforeMoment, couldBeName, isStamp } from './app-wording';
+import type { Block } from './blocks';
 import type { Run } from './runs';
 import type { Turn } from './sided-chat';
 import { bodySize, isLegible, SIZE } from './small-print';
@@ -60,6 +61,25 @@ function ownName(people: string[], titles: string[]): string | undefined {
   );
 }
 
+const titlesOf = (header: Block[]) =>
+  header.flatMap(block => block.runs).map(run => asName(run.text));
+
+/** Where every bubble is on the left, the names above them say which are the user's. */
+export function withNamedSenders(turns: Turn[], { blocks, header }: Thread): Turn[] {
+  if (turns.some(turn => turn.sender === 'me')) return turns;
+  const body = bodySize(blocks);
+  const bare = blocks.filter(block => !block.isBubble).flatMap(block => block.runs);
+  const labels = intoRows(bare).flatMap(row => {
+    const name = timedName(row, body);
+    return name ? [{ name, top: enclose(row).top }] : [];
+  });
+  const own = ownName([...new Set(labels.map(label => label.name))], titlesOf(header));
+  return turns.map(turn => {
+    const speaker = labels.findLast(label => label.top < enclose(turn.runs).top)?.name;
+    return own && speaker === own ? { ...turn, sender: 'me' } : turn;
+  });
+}
+
 /** Reads the layout with no bubbles, where every message is on the left under its sender's name. */
 export function readNamedChat({ blocks, header, hasComposer, page }: Thread): Turn[] {
   const bare = blocks.filter(block => !block.isBubble);
@@ -70,7 +90,7 @@ export function readNamedChat({ blocks, header, hasComposer, page }: Thread): Tu
     body
   );
 
-  const titles = header.flatMap(block => block.runs).map(run => asName(run.text));
+  const titles = titlesOf(header);
   const timed = rows.map(row => timedName(row, body));
   const known = [...timed, ...titles, 'me'].filter(Boolean);
   const speakers = rows.map(

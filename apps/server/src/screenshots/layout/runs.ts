@@ -1,7 +1,7 @@
 import { enclose } from '../geometry';
 import { confidenceOf, countLetters, textOf, type Line, type Word } from '../page';
-import { median, perCharacter } from '../statistics';
-import { isStamp } from './app-wording';
+import { median, perCharacter, ratio } from '../statistics';
+import { couldBeClock, isStamp } from './app-wording';
 import { mendLookAlikes } from './spelling';
 
 /** A line, or the part of one that is set in one style. */
@@ -14,6 +14,9 @@ export interface Run extends Line {
 
 /** Icons and emoji read as a character or two, with less confidence than this. */
 const SCRAP = { longest: 2, confidence: 0.6 };
+/** Ratios between a short word and the rest of its line. */
+const SAME_STYLE = 0.85;
+const TALLEST_LETTER = 1.3;
 const SURE_SYMBOL = 0.9;
 const LONGEST_STAMP_WORDS = 4;
 /** Shares of the size and contrast of the text before it. */
@@ -33,12 +36,24 @@ function toRun(line: Line, words: Word[]): Run {
 }
 
 const STRAY_SYMBOLS = /^[€@*®©™°§¢¥«»~^_=<>{}\\]+$/;
-const isScrap = ({ text, confidence }: Word) =>
-  text.length <= SCRAP.longest && confidence < SCRAP.confidence && !/^[|Iia?!]$/.test(text);
+const PLAIN_STROKE = /^[|Iia?!]$/;
+const TWO_LETTERS = /^\p{L}\p{Ll}$/u;
+
+/** Confidence says little about so short a word, so its likeness to the longer ones comes first. */
+function isScrap({ text, confidence, size, contrast }: Word, prose: Run): boolean {
+  if (text.length > SCRAP.longest) return false;
+  if (prose.words.length > 0) {
+    if (text.length === 1 && text !== 'a' && size > prose.size * TALLEST_LETTER) return true;
+    const likeness = Math.min(ratio(size, prose.size), ratio(contrast, prose.contrast));
+    if (TWO_LETTERS.test(text) && likeness > SAME_STYLE) return false;
+  }
+  return confidence < SCRAP.confidence && !PLAIN_STROKE.test(text);
+}
 
 function isTrailingStamp(tail: Run, head: Run): boolean {
   const [size, contrast] = [tail.size / head.size, tail.contrast / head.contrast];
   if (isStamp(tail.text)) return size < STAMP.size || contrast < STAMP.contrast;
+  if (couldBeClock(tail.text)) return size < UNREAD_STAMP.size;
   return (
     tail.text.length <= UNREAD_STAMP.longest &&
     size < UNREAD_STAMP.size &&
@@ -48,7 +63,11 @@ function isTrailingStamp(tail: Run, head: Run): boolean {
 
 /** Trims what icons left at either end, and parts a line from a time set small at its end. */
 export function runsOf(line: Line): Run[] {
-  const isText = (word: Word) => !isScrap(word);
+  const prose = toRun(
+    line,
+    line.words.filter(word => word.text.length > SCRAP.longest)
+  );
+  const isText = (word: Word) => !isScrap(word, prose);
   const words = line.words
     .slice(line.words.findIndex(isText), line.words.findLastIndex(isText) + 1)
     .filter(word => !STRAY_SYMBOLS.test(word.text) || word.confidence > SURE_SYMBOL);

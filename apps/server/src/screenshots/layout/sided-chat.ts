@@ -64,7 +64,8 @@ function isConversation(turns: SidedBlock[], speech: Placed[], thread: Thread): 
   const holdMostText = (blocks: Block[]) =>
     textOf(blocks).length >= textOf(speech).length * LEAST_SHARE_IN_MESSAGES;
   if (clearReplies >= FEWEST_BARE_REPLIES) return holdMostText(turns);
-  if (countReplies(bubbles.filter(bubble => !isCentred(bubble))) > 0) return holdMostText(bubbles);
+  const sided = bubbles.filter(bubble => !isCentred(bubble) || bubble.avatarSide === bubble.sender);
+  if (countReplies(sided) > 0) return holdMostText(bubbles);
   // With one side alone, cards as wide as the screen prove nothing.
   const narrow = bubbles.filter(bubble => !isCentred(bubble) && !spansScreen(bubble));
   const hasStamp = thread.blocks.some(block => block.runs.some(run => isStamp(run.text)));

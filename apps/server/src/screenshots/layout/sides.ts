@@ -1,6 +1,6 @@
 import type { Sender } from '@wingline/contracts';
 
-import { gapAcross, gapDown, heightOf, widthOf } from '../geometry';
+import { enclose, gapAcross, gapDown, heightOf, widthOf, type Box } from '../geometry';
 import { colourDistance, type Page } from '../page';
 import type { Block } from './blocks';
 
@@ -19,14 +19,17 @@ const CARD_MARGIN = 0.12;
 const ALIGNED = 0.02;
 const SMALLEST_AVATAR = 0.07;
 const ALIKE_COLOURS = 12;
+/** In font sizes. */
+const SAME_COLUMN = 0.15;
+
+const touches = (a: Box, b: Box) => gapAcross(a, b) <= 0 && gapDown(a, b) <= 0;
 
 export function place(block: Block, { width, icons }: Page): Placed {
-  const avatar = icons.find(
-    icon =>
-      Math.min(widthOf(icon), heightOf(icon)) > width * SMALLEST_AVATAR &&
-      gapDown(icon, block) < 0 &&
-      gapAcross(icon, block) > 0
-  );
+  const beside = icons.filter(icon => gapDown(icon, block) < 0 && gapAcross(icon, block) > 0);
+  // A photo often falls into several shapes.
+  const avatar = beside
+    .map(icon => enclose(beside.filter(other => touches(icon, other))))
+    .find(picture => Math.min(widthOf(picture), heightOf(picture)) > width * SMALLEST_AVATAR);
   return {
     ...block,
     margins: { them: block.left / width, me: 1 - block.right / width },
@@ -61,12 +64,23 @@ function pull(block: Placed, peers: Placed[], side: Sender): number {
   return Math.max(0, ...onSide.map(peer => likeness(block, peer, side)));
 }
 
+/** A short text in a wide bubble that was not found starts where the longer ones do. */
+function sideOfColumn(block: Placed, peers: Placed[]): Sender | undefined {
+  const longer = peers.find(
+    peer =>
+      leansClearly(peer) &&
+      Math.abs(enclose(peer.runs).left - block.left) < block.size * SAME_COLUMN &&
+      colourDistance(peer.ground, block.ground) < ALIKE_COLOURS
+  );
+  return longer && !block.isBubble ? nearerSide(longer) : undefined;
+}
+
 /**
  * A short message shows its side by where it sits. A wide one takes the side of the short ones
  * whose colour and edge it shares. Text in the middle that is like neither has no sender.
  */
 export function senderOf(block: Placed, peers: Placed[]): Sender | undefined {
-  if (!isAtSide(block)) return undefined;
+  if (!isAtSide(block)) return sideOfColumn(block, peers);
   if (leansClearly(block)) return nearerSide(block);
   const [toMe, toThem] = [pull(block, peers, 'me'), pull(block, peers, 'them')];
   const likelier = toMe === toThem ? undefined : toMe > toThem ? 'me' : 'them';

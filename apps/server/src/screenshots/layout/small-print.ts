@@ -1,7 +1,7 @@
 import { enclose, gapAcross, intoRows, sharesRow, widthOf } from '../geometry';
 import { confidenceOf, textOf } from '../page';
 import { ratio } from '../statistics';
-import { couldBeName, isNotice, isStamp } from './app-wording';
+import { couldBeClock, couldBeName, isNotice, isStamp } from './app-wording';
 import { usualSize, type Block } from './blocks';
 import type { Run } from './runs';
 
@@ -59,7 +59,7 @@ function isSmallPrint(run: Run, block: Block, body: number): boolean {
   const isFaint = block.runs.some(other => run.contrast < other.contrast * FAINT);
   if (isStamp(run.text)) return !block.isBubble || isSmall || isFaint || standsApart(run, block);
   return (
-    (isSmall && isFaint) ||
+    (isSmall && (isFaint || couldBeClock(run.text))) ||
     (!isLegible([run]) && (isSmall || isFaint || run.text.length <= LONGEST_SCRAP))
   );
 }
@@ -82,16 +82,23 @@ function findName(runs: Run[], others: Block[]): Run | undefined {
   return (isStyledApart && !/ \p{Ll}/u.test(name.text)) || (recurs && endsEarly) ? name : undefined;
 }
 
-/** Leaves out the sender's name, the time and the receipt. */
-export function withoutSmallPrint(block: Block, body: number, others: Block[]): Block {
-  const large = block.runs.filter(run => !isSmallPrint(run, block, body));
-  const name = findName(large, others);
-  const runs = large.filter(run => run !== name);
-  return {
-    ...block,
-    ...(block.isBubble ? {} : enclose(runs)),
-    runs,
-    text: textOf(runs),
-    size: usualSize(runs),
-  };
+/** Leaves out the senders' names, the times and the receipts. */
+export function withoutSmallPrint(blocks: Block[], body: number, onPage: Block[]): Block[] {
+  const parts = blocks.map(block => {
+    const large = block.runs.filter(run => !isSmallPrint(run, block, body));
+    const others = onPage.filter(other => other !== block);
+    return { block, large, name: findName(large, others)?.text };
+  });
+  // A name known from one bubble is still a name above a photo, where no text follows it.
+  const names = new Set(parts.map(part => part.name));
+  return parts.map(({ block, large }) => {
+    const runs = large.filter((run, index) => index > 0 || !names.has(run.text));
+    return {
+      ...block,
+      ...(block.isBubble ? {} : enclose(runs)),
+      runs,
+      text: textOf(runs),
+      size: usualSize(runs),
+    };
+  });
 }

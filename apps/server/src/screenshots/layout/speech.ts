@@ -1,6 +1,6 @@
 import { enclose, gapAcross, gapDown, heightOf, sharesRow, widthOf } from '../geometry';
 import { colourDistance, confidenceOf, countLetters } from '../page';
-import { couldBeName, isNotice, isStamp } from './app-wording';
+import { couldBeName, couldBeReaction, isFileName, isNotice, isStamp } from './app-wording';
 import type { Block } from './blocks';
 import { bodySize, isLegible, SIZE, withoutSmallPrint } from './small-print';
 import { areTwins, type Thread } from './thread';
@@ -12,16 +12,32 @@ const LABEL_GAP = 1.2;
 const LABEL_INDENT = 2;
 const QUOTE_GAP = 0.3;
 const QUOTE_INSET = { least: 0.12, most: 1.5 };
+const REACTION_GAP = 0.4;
 const MOST_SPARE_HEIGHT = 4.5;
 /** `column` is a share of the screen's width. */
 const AVATAR = { column: 0.18, initials: 2, aspect: 1.15 };
 /** Colours further apart than this are two surfaces. */
 const PANEL_TINT = 5;
 const SHORTEST_CAPTION = 5;
+/** The size of fewer words than this is too rough to go by. */
+const FEWEST_CARD_WORDS = 4;
 
 /** Text on a plain part of a picture has far more room around it than a bubble gives. */
 const isInPicture = (block: Block) =>
   heightOf(block) - heightOf(enclose(block.runs)) > block.size * MOST_SPARE_HEIGHT;
+
+/** A notice or a shared card is shaped like a bubble, but is not set in the messages' type. */
+const isCard = ({ isBubble, runs, size, text }: Block, body: number) =>
+  isBubble &&
+  text.split(' ').length >= FEWEST_CARD_WORDS &&
+  (size > body * SIZE.most || runs.every(run => run.size < body * SIZE.smallPrint));
+
+/** A small count that hangs from a message. */
+const reactsTo = (block: Block, message: Block) =>
+  couldBeReaction(block.text) &&
+  block.size < message.size * SIZE.smallPrint &&
+  gapAcross(block, message) < 0 &&
+  gapDown(block, message) < message.size * REACTION_GAP;
 
 /** Bubbles never lie over one another, but the patches of colour behind words in a picture do. */
 const arePatches = (a: Block, b: Block) =>
@@ -78,22 +94,22 @@ export function findSpeech({ blocks, header, page }: Thread): Block[] {
         gapDown(block, other) > -body &&
         areTwins(block, other, page)
     );
-  const trimmed = blocks
-    .filter(block => !blocks.some(other => arePatches(block, other)))
-    .filter(block => hasTwin(block) || !(isNotice(block.text) || isInPicture(block)))
-    .map(block =>
-      withoutSmallPrint(
-        block,
-        body,
-        [...header, ...blocks].filter(other => other !== block)
-      )
+  const candidates = blocks
+    .filter(block => !blocks.some(other => arePatches(block, other) || reactsTo(block, other)))
+    .filter(
+      block =>
+        hasTwin(block) || !(isNotice(block.text) || isInPicture(block) || isCard(block, body))
     );
+  const trimmed = withoutSmallPrint(candidates, body, [...header, ...blocks]);
   const phrases = trimmed.flatMap(block => block.runs).filter(run => run.words.length > 1);
   if (phrases.length > 1 && confidenceOf(phrases.flatMap(run => run.words)) < LEAST_PAGE_CONFIDENCE)
     return [];
 
   const texts = trimmed.filter(
-    block => isLegible(block.runs) && (hasTwin(block) || !isAvatar(block, page.width))
+    block =>
+      isLegible(block.runs) &&
+      !isFileName(block.text) &&
+      (hasTwin(block) || !isAvatar(block, page.width))
   );
   const bubbles = texts.filter(block => block.isBubble);
   return texts.filter(

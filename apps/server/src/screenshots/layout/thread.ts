@@ -1,6 +1,6 @@
-import { enclose, gapDown, widthOf, type Box } from '../geometry';
+import { enclose, gapDown, widthOf } from '../geometry';
 import { chromaOf, colourDistance, countLetters, type Page } from '../page';
-import { couldBeName, hasClock, isComposerHint } from './app-wording';
+import { couldBeName, hasClock, isComposerHint, isSendLabel } from './app-wording';
 import { findBlocks, type Block } from './blocks';
 
 /** A page's text, sorted by where it stands between the bars. */
@@ -71,11 +71,17 @@ function findHeader(blocks: Block[], page: Page): Block[] {
 const hasSlack = (block: Block) =>
   block.right - enclose(block.runs).right > block.size * FIELD_SLACK;
 
-function isDraft(block: Block, blocks: Block[], page: Page): boolean {
+function hasSendButton(block: Block, { width, icons }: Page): boolean {
   const text = enclose(block.runs);
-  const isSendButton = (icon: Box) =>
-    icon.left > Math.max(text.right, page.width * SEND_BUTTON_FROM) && gapDown(icon, text) < 0;
-  if (text.left > page.width * FIELD_TEXT_BY || !page.icons.some(isSendButton)) return false;
+  const from = Math.max(text.right, width * SEND_BUTTON_FROM);
+  return (
+    text.left <= width * FIELD_TEXT_BY &&
+    icons.some(icon => icon.left > from && gapDown(icon, text) < 0)
+  );
+}
+
+function isDraft(block: Block, blocks: Block[], page: Page): boolean {
+  if (!hasSendButton(block, page)) return false;
   // Several words in one row are the keyboard's suggestions.
   if (!block.isBubble)
     return !blocks.some(other => other !== block && isWordy(other) && gapDown(other, block) < 0);
@@ -112,7 +118,12 @@ function findComposer(blocks: Block[], page: Page) {
     page.keyboardTop !== undefined ||
     !low.some(block => block.top > field.bottom && countLetters(block.text) > LONGEST_TOOL_LABEL);
   const { left, right } = enclose(field.runs);
-  const isCertain = field === hint && isLowest && page.width - right - left > field.size;
+  const leanLeft = page.width - right - left;
+  const isInPlace =
+    leanLeft > field.size ||
+    hasSendButton(field, page) ||
+    (isSendLabel(field.text) && -leanLeft > field.size);
+  const isCertain = field === hint && isLowest && isInPlace;
   return { top: enclose(row.flatMap(block => block.runs)).top, isCertain };
 }
 

@@ -14,6 +14,7 @@ const DARKEST_SHARE = 0.03;
 const FAINTEST_WORD = 0.4;
 /** In line heights. */
 const WORD_LENGTH = 2;
+const NARROWEST_SPACE = 0.24;
 const SOFT_EDGE_PIXELS = 2;
 const STRAY_CHROMA = 40;
 /** Shares of the line's height, apart from `margin`, which is in pixels. */
@@ -100,6 +101,19 @@ export function measureInk(ink: Ink, left: number, right: number) {
     bottom: ink.top + peaks.findLastIndex(isInked) + 1,
     contrast,
   };
+}
+
+/** Each column of the ink in turn, and those in the spaces between words twice. */
+export function withWideSpaces(ink: Ink): number[] {
+  const width = widthOf(ink);
+  const isInked = new Uint8Array(width);
+  ink.depths.forEach((depth, at) => {
+    if (depth > ink.contrast * FAINTEST_WORD) isInked[at % width] = 1;
+  });
+  return [...isInked.keys()].flatMap(x => {
+    const gap = isInked.indexOf(1, x) - isInked.lastIndexOf(1, x) - 1;
+    return gap > heightOf(ink) * NARROWEST_SPACE ? [x, x] : [x];
+  });
 }
 
 /** The contrast around each column, so that a faint link is as black as the words before it. */

@@ -7,7 +7,7 @@ import { createOCREngine } from 'tesseract-wasm';
 
 import { heightOf, widthOf } from '../geometry';
 import { confidenceOf, type Word } from '../page';
-import { localContrasts, measureInk, type Ink } from './ink';
+import { localContrasts, measureInk, withWideSpaces, type Ink } from './ink';
 
 export type Recogniser = (ink: Ink) => Word[];
 
@@ -17,11 +17,17 @@ interface Attempt {
   /** Pixels. */
   textHeight: number;
   margin: number;
+  /** How many times wider than in the image the text is drawn. Its spaces widen more. */
+  stretch: number;
 }
 
-const FITTED_LINE: Attempt = { mode: '7', textHeight: 36, margin: 10 };
+const FITTED_LINE: Attempt = { mode: '7', textHeight: 36, margin: 10, stretch: 1 };
 // Skips the search for a baseline, which goes wrong on a word or two.
-const RAW_LINE: Attempt = { mode: '13', textHeight: 32, margin: 8 };
+const RAW_LINE: Attempt = { mode: '13', textHeight: 32, margin: 8, stretch: 1 };
+// Parts narrow letters that ran together, as in "it is" or "!!".
+const WIDE_LINE: Attempt = { ...FITTED_LINE, stretch: 1.35 };
+/** One wrong word spoils a short line, and reading it again costs little. */
+const CRAMPED = { mostWords: 4, word: /\p{L}{4}/u, confidence: 0.92 };
 const FEW_WORDS = 2;
 const SURE = { ofFew: 0.8, ofMany: 0.6 };
 /** Ink fainter than this share of the text's contrast is JPEG noise. */
@@ -29,21 +35,26 @@ const NOISE_FLOOR = 0.12;
 /** In font sizes, for the usual sans-serif faces. */
 const EXTENT = { xHeight: 0.55, ascender: 0.75, descender: 0.2 };
 
-function toBlackOnWhite(ink: Ink, { textHeight, margin }: Attempt) {
-  const [columns, rows] = [widthOf(ink), heightOf(ink)];
+function toBlackOnWhite(ink: Ink, { textHeight, margin, stretch }: Attempt) {
+  const columns = stretch > 1 ? withWideSpaces(ink) : [...Array(widthOf(ink)).keys()];
+  const [stride, rows] = [widthOf(ink), heightOf(ink)];
   const scale = textHeight / rows;
-  const width = Math.ceil(columns * scale) + 2 * margin;
+  const scaleAcross = scale * stretch;
+  const width = Math.ceil(columns.length * scaleAcross) + 2 * margin;
   const height = textHeight + 2 * margin;
   const data = new Uint8ClampedArray(width * height * 4).fill(255);
-  const contrasts = localContrasts(ink);
+  const local = localContrasts(ink);
+  const contrasts = columns.map(column => local[column]);
   const depthAt = (x: number, y: number) =>
-    x < 0 || y < 0 || x >= columns || y >= rows ? 0 : (ink.depths[y * columns + x] ?? 0);
+    x < 0 || y < 0 || x >= columns.length || y >= rows
+      ? 0
+      : (ink.depths[y * stride + (columns[x] ?? 0)] ?? 0);
   const blend = (from: number, to: number, share: number) => from + (to - from) * share;
   for (let y = margin; y < height - margin; y += 1) {
     const sourceY = (y - margin + 0.5) / scale - 0.5;
     const row = Math.floor(sourceY);
     for (let x = margin; x < width - margin; x += 1) {
-      const sourceX = (x - margin + 0.5) / scale - 0.5;
+      const sourceX = (x - margin + 0.5) / scaleAcross - 0.5;
       const column = Math.floor(sourceX);
       const above = blend(depthAt(column, row), depthAt(column + 1, row), sourceX - column);
       const below = blend(depthAt(column, row + 1), depthAt(column + 1, row + 1), sourceX - column);
@@ -52,13 +63,24 @@ function toBlackOnWhite(ink: Ink, { textHeight, margin }: Attempt) {
       data[at] = data[at + 1] = data[at + 2] = (255 * (1 - darkness)) / (1 - NOISE_FLOOR);
     }
   }
-  return { data, width, height, scale };
+  const onPage = (x: number) =>
+    ink.left + (columns[Math.max(0, Math.round((x - margin) / scaleAcross))] ?? stride);
+  return { data, width, height, onPage };
 }
 
 function extentOf(text: string): number {
   const above = /^[acegmnopqrsuvwxyz.,:-]+$/.test(text) ? EXTENT.xHeight : EXTENT.ascender;
   return above + (/[gjpqyç,;()@¿¡]/.test(text) ? EXTENT.descender : 0);
 }
+
+const isUnsure = (words: Word[]) =>
+  confidenceOf(words) < (words.length > FEW_WORDS ? SURE.ofMany : SURE.ofFew);
+
+const mayBeCramped = (words: Word[]) =>
+  words.length <= CRAMPED.mostWords &&
+  words.some(word => CRAMPED.word.test(word.text) && word.confidence < CRAMPED.confidence);
+
+const surer = (a: Word[], b: Word[]) => (confidenceOf(b) > confidenceOf(a) ? b : a);
 
 /** Loads Tesseract with one language's `.traineddata` file, gzipped or not. */
 export async function createRecogniser(modelFile: string): Promise<Recogniser> {
@@ -72,15 +94,12 @@ export async function createRecogniser(modelFile: string): Promise<Recogniser> {
 
   function read(ink: Ink, attempt: Attempt): Word[] {
     const image = toBlackOnWhite(ink, attempt);
-    const onPage = (x: number) =>
-      ink.left +
-      Math.min(widthOf(ink), Math.max(0, Math.round((x - attempt.margin) / image.scale)));
     engine.loadImage(image);
     engine.setVariable('tessedit_pageseg_mode', attempt.mode);
     const found = engine.getTextBoxes('word').filter(({ text }) => text.trim());
     engine.clearImage();
     return found.map(({ text, confidence, rect }) => {
-      const [left, right] = [onPage(rect.left), onPage(rect.right)];
+      const [left, right] = [image.onPage(rect.left), image.onPage(rect.right)];
       const word = { text, confidence, left, right, ...measureInk(ink, left, right) };
       return { ...word, size: heightOf(word) / extentOf(text) };
     });
@@ -88,8 +107,7 @@ export async function createRecogniser(modelFile: string): Promise<Recogniser> {
 
   return ink => {
     const first = read(ink, FITTED_LINE);
-    if (confidenceOf(first) >= (first.length > FEW_WORDS ? SURE.ofMany : SURE.ofFew)) return first;
-    const second = read(ink, RAW_LINE);
-    return confidenceOf(second) > confidenceOf(first) ? second : first;
+    const best = isUnsure(first) ? surer(first, read(ink, RAW_LINE)) : first;
+    return mayBeCramped(best) ? surer(best, read(ink, WIDE_LINE)) : best;
   };
 }
