@@ -1,10 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { findChromium } from '../../../e2e/support/browser';
 import { LABELS_FILE } from '../labels';
 import { SETS } from './sets';
 
@@ -35,8 +35,7 @@ const visibleMessages = (page: Page) =>
 
 const fonts = (await interFace('Regular', 400)) + (await interFace('SemiBold', 600));
 const browser = await chromium.launch({
-  executablePath:
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+  executablePath: findChromium(),
   // Phones draw text without coloured fringes or hinting.
   args: ['--disable-lcd-text', '--font-render-hinting=none'],
 });
