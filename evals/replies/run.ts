@@ -13,7 +13,8 @@ const USAGE = `Usage: npm run eval -- [options] [DIALOGUES.json ...]
   --only PATTERN         cases whose ID matches
   --deadline SECONDS     in place of the server's, for a slow machine
   --show                 print every suggestion
-  --skip-baseline        run Wingline alone`;
+  --skip-baseline        run Wingline alone
+  --only-baseline        run the baseline alone`;
 
 const { values: options, positionals: files } = parseArgs({
   allowPositionals: true,
@@ -23,6 +24,7 @@ const { values: options, positionals: files } = parseArgs({
     deadline: { type: 'string' },
     show: { type: 'boolean' },
     'skip-baseline': { type: 'boolean' },
+    'only-baseline': { type: 'boolean' },
     help: { type: 'boolean' },
   },
 });
@@ -35,7 +37,9 @@ if (options.help || !sources.length) {
 const { model, name, ...configured } = configuredModel();
 const deadlineMs = Number(options.deadline) * 1000 || configured.deadlineMs;
 const reader = createScreenshotReader({ kind: 'model' });
-const sides = new Map([['Wingline', createGenerator({ model, reader, deadlineMs })]]);
+const sides = new Map<string, Generate>();
+if (!options['only-baseline'])
+  sides.set('Wingline', createGenerator({ model, reader, deadlineMs }));
 if (!options['skip-baseline']) sides.set('Baseline', createBaseline(model, deadlineMs));
 
 async function runCase(generate: Generate, evalCase: EvalCase): Promise<Result> {
