@@ -3,7 +3,7 @@ import type { Message } from '@wingline/contracts';
 export type ScreenshotSubject = 'chat' | 'profile';
 
 export type Reading =
-  /** Joined across the images and within the caps. */
+  /** Joined across the images. The caps come later, so that safety checks see all of it. */
   | { found: 'chat'; messages: Message[] }
   | { found: 'profile'; text: string }
   | { found: 'nothing' }

@@ -41,6 +41,14 @@ it.each<[string, Line[], string[]]>([
     [bubble('Not yet 1419', 40, 400, { 1419: { size: 21 } })],
     ['them: Not yet'],
   ],
+  [
+    'a full name in slightly smaller type',
+    together(
+      bubble('Ada Byron', 40, 400, { Ada: { size: 25 }, Byron: { size: 25 } }),
+      bubble('Then I will book it', 40, 434)
+    ),
+    ['them: Then I will book it'],
+  ],
   ['a number in full size', [bubble('Room 1419', 40, 400)], ['them: Room 1419']],
   [
     'an emoji read as a letter',

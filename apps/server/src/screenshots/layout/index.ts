@@ -1,4 +1,4 @@
-import { fitChat, LIMITS, takeCharacters, type Message } from '@wingline/contracts';
+import type { Message } from '@wingline/contracts';
 
 import { intoRows } from '../geometry';
 import { textOf, type Page } from '../page';
@@ -16,7 +16,7 @@ const toRows = (turns: Turn[]): Row[] =>
     intoRows(runs).map((row, index) => ({ sender, text: textOf(row), startsMessage: index === 0 }))
   );
 
-/** The chat across the pages, oldest first and within the caps. Empty when they show none. */
+/** The chat across the pages, oldest first. Empty when they show none. */
 export function readChat(pages: Page[]): Message[] {
   const threads = pages.map(findThread).map(thread => ({
     thread,
@@ -29,7 +29,7 @@ export function readChat(pages: Page[]): Message[] {
       ? named
       : withNamedSenders(readSidedChat(thread, speech, peers), thread);
   });
-  return fitChat(joinPages(turns.map(toRows))).messages;
+  return joinPages(turns.map(toRows));
 }
 
 /** A paragraph on each line. Empty when the pages hold no readable text. */
@@ -38,5 +38,5 @@ export function readProfile(pages: Page[]): string {
     toRows(findParagraphs(page).map(runs => ({ sender: 'them', runs })))
   );
   const paragraphs = joinPages(rows).map(({ text }) => text);
-  return takeCharacters(paragraphs.join('\n'), LIMITS.profileTextChars).trimEnd();
+  return paragraphs.join('\n');
 }

@@ -13,6 +13,8 @@ export const SIZE = { least: 0.72, smallPrint: 0.88, most: 1.45 };
 const FAINT = 0.8;
 const SAME_INK = 0.87;
 const SAME_SIZE = 0.85;
+const SLIGHTLY_SMALLER = 0.93;
+const CAPITALISED_WORDS = /^\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+)+$/u;
 /** Of all the text. With less, the bubbles may be only buttons or captions. */
 const LEAST_SHARE_IN_BUBBLES = 0.15;
 /** In characters. */
@@ -79,7 +81,10 @@ function findName(runs: Run[], others: Block[]): Run | undefined {
   const endsEarly =
     widthOf(name) + widthOf(next.words[0] ?? next) <
     Math.max(...[...runs, ...others.flatMap(other => other.runs)].map(widthOf)) - name.size;
-  return (isStyledApart && !/ \p{Ll}/u.test(name.text)) || (recurs && endsEarly) ? name : undefined;
+  const isFullName = CAPITALISED_WORDS.test(name.text) && name.size < next.size * SLIGHTLY_SMALLER;
+  return (isStyledApart && !/ \p{Ll}/u.test(name.text)) || ((recurs || isFullName) && endsEarly)
+    ? name
+    : undefined;
 }
 
 /** Leaves out the senders' names, the times and the receipts. */
