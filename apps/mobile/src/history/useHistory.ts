@@ -29,7 +29,10 @@ export function useHistory(sessions: readonly Session[]) {
   if (filter.matchId && !matches.some(({ id }) => id === filter.matchId)) narrow({ matchId: null });
 
   useSearchWarmUp(sessions);
-  const applied = useDeferredValue(filter);
+  // Typing is echoed first and the list follows. A chip is quicker without that detour.
+  const { shelf, tone, matchId } = filter;
+  const query = useDeferredValue(filter.query);
+  const applied = useMemo(() => ({ query, shelf, tone, matchId }), [query, shelf, tone, matchId]);
   const found = useMemo(
     () => filterSessions(sessions, matches, applied),
     [sessions, matches, applied]
