@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Message } from '@wingline/contracts';
+import { fitChat, type Message } from '@wingline/contracts';
 
 import {
   parseSettings,
@@ -32,7 +32,7 @@ export function configuredReader() {
 
   async function withOcr(images: Buffer[]): Promise<Message[]> {
     const reading = await reader.read(images, 'chat', signal);
-    return reading.found === 'chat' ? reading.messages : [];
+    return reading.found === 'chat' ? fitChat(reading.messages).messages : [];
   }
 
   function withModel() {
