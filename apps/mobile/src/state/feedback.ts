@@ -58,6 +58,8 @@ export function createFeedback() {
     const count = (step: number) =>
       state.setState(({ openSheets }) => ({ openSheets: openSheets + step }));
     count(1);
+    // A confirmation would lie over the sheet. A failure shows at the top, so it stays.
+    if (!state.getState().toast?.failed) state.setState({ toast: null });
     return () => count(-1);
   }
 
