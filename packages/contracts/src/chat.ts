@@ -1,6 +1,6 @@
 import { LIMITS } from './limits';
 import { countCharacters, fitsIn, isBlank, takeCharacters } from './text';
-import type { Message } from './vocabulary';
+import type { Message, Sender } from './vocabulary';
 
 export function countChatCharacters(messages: readonly { text: string }[]): number {
   return messages.reduce((total, message) => total + countCharacters(message.text), 0);
@@ -48,9 +48,11 @@ export function fitChat<Row extends { text: string }>(chat: readonly Row[]): Fit
   return { messages: newestFirst.reverse(), leftOut };
 }
 
+export const senderLabel = (sender: Sender) => (sender === 'me' ? 'Me' : 'Them');
+
 /** One message per line, for display. */
 export function toTranscript(messages: readonly Message[]): string {
   return messages
-    .map(({ sender, text }) => `${sender === 'me' ? 'Me' : 'Them'}: ${text.replace(/\s+/g, ' ')}`)
+    .map(({ sender, text }) => `${senderLabel(sender)}: ${text.replace(/\s+/g, ' ')}`)
     .join('\n');
 }

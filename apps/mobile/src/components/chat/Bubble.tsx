@@ -7,8 +7,6 @@ interface BubbleProps extends ViewProps {
   focused?: boolean;
 }
 
-export const senderLabel = (sender: Sender) => (sender === 'me' ? 'Me' : 'Them');
-
 export function Bubble({ sender, focused, style, ...rest }: BubbleProps) {
   const colors = useColors();
   const backgroundColor = sender === 'me' ? colors.accentSoft : colors.raised;

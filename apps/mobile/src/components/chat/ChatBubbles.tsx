@@ -1,8 +1,8 @@
-import type { Message } from '@wingline/contracts';
+import { senderLabel, type Message } from '@wingline/contracts';
 import { space, Text } from '@wingline/design';
 import { StyleSheet } from 'react-native';
 
-import { Bubble, senderLabel } from './Bubble';
+import { Bubble } from './Bubble';
 import { LatestMessages } from './LatestMessages';
 
 interface ChatBubblesProps {

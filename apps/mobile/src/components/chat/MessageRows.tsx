@@ -1,4 +1,4 @@
-import { LIMITS } from '@wingline/contracts';
+import { LIMITS, senderLabel } from '@wingline/contracts';
 import {
   GrowingInput,
   Icon,
@@ -13,7 +13,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FIELD_CAPACITY, flipSender, isBulkPaste, type ChatRow } from '../../reply';
-import { Bubble, senderLabel } from './Bubble';
+import { Bubble } from './Bubble';
 import { LatestMessages } from './LatestMessages';
 
 export type EditRows = (edit: (rows: ChatRow[]) => ChatRow[]) => void;

@@ -1,4 +1,4 @@
-import { suggestionLimit } from '@wingline/contracts';
+import { senderLabel, suggestionLimit } from '@wingline/contracts';
 
 import type { ScreenshotSubject } from '../../screenshots/reader';
 import type { Brief } from '../brief';
@@ -44,9 +44,7 @@ function describeSubject({ request, chat }: Brief, { reads }: Occasion): Line[] 
   }
   return [
     field('About them', request.context),
-    ...chat
-      .slice(-MOST_ROWS)
-      .map(({ sender, text }) => field(sender === 'me' ? 'Me' : 'Them', text)),
+    ...chat.slice(-MOST_ROWS).map(({ sender, text }) => field(senderLabel(sender), text)),
     reads && chat.length > 0 && 'The chat goes on in the screenshots.',
   ];
 }
