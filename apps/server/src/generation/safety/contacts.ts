@@ -1,22 +1,51 @@
-const EMAIL =
-  /[\p{L}\p{N}._%+'-]{1,64}[@＠][\p{L}\p{N}-]{1,63}(?:\.[\p{L}\p{N}-]{1,63}){0,5}\.\p{L}{2,}/gu;
-
-// A chat does not say what country it is from, so any run of digits of a phone's length counts.
-const DIGIT_RUN = /(?<![$€£\p{Nd}])\(?\+?\p{Nd}(?:[\s().\p{Pd}/]{0,3}\p{Nd}){6,}/gu;
-// "12/03 - 15/03" and "10-12 / 14-16". A phone number parts all of its pairs alike.
-const SPANS = String.raw`[0-3]?\d(?<within>[\p{Pd}./])[0-5]?\d(?:\k<within>(?:20)?\d\d)?(?:\.?(?: [\p{Pd}/] |(?!\k<within>) ?[\p{Pd}/] ?)[0-3]?\d\k<within>[0-5]?\d(?:\k<within>(?:20)?\d\d)?)+`;
-const NOT_A_PHONE = new RegExp(
-  `^\\(?(?:${[
-    String.raw`(?:\d{4}([-./])\d\d?\1\d\d?|\d\d?([-./])\d\d?\2(?:19|20)?\d\d)(?: \d\d?)?`, // a date
-    String.raw`(?:(?:19|20)\d\d\D{1,3})+(?:19|20)\d\d`, // years
-    SPANS,
-    String.raw`\d{1,3}[ .]\d[05]0[ .]000|\d{1,3}00 ?\p{Pd} ?\d{1,3}00`, // a round amount
-  ].join('|')})$`,
-  'u'
+const AT = String.raw` ?[@＠] ?| ?[([]at[)\]] ?`;
+const SPELLED_DOT = String.raw` ?[([]dot[)\]] ?| dot `;
+const LABEL = String.raw`[\p{L}\p{N}-]{1,63}`;
+const domain = (dot: string) => String.raw`(?:${LABEL}(?:${dot})){1,5}\p{L}{2,24}`;
+const EMAIL = new RegExp(
+  String.raw`(?<![\p{L}\p{N}])[\p{L}\p{N}][\p{L}\p{N}._%+'-]{0,63}` +
+    `(?:(?:${AT})${domain(String.raw`[.．]| \. |${SPELLED_DOT}`)}| at ${domain(SPELLED_DOT)})`,
+  'giu'
 );
 
+// A chat does not say what country it is from, so any run of digits of a phone's length counts.
+const DIGIT = String.raw`[\p{Nd}①-⑨⓪][\ufe0f\u20e3]{0,2}`;
+const GAP = String.raw`[\s\p{P}\p{Sm}\p{Cf}ーｰ]{0,4}`;
+const DIGIT_RUN = new RegExp(
+  String.raw`(?<![\p{Sc}\p{Nd}])\(?\+?${DIGIT}(?:${GAP}${DIGIT}){6,}`,
+  'gu'
+);
+
+const FULL_DATE = /^(?:\d{4}([-./])[01]?\d\1[0-3]?\d|[0-3]?\d([-./])[0-3]?\d\2(?:19|20)\d\d)$/;
+const DAY_OR_TIME = /^[0-3]?\d([-./:])[0-5]?\d(?:\1(?:\d\d)?)?$/;
+const YEAR_OR_ROUND_AMOUNT = /^(?:(?:19|20)\d\d|\d{1,3}00|\d{1,3}[.,]000)$/;
+const MILLIONS = /^\d\d?([ .,])\d[05]0\1(?:000)$/;
+
+const isFigure = (text: string) =>
+  [FULL_DATE, DAY_OR_TIME, YEAR_OR_ROUND_AMOUNT].some(shape => shape.test(text));
+
+function isFigureOrRange(text: string): boolean {
+  const ends = text.split(/\p{Pd}/u);
+  return isFigure(text) || (ends.length === 2 && ends.every(isFigure));
+}
+
+/** Whether every part of a run reads as a date, a time, a year or a round amount. */
+function isPlainlyNotAPhone(run: string): boolean {
+  const parts = run.split(/[\s()]+/).filter(part => /\p{N}/u.test(part));
+  const hasDate = parts.some(part => FULL_DATE.test(part));
+  const isExplained = (part: string) =>
+    isFigureOrRange(part.replace(/,$/, '')) || (hasDate && parts.length === 2 && part.length <= 2);
+  return MILLIONS.test(run) || (parts.every(isExplained) && !/^\d{3}(?: \d{3})+$/.test(run));
+}
+
+export type ContactKind = 'email' | 'phone';
+
 /** Replaces email addresses and phone numbers, which the model never needs. */
-export function maskContacts(text: string): string {
-  const withoutEmails = /[@＠]/.test(text) ? text.replace(EMAIL, '[email]') : text;
-  return withoutEmails.replace(DIGIT_RUN, run => (NOT_A_PHONE.test(run) ? run : '[phone]'));
+export function maskContacts(
+  text: string,
+  maskFor: (kind: ContactKind, contact: string) => string = kind => `[${kind}]`
+): string {
+  return text
+    .replace(EMAIL, email => maskFor('email', email))
+    .replace(DIGIT_RUN, run => (isPlainlyNotAPhone(run) ? run : maskFor('phone', run)));
 }
