@@ -37,7 +37,10 @@ export function countOverlap(earlier: readonly Message[], later: readonly Messag
   return 0;
 }
 
-/** Joins two parts of one chat. A line repeated anywhere but at the seam stays repeated. */
-export function joinChats(earlier: readonly Message[], later: readonly Message[]): Message[] {
-  return [...earlier, ...later.slice(countOverlap(earlier, later))];
+/** Joins parts of one chat. A line repeated anywhere but at a seam stays repeated. */
+export function joinChats<Row extends Message>(...parts: (readonly Row[])[]): Row[] {
+  return parts.reduce<Row[]>(
+    (chat, part) => [...chat, ...part.slice(countOverlap(chat, part))],
+    []
+  );
 }

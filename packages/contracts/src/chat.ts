@@ -1,3 +1,4 @@
+import { findMinorAge } from './ages';
 import { LIMITS } from './limits';
 import { countCharacters, fitsIn, isBlank, takeCharacters } from './text';
 import type { Message, Sender } from './vocabulary';
@@ -32,10 +33,8 @@ export interface FittedChat<Row> {
   leftOut: number;
 }
 
-/** Brings a chat within the caps: long messages become several rows and the newest are kept. */
-export function fitChat<Row extends { text: string }>(chat: readonly Row[]): FittedChat<Row> {
+function keepNewest<Row extends Message>(chat: readonly Row[], room: number): FittedChat<Row> {
   const newestFirst: Row[] = [];
-  let room: number = LIMITS.chatChars;
   let leftOut = chat.length;
   for (const message of [...chat].reverse()) {
     for (const text of splitLongText(message.text).reverse()) {
@@ -46,6 +45,21 @@ export function fitChat<Row extends { text: string }>(chat: readonly Row[]): Fit
     leftOut -= 1;
   }
   return { messages: newestFirst.reverse(), leftOut };
+}
+
+/**
+ * Brings a chat within the caps: long messages become several rows and the newest are kept. So is
+ * a stated age under 18, however far back, since cutting it would get the chat answered.
+ */
+export function fitChat<Row extends Message>(chat: readonly Row[]): FittedChat<Row> {
+  const newest = keepNewest(chat, LIMITS.chatChars);
+  const isCut = newest.leftOut > 0 && findMinorAge(newest.messages).length === 0;
+  const age = isCut
+    ? findMinorAge(chat).flatMap(row => keepNewest([row], LIMITS.chatChars / 2).messages)
+    : [];
+  if (age.length === 0) return newest;
+  const rest = keepNewest(chat, LIMITS.chatChars - countChatCharacters(age));
+  return { messages: [...age, ...rest.messages], leftOut: Math.max(0, rest.leftOut - age.length) };
 }
 
 export const senderLabel = (sender: Sender) => (sender === 'me' ? 'Me' : 'Them');

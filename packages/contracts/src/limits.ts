@@ -15,6 +15,12 @@ export const LIMITS = {
   titleChars: 60,
   matchNameChars: 40,
   matchAppChars: 30,
+  intentChars: 300,
+  facts: 20,
+  factChars: 80,
+  spokenLanguages: 10,
+  profileEntries: 8,
+  practiceTurns: 8,
 
   suggestions: 3,
   /** A reply or opener as the model writes it. */
@@ -22,7 +28,8 @@ export const LIMITS = {
   bioChars: { short: 150, medium: 300 },
   /** A suggestion once the user has edited it. */
   suggestionChars: 600,
-  coachNoteChars: 160,
+  /** One sentence of advice: a note, a reason, a question or a hint. */
+  adviceChars: 400,
   batches: 5,
   avoidedLines: 15,
 

@@ -15,6 +15,7 @@ const GOAL_LABELS: Record<Goal, string> = {
   newTopic: 'Start a new topic',
   askOut: 'Ask them out',
   revive: 'Revive a quiet chat',
+  afterDate: 'Follow up after a date',
   letDown: 'Let them down kindly',
 };
 export const goalLabel = (goal: Goal) => GOAL_LABELS[goal];

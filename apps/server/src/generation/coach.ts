@@ -21,6 +21,8 @@ const ADVICE: Record<Exclude<Task, 'keepGoing'>, Advice> = {
     'quiet-chats',
     'Chats go quiet for all sorts of reasons, so give them something new to answer and skip the blame.',
   ],
+  afterDate: ['after-the-date', 'Say what you enjoyed.'],
+  controlling: ['setting-boundaries', 'You owe nobody proof.'],
   letDown: [
     'letting-down-kindly',
     'A short, clear no is kinder than fading out, and you don’t owe a list of reasons.',

@@ -18,7 +18,7 @@ import { mustRefuse } from './safety/refusal';
 
 type WhatWasRead = Pick<GenerationOutcome, 'transcript' | 'messages' | 'profileText'>;
 
-const SEVERITY: Record<Caution, number> = { crude: 1, declined: 2, scam: 3 };
+const SEVERITY: Record<Caution, number> = { crude: 1, controlling: 1, declined: 2, scam: 3 };
 
 /** One generation so far: what was read, what was decided and the suggestions that passed. */
 export class Draft {

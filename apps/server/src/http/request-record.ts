@@ -1,4 +1,4 @@
-import { ERROR_STATUS, type Kind } from '@wingline/contracts';
+import { ERROR_STATUS, type RequestKind } from '@wingline/contracts';
 
 import type { GenerationJob, GenerationOutcome } from '../generation/generator';
 import type { Logger } from '../logger';
@@ -9,7 +9,7 @@ import type { ServiceError } from '../service-error';
 export function startRecord(requestId: string, logger: Logger, metrics: Metrics) {
   const startedAt = performance.now();
   const seconds = () => (performance.now() - startedAt) / 1000;
-  let kind: Kind | 'unknown' = 'unknown';
+  let kind: RequestKind | 'unknown' = 'unknown';
   let input: 'text' | 'image' | undefined;
 
   function finish(outcome: string, level: 'info' | 'error' = 'info', details?: object) {

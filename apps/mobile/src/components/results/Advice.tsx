@@ -43,6 +43,7 @@ const CAUTIONS: Record<Caution, BannerProps & { tipId?: CoachTip }> = {
       "Never send money, gift cards, crypto or a verification code to someone you haven't met.",
     tipId: 'spotting-scams',
   },
+  controlling: { look: 'warning', title: 'This looks controlling' },
   crude: {
     look: 'warning',
     title: 'That message crossed a line',

@@ -13,6 +13,8 @@ const SHOWN_FOR: Record<Task, (keyof typeof written)[]> = {
   newTopic: ['keepGoing', 'newTopic'],
   askOut: ['keepGoing', 'askOut'],
   revive: ['keepGoing', 'revive'],
+  afterDate: ['keepGoing'],
+  controlling: ['crude'],
   letDown: ['letDown'],
   declined: ['declined'],
   crude: ['crude'],

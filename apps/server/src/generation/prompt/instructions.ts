@@ -42,6 +42,8 @@ export const TASKS: Record<Task, string> = {
   newTopic: 'Start a new topic that would suit them.',
   askOut: 'Ask them out, with a simple plan that is easy to decline.',
   revive: 'Restart this quiet chat, without blame or apology.',
+  afterDate: 'Follow up after a date.',
+  controlling: 'Set a boundary with someone controlling.',
   letDown: 'Tell them kindly and clearly that I am not interested. No questions.',
   declined: 'They said no. Accept it and wish them well. No questions.',
   crude: 'They were crude. Set a calm, firm boundary.',
