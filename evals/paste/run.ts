@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { readPaste } from '../../apps/mobile/src/reply/paste';
+import { readPaste } from '../../apps/mobile/src/paste';
 
 const [file] = process.argv.slice(2);
 if (!file) {

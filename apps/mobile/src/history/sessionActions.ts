@@ -1,4 +1,5 @@
-import { changeLine, EMPTY_ROW, inputOf, type LineChange, type Prefill } from '../generation';
+import { changeLine, type LineChange } from '../sessions';
+import { EMPTY_ROW, inputOf, type Prefill } from '../forms';
 import type { Services } from '../state';
 import type { Screenshot, Session, Suggestion } from '../storage';
 

@@ -1,4 +1,4 @@
-import { countOf, sessionsWith } from '../generation';
+import { countOf, sessionsWith } from '../sessions';
 import type { Services } from '../state';
 import type { Match } from '../storage';
 

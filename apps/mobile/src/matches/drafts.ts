@@ -1,6 +1,7 @@
 import { fitChat, type Tone } from '@wingline/contracts';
 
-import { blankDraft, EMPTY_ROW, threadOf, type Prefill } from '../generation';
+import { blankDraft, EMPTY_ROW, type Prefill } from '../forms';
+import { threadOf } from '../sessions';
 import type { Match, Session, SessionInput } from '../storage';
 
 type MatchFields = Partial<Pick<SessionInput, 'matchId' | 'context' | 'continuesChat'>>;

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { sessionsWith, threadOf } from '../generation';
+import { sessionsWith, threadOf } from '../sessions';
 import { useStored, useStoredList } from '../state';
 
 export function useMatch(matchId: string | null) {

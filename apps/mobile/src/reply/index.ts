@@ -1,5 +1,4 @@
 export * from './rows';
-export * from './shareIntake';
-export * from './useCorrections';
+export * from './prefillForShare';
 export * from './usePaste';
 export * from './validation';

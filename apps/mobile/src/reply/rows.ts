@@ -1,7 +1,7 @@
 import { fitChat } from '@wingline/contracts';
 
 import type { Draft } from '../storage';
-import { senderNamed, type PastedMessage } from './paste';
+import { senderNamed, type PastedMessage } from '../paste';
 
 export type ChatRow = Draft['messages'][number];
 

@@ -1,9 +1,10 @@
 import { LIMITS } from '@wingline/contracts';
 import { useCallback, useState } from 'react';
 
-import { countOf, type DraftForm } from '../generation';
+import { countOf } from '../sessions';
+import { type DraftForm } from '../forms';
 import { useServices } from '../state';
-import { readPaste } from './paste';
+import { readPaste } from '../paste';
 import { appendPaste } from './rows';
 
 /** A text field freezes laying out more than this, so a longer paste is read from the clipboard. */

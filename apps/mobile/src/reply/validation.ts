@@ -1,6 +1,7 @@
 import { countChatCharacters, LIMITS, type Message } from '@wingline/contracts';
 
-import { countOf, toMessages } from '../generation';
+import { countOf } from '../sessions';
+import { toMessages } from '../forms';
 import type { Draft } from '../storage';
 
 /** Why these rows can't be sent, or null. `earlier` is the chat that they continue. */

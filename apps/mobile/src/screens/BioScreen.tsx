@@ -1,12 +1,13 @@
 import { BIO_LENGTHS, LIMITS } from '@wingline/contracts';
 import { Disclosure, Section, SegmentedControl } from '@wingline/design';
 
-import { addInterests, bioProblem } from '../bio';
+import { addInterests, bioProblem } from '../profile';
 import { FormFrame } from '../components/form/FormFrame';
-import { InterestsField } from '../components/form/InterestsField';
+import { InterestsField } from '../profile/InterestsField';
 import { DraftField } from '../components/form/LimitedField';
-import { bioLengthLabel, useDraft } from '../generation';
-import type { ScreenProps } from '../navigation/routes';
+import { bioLengthLabel } from '../sessions';
+import { useDraft } from '../forms';
+import type { ScreenProps } from '../routes';
 
 export function BioScreen({ route }: ScreenProps<'Bio'>) {
   const form = useDraft('bio', route.params?.prefill?.draft);

@@ -2,18 +2,18 @@ import { Button, layout, Text } from '@wingline/design';
 import { View } from 'react-native';
 
 import { Screen } from '../components/frame/Screen';
-import { SavedBatch } from '../components/history/SavedBatch';
-import { SessionActions } from '../components/history/SessionActions';
-import { SessionInputPanel } from '../components/history/SessionInputPanel';
-import { ContinueButton } from '../components/matches/ContinueButton';
-import { MatchPicker } from '../components/matches/MatchPicker';
-import { CautionBanner } from '../components/results/Advice';
-import { kindLabel, toneLabel } from '../generation';
+import { SavedBatch } from '../history/SavedBatch';
+import { SessionActions } from '../history/SessionActions';
+import { SessionInputPanel } from '../history/SessionInputPanel';
+import { ContinueButton } from '../matches/ContinueButton';
+import { MatchPicker } from '../matches/MatchPicker';
+import { CautionBanner } from '../results/Advice';
+import { kindLabel, toneLabel } from '../sessions';
 import { fullDateLabel, prefillForReuse, saveSessionChange, useKeptScreenshots } from '../history';
 import { assignSession } from '../matches';
-import { Leave } from '../navigation/Leave';
-import type { ScreenProps } from '../navigation/routes';
-import { useOpenForm } from '../navigation/useOpenForm';
+import { Leave } from '../components/frame/Leave';
+import type { ScreenProps } from '../routes';
+import { useOpenForm } from '../forms/useOpenForm';
 import { useServices, useStored } from '../state';
 import type { Session } from '../storage';
 

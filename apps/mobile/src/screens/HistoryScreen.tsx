@@ -13,12 +13,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { TitleBar } from '../components/frame/Header';
 import { Page } from '../components/frame/Screen';
-import { FilterSheet } from '../components/history/FilterSheet';
-import { HistoryList } from '../components/history/HistoryList';
-import { StorageNotices } from '../components/history/StorageNotices';
+import { FilterSheet } from '../history/FilterSheet';
+import { HistoryList } from '../history/HistoryList';
+import { StorageNotices } from '../history/StorageNotices';
 import { NO_FILTER, shelfLabel, SHELVES, useHistory } from '../history';
-import { useAppNavigation } from '../navigation/routes';
-import { useSessionsOnScreen } from '../navigation/useSessionsOnScreen';
+import { useAppNavigation } from '../routes';
+import { useSessionsOnScreen } from '../history/useSessionsOnScreen';
 import { useStored } from '../state';
 
 function NothingToShow({ isEmpty, onClear }: { isEmpty: boolean; onClear: () => void }) {

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Brand } from '../components/frame/Brand';
 import { TitleBar } from '../components/frame/Header';
 import { TabScreen } from '../components/frame/Screen';
-import { SessionGroup } from '../components/history/SessionGroup';
-import { HomeCards } from '../components/HomeCards';
-import { useAppNavigation } from '../navigation/routes';
-import { useSessionsOnScreen } from '../navigation/useSessionsOnScreen';
+import { SessionGroup } from '../history/SessionGroup';
+import { HomeCards } from '../home/HomeCards';
+import { useAppNavigation } from '../routes';
+import { useSessionsOnScreen } from '../history/useSessionsOnScreen';
 import { RECENT_SESSIONS } from '../storage';
 
 export function HomeScreen() {

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useAndroidBack } from '../navigation/useAndroidBack';
+import { useAndroidBack } from '../components/frame/useAndroidBack';
 import { useServices } from '../state';
 
 const leaveApp = () => BackHandler.exitApp();

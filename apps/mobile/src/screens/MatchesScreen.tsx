@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import { Screen } from '../components/frame/Screen';
 import { Sheet } from '../components/frame/Sheet';
-import { Avatar } from '../components/matches/Avatar';
-import { MatchForm } from '../components/matches/MatchForm';
-import type { ScreenProps } from '../navigation/routes';
+import { Avatar } from '../components/Avatar';
+import { MatchForm } from '../matches/MatchForm';
+import type { ScreenProps } from '../routes';
 import { useStored } from '../state';
 
 export function MatchesScreen({ navigation }: ScreenProps<'Matches'>) {

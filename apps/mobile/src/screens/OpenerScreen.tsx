@@ -4,9 +4,10 @@ import { Section, SegmentedControl } from '@wingline/design';
 import { FormFrame } from '../components/form/FormFrame';
 import { DraftField } from '../components/form/LimitedField';
 import { ScreenshotPicker } from '../components/form/ScreenshotPicker';
-import { DraftMatchPicker } from '../components/matches/DraftMatchPicker';
-import { openerKindLabel, useDraft, useScreenshots } from '../generation';
-import type { ScreenProps } from '../navigation/routes';
+import { DraftMatchPicker } from '../matches/DraftMatchPicker';
+import { openerKindLabel } from '../sessions';
+import { useDraft, useScreenshots } from '../forms';
+import type { ScreenProps } from '../routes';
 
 export function OpenerScreen({ route }: ScreenProps<'Opener'>) {
   const prefill = route.params?.prefill;

@@ -1,5 +1,5 @@
 import { Screen } from '../components/frame/Screen';
-import { NoticePoints } from '../components/settings/NoticePoints';
+import { NoticePoints } from '../settings/NoticePoints';
 import { privacyPoints } from '../settings';
 import { useServices } from '../state';
 

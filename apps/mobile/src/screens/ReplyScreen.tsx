@@ -2,15 +2,17 @@ import { GOALS } from '@wingline/contracts';
 import { Banner, ChipGroup, Disclosure, SegmentedControl } from '@wingline/design';
 import { useEffect, useEffectEvent } from 'react';
 
-import { ChatSoFar } from '../components/chat/ChatSoFar';
-import { TypedChat } from '../components/chat/TypedChat';
+import { ChatSoFar } from '../reply/ChatSoFar';
+import { TypedChat } from '../reply/TypedChat';
 import { FormFrame } from '../components/form/FormFrame';
 import { DraftField } from '../components/form/LimitedField';
 import { ScreenshotPicker } from '../components/form/ScreenshotPicker';
-import { DraftMatchPicker } from '../components/matches/DraftMatchPicker';
-import { goalLabel, NO_CONVERSATION, useDraft, useScreenshots } from '../generation';
+import { DraftMatchPicker } from '../matches/DraftMatchPicker';
+import { goalLabel } from '../sessions';
+import { NO_CONVERSATION } from '../calls';
+import { useDraft, useScreenshots } from '../forms';
 import { useChatSoFar } from '../matches';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { endsWithMe, replyProblem, usePaste } from '../reply';
 
 export function ReplyScreen({ route, navigation }: ScreenProps<'Reply'>) {

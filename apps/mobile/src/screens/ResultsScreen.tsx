@@ -4,15 +4,16 @@ import { useEffect } from 'react';
 import { FooterNotes } from '../components/form/FooterNotes';
 import { TonePicker } from '../components/form/TonePicker';
 import { Screen } from '../components/frame/Screen';
-import { ContinueButton } from '../components/matches/ContinueButton';
-import { CautionBanner, CoachNote } from '../components/results/Advice';
-import { FailureNotice } from '../components/results/FailureNotice';
-import { ResultCards } from '../components/results/ResultCards';
-import { TopicButton } from '../components/results/TopicButton';
-import { WhatIRead } from '../components/results/WhatIRead';
-import { kindLabel, useGeneration } from '../generation';
-import type { ScreenProps } from '../navigation/routes';
-import { useCorrections } from '../reply';
+import { ContinueButton } from '../matches/ContinueButton';
+import { CautionBanner, CoachNote } from '../results/Advice';
+import { FailureNotice } from '../components/FailureNotice';
+import { ResultCards } from '../results/ResultCards';
+import { TopicButton } from '../results/TopicButton';
+import { WhatIRead } from '../results/WhatIRead';
+import { kindLabel } from '../sessions';
+import { useGeneration } from '../results';
+import type { ScreenProps } from '../routes';
+import { useCorrections } from '../results';
 import { useOnline } from '../state';
 
 export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {

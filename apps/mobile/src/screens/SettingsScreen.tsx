@@ -2,10 +2,10 @@ import { Row, RowGroup, Section, SegmentedControl, Text } from '@wingline/design
 
 import { TonePicker } from '../components/form/TonePicker';
 import { Screen } from '../components/frame/Screen';
-import { AboutMeRow } from '../components/settings/AboutMeRow';
-import { PrivacySettings } from '../components/settings/PrivacySettings';
-import { capitalise } from '../generation';
-import type { ScreenProps } from '../navigation/routes';
+import { AboutMeRow } from '../settings/AboutMeRow';
+import { PrivacySettings } from '../settings/PrivacySettings';
+import { capitalise } from '../sessions';
+import type { ScreenProps } from '../routes';
 import { AI_NOTICE, saveSettings } from '../settings';
 import { useServices, useStored } from '../state';
 

@@ -2,11 +2,11 @@ import { Button, layout, Text } from '@wingline/design';
 import { View } from 'react-native';
 
 import { Screen } from '../components/frame/Screen';
-import { ArticleBody } from '../components/tips/ArticleBody';
-import { blankDraft } from '../generation';
-import { Leave } from '../navigation/Leave';
-import type { ScreenProps } from '../navigation/routes';
-import { useOpenForm } from '../navigation/useOpenForm';
+import { ArticleBody } from '../tips/ArticleBody';
+import { blankDraft } from '../forms';
+import { Leave } from '../components/frame/Leave';
+import type { ScreenProps } from '../routes';
+import { useOpenForm } from '../forms/useOpenForm';
 import { useStored } from '../state';
 import { findArticle, readingMinutes, TIP_CATEGORIES, type TipArticle } from '../tips';
 

@@ -1,7 +1,7 @@
 import { Row, RowGroup, Text } from '@wingline/design';
 
 import { Screen } from '../components/frame/Screen';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { articlesIn } from '../tips';
 
 export function TipCategoryScreen({ route, navigation }: ScreenProps<'TipCategory'>) {

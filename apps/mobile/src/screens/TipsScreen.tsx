@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { TitleBar } from '../components/frame/Header';
 import { TabScreen } from '../components/frame/Screen';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../routes';
 import { TIP_CATEGORIES, type TipCategory } from '../tips';
 
 const ICONS: Record<TipCategory['id'], IconName> = {

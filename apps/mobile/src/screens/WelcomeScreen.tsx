@@ -3,7 +3,7 @@ import { Button } from '@wingline/design';
 import { Brand } from '../components/frame/Brand';
 import { TitleBar } from '../components/frame/Header';
 import { Screen } from '../components/frame/Screen';
-import { NoticePoints } from '../components/settings/NoticePoints';
+import { NoticePoints } from '../settings/NoticePoints';
 import { AI_NOTICE, noticePoints, saveSettings } from '../settings';
 import { useServices } from '../state';
 

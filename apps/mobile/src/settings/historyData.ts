@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { countOf } from '../generation';
+import { countOf } from '../sessions';
 import type { Services } from '../state';
 import { ExportTooLargeError, holdsScreenshots } from '../storage';
 

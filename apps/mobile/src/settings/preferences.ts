@@ -1,4 +1,4 @@
-import { countOf } from '../generation';
+import { countOf } from '../sessions';
 import type { Services } from '../state';
 import type { Settings } from '../storage';
 

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { DialogHost } from '../components/frame/DialogHost';
 import { ToastHost } from '../components/frame/ToastHost';
-import { RootNavigator } from '../navigation/RootNavigator';
+import { RootNavigator } from './RootNavigator';
 import { LockScreen } from '../screens/LockScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useServices, useStored } from '../state';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { addInterests, bioProblem } from '../../src/bio';
-import { toInput } from '../../src/generation';
+import { addInterests, bioProblem } from '../../src/profile';
+import { toInput } from '../../src/forms';
 import { switchMatch } from '../../src/matches';
 import {
   appendPaste,

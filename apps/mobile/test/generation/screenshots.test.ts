@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { planBands, prepareScreenshots } from '../../src/generation/input/screenshots';
+import { planBands, prepareScreenshots } from '../../src/forms/screenshots';
 
 const photos = {
   async open(uri) {

@@ -8,7 +8,7 @@ import {
   hasRoomForBatch,
   startSession,
   titleFor,
-} from '../../src/generation';
+} from '../../src/sessions';
 import { buildInput, buildSession, newTestId, TEST_TIME } from '../support';
 
 const NOW = new Date(2026, 0, 4, 12);

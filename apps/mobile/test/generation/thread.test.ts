@@ -1,8 +1,8 @@
 import { generationRequestSchema } from '@wingline/contracts';
 import { describe, expect, it } from 'vitest';
 
-import { chatFor, threadOf } from '../../src/generation';
-import { buildRequest } from '../../src/generation/requests';
+import { chatFor, threadOf } from '../../src/sessions';
+import { buildRequest } from '../../src/sessions/requests';
 import { buildInput, buildSession, buildSuggestion, newTestId } from '../support';
 
 const matchId = newTestId();

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { senderNamed } from '../../src/reply/paste';
+import { senderNamed } from '../../src/paste';
 import { rowsOf } from './rowsOf';
 
 test.each([

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { readPaste } from '../../src/reply/paste';
+import { readPaste } from '../../src/paste';
 import { LAYOUTS } from './layouts';
 
 const check = (...parts) => fc.assert(fc.asyncProperty(...parts), { seed: 314, numRuns: 150 });

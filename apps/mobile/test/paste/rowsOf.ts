@@ -1,4 +1,4 @@
-import { readPaste } from '../../src/reply/paste';
+import { readPaste } from '../../src/paste';
 
 /** Reads the lines as one paste, and gives each message as `[speaker, text]`. */
 export async function rowsOf(...lines) {

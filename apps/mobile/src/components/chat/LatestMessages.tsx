@@ -2,7 +2,7 @@ import { Button, layout } from '@wingline/design';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { countOf } from '../../generation';
+import { countOf } from '../../sessions';
 
 const REVEALED_PER_TAP = 30;
 

@@ -1,6 +1,6 @@
 import { Banner, Text, useAnnouncement } from '@wingline/design';
 
-import { useAllowanceNote } from '../../generation';
+import { useAllowanceNote } from '../../calls';
 import { useOnline } from '../../state';
 
 /** What stands between the user and generating, shown right above the button. */

@@ -2,8 +2,8 @@ import { Button, Section } from '@wingline/design';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { overlongFieldProblem, toInput, type DraftForm, type Screenshots } from '../../generation';
-import { useAppNavigation } from '../../navigation/routes';
+import { overlongFieldProblem, toInput, type DraftForm, type Screenshots } from '../../forms';
+import { useAppNavigation } from '../../routes';
 import { useOnline } from '../../state';
 import type { Draft } from '../../storage';
 import { Screen } from '../frame/Screen';

@@ -1,7 +1,8 @@
 import { countCharacters } from '@wingline/contracts';
 import { TextField, type TextFieldProps } from '@wingline/design';
 
-import { countOf, FIELD_LIMITS, type DraftForm, type DraftTextField } from '../../generation';
+import { countOf } from '../../sessions';
+import { FIELD_LIMITS, type DraftForm, type DraftTextField } from '../../forms';
 import { useServices } from '../../state';
 import { useSheet } from '../frame/sheetContext';
 

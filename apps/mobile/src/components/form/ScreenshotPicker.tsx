@@ -2,7 +2,7 @@ import { LIMITS } from '@wingline/contracts';
 import { Banner, Button, IconTile, layout, Panel, space, Text, useColors } from '@wingline/design';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 
-import type { Screenshots } from '../../generation';
+import type { Screenshots } from '../../forms';
 import { ScreenshotStrip } from './ScreenshotStrip';
 
 interface ScreenshotPickerProps {

@@ -2,7 +2,7 @@ import { Button, IconButton, layout, radius, size, space, Text, useColors } from
 import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import type { Screenshots } from '../../generation';
+import type { Screenshots } from '../../forms';
 import type { Screenshot } from '../../storage';
 
 const Thumbnail = memo(function Thumbnail(props: { pieces: Screenshot; label: string }) {

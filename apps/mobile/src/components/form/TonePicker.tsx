@@ -1,7 +1,7 @@
 import { TONES, type Tone } from '@wingline/contracts';
 import { ChipGroup } from '@wingline/design';
 
-import { toneLabel } from '../../generation';
+import { toneLabel } from '../../sessions';
 
 interface TonePickerProps {
   value: Tone;

@@ -2,7 +2,7 @@ import { IconButton, layout, size, space, Text } from '@wingline/design';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes';
 
 export function Header({ title, actions }: { title: string; actions?: ReactNode }) {
   const navigation = useAppNavigation();

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } fro
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAndroidBack } from '../../navigation/useAndroidBack';
+import { useAndroidBack } from './useAndroidBack';
 import { useServices } from '../../state';
 import { SheetContext } from './sheetContext';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';

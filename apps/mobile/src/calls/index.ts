@@ -1,0 +1,4 @@
+export * from './failureMessages';
+export * from './useAllowanceNote';
+export * from './useCountdown';
+export * from './useRequest';

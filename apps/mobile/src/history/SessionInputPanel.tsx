@@ -1,0 +1,48 @@
+import { Panel, space, Text } from '@wingline/design';
+import { StyleSheet, View } from 'react-native';
+
+import { bioLengthLabel, goalLabel } from '../sessions';
+import type { Screenshot, Session } from '../storage';
+import { ChatBubbles } from '../components/chat/ChatBubbles';
+import { ScreenshotStrip } from '../components/form/ScreenshotStrip';
+
+function factsOf(session: Session) {
+  return Object.entries({
+    [session.kind === 'opener' ? 'Situation' : 'What you know about them']: session.context,
+    Goal: session.goal && goalLabel(session.goal),
+    'From their profile': session.profileText,
+    Interests: session.interests.join(', '),
+    'Looking for': session.lookingFor,
+    Length: session.bioLength && bioLengthLabel(session.bioLength),
+    'Your bio before': session.currentBio,
+    'Profile prompt': session.profilePrompt,
+  }).filter(([, value]) => value);
+}
+
+interface SessionInputPanelProps {
+  session: Session;
+  screenshots: readonly Screenshot[];
+}
+
+export function SessionInputPanel({ session, screenshots }: SessionInputPanelProps) {
+  const facts = factsOf(session);
+  if (facts.length + session.messages.length + screenshots.length === 0) return null;
+  return (
+    <Panel>
+      {screenshots.length > 0 && <ScreenshotStrip items={screenshots} />}
+      {session.messages.length > 0 && <ChatBubbles messages={session.messages} />}
+      {facts.map(([label, value]) => (
+        <View key={label} style={styles.fact}>
+          <Text variant="meta" color="muted">
+            {label}
+          </Text>
+          <Text selectable>{value}</Text>
+        </View>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { gap: space.xs },
+});

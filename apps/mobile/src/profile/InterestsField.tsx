@@ -1,0 +1,57 @@
+import { LIMITS } from '@wingline/contracts';
+import { Chip, IconButton, layout, TextField } from '@wingline/design';
+import { View } from 'react-native';
+
+import { addInterests, interestIdeas, interestProblem, listsInterests } from './index';
+import type { DraftForm } from '../forms';
+
+export function InterestsField({ form: { draft, update } }: { form: DraftForm }) {
+  const { interests, pendingText } = draft;
+  const add = (text: string) => update(addInterests(interests, text));
+
+  return (
+    <View style={layout.tight}>
+      {/* Multiline, so that a pasted list keeps its line breaks and Return adds an interest. */}
+      <TextField
+        multiline
+        label="Interests"
+        placeholder="Type one, or paste a list"
+        autoCapitalize="none"
+        counter={`${interests.length}/${LIMITS.interests}`}
+        error={interestProblem(draft) ?? undefined}
+        value={pendingText}
+        onChangeText={text => (listsInterests(text) ? add(text) : update({ pendingText: text }))}
+        trailing={
+          <IconButton
+            label="Add interest"
+            icon="add-circle"
+            color="accent"
+            disabled={!pendingText.trim()}
+            onPress={() => add(pendingText)}
+          />
+        }
+      />
+      <View style={layout.wrap}>
+        {interests.map(interest => (
+          <Chip
+            key={interest}
+            selected
+            label={`Remove ${interest}`}
+            title={interest}
+            trailingIcon="close"
+            onPress={() => update({ interests: interests.filter(kept => kept !== interest) })}
+          />
+        ))}
+        {interestIdeas(interests).map(idea => (
+          <Chip
+            key={idea}
+            label={`Add ${idea}`}
+            title={idea}
+            icon="add"
+            onPress={() => update({ interests: addInterests(interests, idea).interests })}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './generationRun';
+export * from './useCorrections';
+export * from './useGeneration';

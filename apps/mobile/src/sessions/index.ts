@@ -1,0 +1,4 @@
+export * from './labels';
+export * from './requests';
+export * from './sessions';
+export * from './thread';

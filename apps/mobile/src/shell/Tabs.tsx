@@ -1,0 +1,42 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { Icon, size, typography, useColors } from '@wingline/design';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HistoryScreen } from '../screens/HistoryScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { TipsScreen } from '../screens/TipsScreen';
+import type { TabRoutes } from '../routes';
+import { useIncomingShares } from './useIncomingShares';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const withIcon = (name: 'home' | 'bulb' | 'time'): BottomTabNavigationOptions => ({
+  tabBarIcon: ({ focused }) => (
+    <Icon name={focused ? name : `${name}-outline`} color={focused ? 'accent' : 'muted'} />
+  ),
+});
+
+export function Tabs() {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  useIncomingShares();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.meta,
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: size.tabBar + bottom },
+      }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={withIcon('home')} />
+      <Tab.Screen name="Tips" component={TipsScreen} options={withIcon('bulb')} />
+      <Tab.Screen name="History" component={HistoryScreen} options={withIcon('time')} />
+    </Tab.Navigator>
+  );
+}
