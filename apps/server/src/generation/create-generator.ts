@@ -42,14 +42,15 @@ export function createGenerator({
     }
   }
 
-  return async ({ request, images, signal: client, onSuggestion }) => {
+  return async ({ request, images, signal: client, onSuggestion, onModelCall, spentMs = 0 }) => {
     const draft = new Draft(request, onSuggestion);
     let failure: ServiceError | undefined;
     try {
-      await withinDeadline(deadlineMs, client, async signal => {
+      await withinDeadline(deadlineMs - spentMs, client, async signal => {
         if (images.length && !draft.isSettled) {
           draft.take({ reading: await reader.read(images, subjectOf(request), signal) });
         }
+        if (!draft.isSettled) onModelCall?.();
         if (!draft.isSettled) await ask(draft, false, signal);
         if (!draft.isSettled) await ask(draft, true, signal);
       });

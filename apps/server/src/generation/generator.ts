@@ -6,6 +6,10 @@ export interface GenerationJob {
   images: Buffer[];
   /** Aborts when the client leaves. */
   signal: AbortSignal;
+  /** The part of the deadline that receiving the request has already used. */
+  spentMs?: number;
+  /** Called before each call to the model. */
+  onModelCall?: () => void;
   /** Called with each suggestion once it has passed every check. */
   onSuggestion?: (line: SuggestionLine) => void;
 }

@@ -1,12 +1,12 @@
-import type { Message } from '@wingline/contracts';
+import type { ReadMessage } from '@wingline/contracts';
 
 export type ScreenshotSubject = 'chat' | 'profile';
 
 export type Reading =
   /** Joined across the images. The caps come later, so that safety checks see all of it. */
-  | { found: 'chat'; messages: Message[] }
-  | { found: 'profile'; text: string }
-  | { found: 'nothing' }
+  | { found: 'chat'; messages: ReadMessage[]; name?: string; unreadScript?: boolean }
+  | { found: 'profile'; text: string; name?: string }
+  | { found: 'nothing'; unreadScript?: boolean }
   /** Clean JPEGs for the model to read in the call that also writes the suggestions. */
   | { found: 'images'; images: Buffer[] };
 
