@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fitChat, type Message } from '@wingline/contracts';
 
+import { sourceWorker } from '../../apps/server/dev/source-worker';
 import {
   parseSettings,
   settingsSchema,
@@ -27,7 +28,7 @@ export function configuredReader() {
     }
   );
   const kind = settings.SCREENSHOT_READER;
-  const reader = createScreenshotReader(toReaderOptions(settings));
+  const reader = createScreenshotReader({ ...toReaderOptions(settings), worker: sourceWorker });
   const { signal } = new AbortController();
 
   async function withOcr(images: Buffer[]): Promise<Message[]> {

@@ -13,6 +13,7 @@ import { createOpenAiModel } from '../src/model/openai-model';
 import { createScreenshotReader, type ScreenshotReaderOptions } from '../src/screenshots';
 import { ServiceError } from '../src/service-error';
 import { createFakeModel } from '../test/fake-model';
+import { sourceWorker } from './source-worker';
 import { switchesSchema, switchGenerator, switchLimiter, type Switches } from './switches';
 
 export const devSettingsSchema = settingsSchema
@@ -48,7 +49,7 @@ export async function startStandInServer({
 }: StandInOptions): Promise<Listener> {
   const { DATABASE_URL: databaseUrl, MODEL_DEADLINE_MS: deadlineMs } = settings;
   const counters = databaseUrl ? await openPostgresCounters(databaseUrl, logger) : memoryCounters;
-  const reader = createScreenshotReader(readerOptions);
+  const reader = createScreenshotReader({ ...readerOptions, worker: sourceWorker });
   const writer = model ? createOpenAiModel(model) : createFakeModel();
   const switches: Switches = { behaviour: 'suggestions', delayMs: 0 };
 

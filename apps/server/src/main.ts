@@ -30,7 +30,11 @@ await runUntilSignalled(async () => {
   const counters = await openPostgresCounters(settings.DATABASE_URL, logger);
   const limiter = createLimiter(counters.createCounter, settings, logger);
   const model = createOpenAiModel(toModelOptions(settings));
-  const reader = createScreenshotReader(toReaderOptions(settings));
+  const reader = createScreenshotReader({
+    ...toReaderOptions(settings),
+    // The build writes the worker beside this file.
+    worker: { filename: new URL('ocr-worker.js', import.meta.url).href, execArgv: [] },
+  });
   const generate = createGenerator({ model, reader, deadlineMs: settings.MODEL_DEADLINE_MS });
   const metrics = createMetrics();
 

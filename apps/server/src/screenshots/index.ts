@@ -1,9 +1,10 @@
 import { findLanguages } from './languages';
 import { createModelReader } from './model-reader';
-import { createOcrReader, createScanPool } from './ocr-reader';
+import { createOcrReader, createScanPool, type OcrWorker } from './ocr-reader';
 import type { ScreenshotReader } from './reader';
 
 export { decodeImages } from './images';
+export type { OcrWorker };
 export type { Reading, ScreenshotReader, ScreenshotSubject } from './reader';
 
 export interface ScreenshotReaderOptions {
@@ -14,7 +15,10 @@ export interface ScreenshotReaderOptions {
   languageDir?: string;
 }
 
-export function createScreenshotReader(options: ScreenshotReaderOptions): ScreenshotReader {
+export function createScreenshotReader(
+  options: { kind: 'model' } | (ScreenshotReaderOptions & { worker: OcrWorker })
+): ScreenshotReader {
   if (options.kind === 'model') return createModelReader();
-  return createOcrReader(createScanPool(findLanguages(options.languages, options.languageDir)));
+  const languages = findLanguages(options.languages, options.languageDir);
+  return createOcrReader(createScanPool(options.worker, languages));
 }

@@ -1,5 +1,4 @@
 import { availableParallelism } from 'node:os';
-import { extname } from 'node:path';
 
 import { LIMITS } from '@wingline/contracts';
 import pLimit from 'p-limit';
@@ -23,12 +22,15 @@ const RETRY_AFTER_SECONDS = 10;
 
 export type ScanPool = Pick<Piscina<Pixels, Page>, 'run' | 'destroy'>;
 
-export function createScanPool(languages: Language[]): ScanPool {
-  // The build holds JavaScript. Run from source, the worker needs a TypeScript loader of its own.
-  const extension = extname(import.meta.url);
+/** The file that a thread runs, and the options that Node needs to load it. */
+export interface OcrWorker {
+  filename: string;
+  execArgv: string[];
+}
+
+export function createScanPool(worker: OcrWorker, languages: Language[]): ScanPool {
   return new Piscina<Pixels, Page>({
-    filename: new URL(`./ocr-worker${extension}`, import.meta.url).href,
-    execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
+    ...worker,
     workerData: languages,
     minThreads: 1,
     maxThreads: THREADS,

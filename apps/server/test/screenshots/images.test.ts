@@ -2,6 +2,7 @@ import { LIMITS } from '@wingline/contracts';
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 
+import { sourceWorker } from '../../dev/source-worker';
 import { createScreenshotReader, decodeImages } from '../../src/screenshots';
 
 const blank = (width = 40, height = 40) =>
@@ -103,7 +104,7 @@ it.each(['model', 'ocr'])('the %s reader blames the field for an image cut short
     .jpeg()
     .toBuffer();
   const images = await decodeImages([whole.subarray(0, whole.length / 2).toString('base64')]);
-  const reader = createScreenshotReader({ kind });
+  const reader = createScreenshotReader({ kind, worker: sourceWorker });
   await expect(reader.read(images, 'chat', signal)).rejects.toMatchObject({
     code: 'invalid_request',
     message: 'imageBase64: is damaged or cut short',

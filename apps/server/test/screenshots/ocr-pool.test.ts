@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { expect, it, onTestFinished, vi } from 'vitest';
 
+import { sourceWorker } from '../../dev/source-worker';
 import { findLanguages } from '../../src/screenshots/languages';
 import { createOcrReader, createScanPool } from '../../src/screenshots/ocr-reader';
 
@@ -12,7 +13,7 @@ const { signal } = new AbortController();
 
 /** A reader whose `whileScanning` runs once, just after the first image reaches a worker. */
 function start({ languages = findLanguages(['eng']), whileScanning = () => {} } = {}) {
-  const pool = createScanPool(languages);
+  const pool = createScanPool(sourceWorker, languages);
   const run = vi.fn((...task) => {
     const page = pool.run(...task);
     if (run.mock.calls.length === 1) whileScanning(pool);

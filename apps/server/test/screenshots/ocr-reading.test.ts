@@ -6,13 +6,14 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { readLabels } from '../../../../evals/screenshots/labels';
 import { scoreReading } from '../../../../evals/screenshots/score';
 import { asUploaded } from '../../../../evals/screenshots/upload';
+import { sourceWorker } from '../../dev/source-worker';
 import { createScreenshotReader } from '../../src/screenshots';
 
 const FIXTURES = join(import.meta.dirname, 'fixtures');
 const OTHER_SCRIPT = 'other-script.png';
 const SAMPLES = join(import.meta.dirname, '../../../mobile/dev/samples');
 
-const reader = createScreenshotReader({ kind: 'ocr' });
+const reader = createScreenshotReader({ kind: 'ocr', worker: sourceWorker });
 afterAll(() => reader.close());
 
 const read = (images, subject = 'chat') =>
