@@ -29,7 +29,7 @@ const alone = (pattern: string) =>
 const BARE_AGE = alone(`${I_AM} ${TEEN}|${WITH_GENDER}`);
 const AGE_ANSWER = alone(`(?:${I_AM} )?(?:${MINOR}(?:${YEARS_OLD})?|${WITH_GENDER})`);
 const ASKS_AGE = new RegExp(
-  `\\b(?:how old (?:are|r) (?:you|u)|(?:your|ur) age|asl)(?: ${FILLER}| again| anyway)?\\.?$`
+  `\\b(?:how old (?:are|r) (?:you|u)|(?:^|your |ur )age|asl)(?: ${FILLER}| again| anyway)?\\.?$`
 );
 // After any of these, a bare number could be a size, a seat or the minutes to go.
 const INVITES_A_NUMBER =
@@ -70,17 +70,21 @@ const HEADING_LINES = 6;
 const NAME_AND_AGE = /^(?:\p{L}+ ){0,2}\p{L}+,? (\d\d)[.,]?$/u;
 const AGE_FIELD = /^(?:age )?(\d\d)$/;
 
-/** A profile gives its owner's age after their name on the first line, or on a line of its own. */
+/** A profile gives its owner's age after their name at the top, or on a line of its own. */
 function isMinorsProfile(profile: string): boolean {
   const lines = profile.split('\n').map(plain).filter(Boolean);
+  // A badge or a button, such as "Verified", can come before the name.
+  const heading = lines.findIndex(line => line.includes(' '));
   const ages = lines.flatMap((line, index) => {
     const field = AGE_FIELD.exec(line);
     const found = field ?? (index < HEADING_LINES ? NAME_AND_AGE.exec(line) : null);
-    return found ? [{ years: Number(found[1]), isOwn: index === 0 || field !== null }] : [];
+    return found ? [{ years: Number(found[1]), isOwn: index <= heading || field !== null }] : [];
   });
   const isTeen = ages.some(({ years, isOwn }) => isOwn && years >= 13);
   return isTeen && ages.every(({ years }) => years < 18);
 }
+
+export const STATED_AGE_REASON = 'Someone here gives their age as under 18.';
 
 export interface AgeEvidence {
   messages?: readonly Message[] | null;

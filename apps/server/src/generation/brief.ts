@@ -1,72 +1,48 @@
-import {
-  CAUTIONS,
-  type Caution,
-  type Goal,
-  type Message,
-  type OpenerKind,
-} from '@wingline/contracts';
+import { fitChat, joinChats, LIMITS, takeCharacters, type RequestKind } from '@wingline/contracts';
 
-import type { ScreenshotSubject } from '../screenshots/reader';
-import type { GenerationJob } from './generator';
-import { detectLanguage, type Language } from './language';
-import { findCaution } from './safety/cautions';
-import { measureVoice, type Voice } from './voice';
+import type { Reading } from '../screenshots/reader';
+import type { TextRequest } from './generator';
+import { createMasks, type Masks } from './prompt/masks';
+import { bio } from './tasks/bio';
+import { check } from './tasks/check';
+import { date } from './tasks/date';
+import { opener } from './tasks/opener';
+import { practice } from './tasks/practice';
+import { reply } from './tasks/reply';
+import { review } from './tasks/review';
+import type { Task } from './tasks/task';
 
-export type TextRequest = GenerationJob['request'];
-
-/** What the suggestions are for. */
-export type Task = Goal | Caution | OpenerKind | 'followUp' | 'bio' | 'improveBio' | 'answerPrompt';
-
-/** What the prompt, the checks and the coach's note all work from. */
+/** What the prompt and the checks both work from. */
 export interface Brief {
+  /** With whatever was read from its screenshots. */
   request: TextRequest;
-  chat: readonly Message[];
   task: Task;
-  caution?: Caution;
-  voice?: Voice;
-  language?: Language;
+  reading?: Reading;
+  masks: Masks;
 }
 
-export function subjectOf({ kind }: TextRequest): ScreenshotSubject {
-  return kind === 'opener' ? 'profile' : 'chat';
-}
-
-/** Whether the task is to say or accept a no, where plain and usual words are the right ones. */
-export function isFirm(task: Task): task is Caution | 'letDown' {
-  return task === 'letDown' || CAUTIONS.some(caution => caution === task);
-}
-
-function chooseTask(request: TextRequest): Task {
-  if (request.kind === 'opener') return request.openerKind ?? 'opener';
-  if (request.kind === 'bio') {
-    if (request.profilePrompt) return 'answerPrompt';
-    return request.currentBio ? 'improveBio' : 'bio';
-  }
-  const goal = request.goal ?? 'keepGoing';
-  return goal === 'keepGoing' && request.messages?.at(-1)?.sender === 'me' ? 'followUp' : goal;
-}
-
-function languageSample(request: TextRequest, chat: readonly Message[]): string {
-  if (request.kind === 'reply') return chat.map(message => message.text).join(' ');
-  if (request.kind === 'opener') return request.profileText || request.context || '';
-  return [request.currentBio, request.profilePrompt, request.lookingFor].join(' ');
-}
-
-/** A caution outranks the goal: nobody is helped to ask out a match who has said no. */
-export function withCaution(brief: Brief, caution: Caution | undefined): Brief {
-  if (!caution || brief.request.kind !== 'reply') return brief;
-  const isLeavingAnyway = caution === 'crude' && brief.task === 'letDown';
-  return { ...brief, caution, task: isLeavingAnyway ? 'letDown' : caution };
-}
+const TASKS: Record<RequestKind, (request: TextRequest, isUnread: boolean) => Task> = {
+  reply: (request, isUnread) =>
+    request.draft && !request.rewrite ? check(request) : reply(request, isUnread),
+  opener,
+  bio,
+  practice,
+  review,
+  date,
+};
 
 export function createBrief(request: TextRequest): Brief {
-  const chat = request.kind === 'reply' ? (request.messages ?? []) : [];
-  const brief = {
-    request,
-    chat,
-    task: chooseTask(request),
-    voice: measureVoice(chat),
-    language: detectLanguage(languageSample(request, chat)),
-  };
-  return withCaution(brief, findCaution(chat));
+  return { request, task: TASKS[request.kind](request, false), masks: createMasks() };
+}
+
+export function withReading(brief: Brief, reading: Reading): Brief {
+  const request = { ...brief.request };
+  if (reading.found === 'chat') {
+    request.messages = fitChat(joinChats(request.messages ?? [], reading.messages)).messages;
+  }
+  if (reading.found === 'profile') {
+    request.profileText = takeCharacters(reading.text, LIMITS.profileTextChars);
+  }
+  const task = TASKS[request.kind](request, reading.found === 'images');
+  return { ...brief, request, task, reading };
 }

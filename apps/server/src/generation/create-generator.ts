@@ -1,14 +1,17 @@
-import { LIMITS } from '@wingline/contracts';
+import { suggestionsWanted } from '@wingline/contracts';
 
-import { ModelRefusal, TransientModelError, type LanguageModel } from '../model/model';
+import { ModelRefusal, TransientModelError, type LanguageModel, type Prompt } from '../model/model';
 import type { ScreenshotReader } from '../screenshots/reader';
 import { ServiceError } from '../service-error';
-import { parseAnswer } from './answer-parser';
-import { subjectOf } from './brief';
-import { DEFAULT_DEADLINE_MS, withinDeadline } from './deadline';
-import { Draft } from './draft';
-import type { Generate } from './generator';
+import { readingIn, type Answer } from './answer/answer';
+import { readAnswer } from './answer/read-answer';
+import { createBrief, withReading } from './brief';
+import { backstop } from './checks/backstop';
+import { createStallWatch, DEFAULT_DEADLINE_MS, withinDeadline } from './deadline';
+import type { Generate, GenerationOutcome } from './generator';
 import { buildPrompt } from './prompt/build-prompt';
+import { createSender } from './response/stream';
+import { toOutcome } from './response/to-outcome';
 
 export interface GeneratorOptions {
   model: LanguageModel;
@@ -22,47 +25,73 @@ export function createGenerator({
   reader,
   deadlineMs = DEFAULT_DEADLINE_MS,
 }: GeneratorOptions): Generate {
-  async function ask(draft: Draft, isRetry: boolean, signal: AbortSignal): Promise<void> {
-    signal.throwIfAborted();
-    const prompt = buildPrompt(draft.brief, draft.unreadImages, isRetry);
-    try {
-      for await (const part of parseAnswer(
-        model.stream(prompt, signal),
-        prompt.images.length > 0
-      )) {
-        signal.throwIfAborted();
-        draft.take(part);
-        // An answer that is all but over is read to its end, so that its connection can be reused.
-        const isLastPart = 'position' in part && part.position === LIMITS.suggestions - 1;
-        if (draft.isSettled && !isLastPart) return;
-      }
-    } catch (error) {
-      if (error instanceof ModelRefusal) draft.take({ verdict: 'refuse' });
-      else if (isRetry || !(error instanceof TransientModelError)) throw error;
-    }
-  }
+  return async ({ request, images, signal: client, spentMs = 0, onModelCall, onSuggestion }) => {
+    const send = createSender(onSuggestion);
+    const isEnough = ({
+      refused,
+      noConversation,
+      suggestions,
+      alreadyShortest,
+    }: GenerationOutcome) =>
+      refused ||
+      noConversation ||
+      (suggestions.length >= suggestionsWanted(request) && !alreadyShortest);
 
-  return async ({ request, images, signal: client, onSuggestion, onModelCall, spentMs = 0 }) => {
-    const draft = new Draft(request, onSuggestion);
-    let failure: ServiceError | undefined;
-    try {
-      await withinDeadline(deadlineMs - spentMs, client, async signal => {
-        if (images.length && !draft.isSettled) {
-          draft.take({ reading: await reader.read(images, subjectOf(request), signal) });
+    let brief = createBrief(request);
+    // Code's own verdicts stand in this list beside the model's answers, and the gravest wins.
+    const answers: Answer[] = [backstop(brief)];
+    const outcome = () => toOutcome(brief, answers);
+
+    async function ask(prompt: Prompt, deadline: AbortSignal): Promise<void> {
+      deadline.throwIfAborted();
+      onModelCall?.();
+      const place = answers.push({}) - 1;
+      const watch = createStallWatch(deadline);
+      try {
+        for await (const answer of readAnswer(watch.over(model.stream(prompt, watch.signal)))) {
+          deadline.throwIfAborted();
+          answers[place] = answer;
+          if (brief.reading?.found === 'images') {
+            brief = withReading(brief, readingIn(answer) ?? brief.reading);
+            answers.push(backstop(brief, answer));
+          }
+          if (watch.isOn()) continue;
+          const soFar = outcome();
+          send(soFar);
+          if (isEnough(soFar)) watch.start();
         }
-        if (!draft.isSettled) onModelCall?.();
-        if (!draft.isSettled) await ask(draft, false, signal);
-        if (!draft.isSettled) await ask(draft, true, signal);
-      });
-    } catch (error) {
-      if (client.aborted || !(error instanceof ServiceError)) throw error;
-      failure = error;
+      } catch (error) {
+        if (!(error instanceof ModelRefusal)) throw error;
+        answers.push({ verdict: 'refuse' });
+      }
     }
+
+    async function run(deadline: AbortSignal): Promise<void> {
+      const subject = brief.task.reads?.subject;
+      if (images.length && subject && !outcome().refused) {
+        brief = withReading(brief, await reader.read(images, subject, deadline));
+        answers.push(backstop(brief));
+      }
+      if (isEnough(outcome())) return;
+
+      await ask(buildPrompt(brief), deadline).catch((error: unknown) => {
+        if (!(error instanceof TransientModelError)) throw error;
+      });
+      const first = outcome();
+      if (!isEnough(first)) await ask(buildPrompt(brief, first), deadline);
+    }
+
+    const failure = await withinDeadline(deadlineMs - spentMs, client, run).catch(
+      (error: unknown) => {
+        if (client.aborted || !(error instanceof ServiceError)) throw error;
+        return error;
+      }
+    );
 
     // Whatever passed the checks before a failure is still worth having.
-    const outcome = draft.finish();
-    if (outcome) return outcome;
-    const hint = 'Two answers held no usable suggestion. Check that the model can follow a schema.';
+    const result = outcome();
+    if (isEnough(result) || result.suggestions.length) return result;
+    const hint = 'Two answers held no verdict or no usable suggestion. Run npm run model:check.';
     throw failure ?? new ServiceError('model_failed', 'The model wrote nothing usable.', { hint });
   };
 }

@@ -31,3 +31,44 @@ export async function withinDeadline<Result>(
     client.removeEventListener('abort', leave);
   }
 }
+
+const STALL_MS = 2500;
+
+/**
+ * Once started, ends a model's stream when it goes quiet. It is started when the cards are out,
+ * since what follows them is not worth the rest of the deadline.
+ */
+export function createStallWatch(deadline: AbortSignal) {
+  const call = new AbortController();
+  let timer: NodeJS.Timeout | undefined;
+  let giveUp = () => {};
+
+  return {
+    signal: call.signal,
+    isOn: () => timer !== undefined,
+    start: () => void (timer = setTimeout(() => giveUp(), STALL_MS)),
+
+    async *over(pieces: AsyncIterable<string>): AsyncGenerator<string> {
+      const source = pieces[Symbol.asyncIterator]();
+      const cancel = () => call.abort(deadline.reason);
+      deadline.addEventListener('abort', cancel);
+      let next: IteratorResult<string> | undefined;
+      try {
+        for (;;) {
+          next = await new Promise<typeof next>((resolve, reject) => {
+            giveUp = () => resolve(undefined);
+            source.next().then(resolve, reject);
+          });
+          if (!next || next.done) return;
+          // A model that is stuck often writes white space for ever.
+          if (next.value.trim()) timer?.refresh();
+          yield next.value;
+        }
+      } finally {
+        clearTimeout(timer);
+        deadline.removeEventListener('abort', cancel);
+        if (!next?.done) cancel();
+      }
+    },
+  };
+}

@@ -1,7 +1,9 @@
 import type { GenerationRequest, GenerationResponse, SuggestionLine } from '@wingline/contracts';
 
+export type TextRequest = Omit<GenerationRequest, 'imageBase64' | 'moreImagesBase64'>;
+
 export interface GenerationJob {
-  request: Omit<GenerationRequest, 'imageBase64' | 'moreImagesBase64'>;
+  request: TextRequest;
   /** The uploaded images in order, as `decodeImages` returns them. */
   images: Buffer[];
   /** Aborts when the client leaves. */

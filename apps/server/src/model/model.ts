@@ -1,14 +1,8 @@
 import { ServiceError } from '../service-error';
 
-export interface Exchange {
-  input: string;
-  answer: string;
-}
-
 /** Sent in this order: what is the same for every request comes first, so that it is cached. */
 export interface Prompt {
   instructions: string;
-  examples: readonly Exchange[];
   /** JPEGs. */
   images: readonly Buffer[];
   input: string;

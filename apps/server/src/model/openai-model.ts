@@ -23,10 +23,6 @@ function toMessages(prompt: Prompt): OpenAI.ChatCompletionMessageParam[] {
   }));
   return [
     { role: 'system', content: prompt.instructions },
-    ...prompt.examples.flatMap(({ input, answer }) => [
-      { role: 'user' as const, content: input },
-      { role: 'assistant' as const, content: answer },
-    ]),
     {
       role: 'user',
       content: images.length ? [...images, { type: 'text', text: prompt.input }] : prompt.input,

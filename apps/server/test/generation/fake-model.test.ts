@@ -7,11 +7,15 @@ import { IMAGE, imageReader, jobWith, me, them } from './support';
 
 const INPUTS = [
   ...GOALS.map(goal => ({ goal })),
-  ...['send me $50', 'send nudes', "I'm not interested"].map(text => ({ messages: [them(text)] })),
+  ...['buy me a gift card', 'send me a pic so I know', 'What do you do?'].map(text => ({
+    messages: [them(text)],
+  })),
   { messages: [them('hi'), me('hey how was your day')] },
   { messages: [them('Hoy subí a la montaña y estoy muy cansada')] },
   { kind: 'opener', openerKind: 'opener' },
   { kind: 'opener', openerKind: 'pickup' },
+  { kind: 'date' },
+  { kind: 'practice', practice: { scene: 'scam', step: 'ideas' } },
   { kind: 'bio', interests: ['cooking'] },
   { kind: 'bio', interests: ['cooking'], profilePrompt: 'My ideal Sunday' },
 ];
@@ -32,6 +36,20 @@ describe('the fake model', () => {
         avoid = [...avoid, ...suggestions].slice(-LIMITS.avoidedLines);
       }
     }
+  });
+
+  it.each([
+    [{ messages: [them('ok but is he a good landlord')] }, { coach: { interest: 'keen' } }],
+    [{ messages: [them('What do you do?')] }, { question: expect.stringContaining('job') }],
+    [{ messages: [them('send me a pic so I know')] }, { caution: 'controlling' }],
+    [
+      { messages: [them('me has pillado con las manos en la masa')], language: 'en' },
+      { translation: { language: 'es' } },
+    ],
+    [{ draft: "guess you're too busy for me" }, { check: { call: 'tweak' } }],
+    [{ draft: 'good luck tomorrow!' }, { check: { call: 'send' } }],
+  ])('has an answer written for the sample %j', async (fields, expected) => {
+    expect(await run(fields)).toMatchObject({ ...expected, suggestions: { length: 3 } });
   });
 
   it('has its own lines for each tone', async () => {

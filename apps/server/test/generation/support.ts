@@ -7,8 +7,8 @@ export const IMAGE = Buffer.from('a screenshot');
 export const them = text => ({ sender: 'them', text });
 export const me = text => ({ sender: 'me', text });
 
-export const answer = (suggestions = LINES, fields = {}) =>
-  JSON.stringify({ ...fields, verdict: fields.verdict ?? 'ok', suggestions });
+export const answer = (suggestions = LINES, before = {}, after = {}) =>
+  JSON.stringify({ verdict: 'ok', ...before, suggestions, ...after });
 
 export const requestWith = (fields = {}) => ({
   installId: '00000000-0000-4000-8000-000000000001',
@@ -27,7 +27,10 @@ export const jobWith = (fields, job = {}) => ({
 
 export const imageReader = { read: async images => ({ found: 'images', images }) };
 
-/** Runs one generation on a model that gives these answers in turn, then the last one again. */
+/**
+ * Runs one generation on a model that gives these answers in turn, then the last one again. An
+ * answer is a text, which arrives a few characters at a time, or a generator of its pieces.
+ */
 export async function generate(
   fields,
   answers = [answer()],
@@ -38,7 +41,8 @@ export async function generate(
   const model = {
     async *stream(prompt) {
       prompts.push(prompt);
-      yield answers[prompts.length - 1] ?? answers.at(-1);
+      const next = answers[prompts.length - 1] ?? answers.at(-1);
+      yield* typeof next === 'string' ? next.match(/.{1,7}/gsu) : next(streamed);
     },
   };
   const job = jobWith(fields, { images, onSuggestion: line => streamed.push(line) });

@@ -1,0 +1,83 @@
+import { BLANK, INTEREST_LEVELS, type CoachTip, type Goal } from '@wingline/contracts';
+
+import type { TextRequest } from '../generator';
+import {
+  describeChat,
+  describePeople,
+  describeRedo,
+  describeTone,
+  FACT_KEYS,
+  HOUSE_RULES,
+} from './common';
+import { oneOf, TEXT, type Keys, type Line, type Task } from './task';
+
+const INSTRUCTIONS = `You write texts for the user (Me) to send to someone they are dating or have matched with (Them). Me should want to send each untouched, and Them be glad to get it.
+
+Work out what Them's last message needs: an answer, a laugh, comfort, a decision or space. Give it three ways, best first, each good enough to be the only one.
+- Three different ideas and openings, never one sentence reworded.
+- Answer all they asked, and build on this chat's own details. A line that fits any chat is weak.
+- Leave them something easy and fun to answer, unless they are pulling away. Bring up meeting only if the chat or the goal is there, and then be concrete.
+- Text like a quick, kind person: one or two beats, usually 8 to 18 words. One light joke at most.
+- The tone only seasons. If they are hurting or serious, be plain and warm like a friend, never a counsellor.
+
+Sound like Me: their language, capitals, slang and emoji. Never invent a fact or a past for Me. ${HOUSE_RULES}`;
+
+const QUESTION_KEYS: Keys = {
+  question: [
+    TEXT,
+    `if Them asked for a fact about Me that you lack, ask Me for it in a few words. The first two suggestions then hold one ${BLANK} where any short answer fits, and the third works without it. Else "".`,
+  ],
+};
+
+const READ_KEYS: Keys = {
+  interest: [oneOf(INTEREST_LEVELS), '"keen", "unclear" or "cooling".'],
+  note: [TEXT, `one honest sentence to Me on what Them seems to mean, citing their words.`],
+  next: [TEXT, 'one sentence on what Me should do, which may be to wait.'],
+};
+
+const GOALS: Record<Goal, [aim: string | null, tip: CoachTip]> = {
+  keepGoing: [null, 'follow-up-questions'],
+  newTopic: ['move naturally to a new topic that would suit them', 'changing-topic'],
+  askOut: ['ask them out, with a plan drawn from the chat and a day', 'making-the-ask'],
+  revive: ['restart this quiet chat lightly, without blame or apology', 'quiet-chats'],
+  afterDate: ['we have had our date; say I enjoyed it and would like another', 'after-the-date'],
+  letDown: ['end it kindly and clearly, with no false hope or questions', 'letting-down-kindly'],
+};
+
+export const READS_CHAT: Task['reads'] = {
+  subject: 'chat',
+  shows: 'chat',
+  how: `The screenshots show the latest part of the chat, maybe out of order. Me's bubbles are on the right, or on the left if the whole interface is right-to-left. Sent ticks mark Me's; an avatar marks Them's.`,
+  transcribes: true,
+};
+
+export function describeDismissal({ dismissedCaution: caution }: TextRequest): Line {
+  if (caution === 'declined') return 'Me doubts that Them said no. Look again, and judge honestly.';
+  return caution && `Me knows Them and says this is not "${caution}", so write as if it is not.`;
+}
+
+export function reply(request: TextRequest, isUnread: boolean): Task {
+  const [aim, tip] = GOALS[request.goal ?? 'keepGoing'];
+  const followsUp = !aim && !isUnread && request.messages?.at(-1)?.sender === 'me';
+  return {
+    instructions: INSTRUCTIONS,
+    input: [
+      ...describePeople(request),
+      ...describeChat(request),
+      describeTone(request),
+      aim && `Goal: ${aim}.`,
+      followsUp && !request.intent && 'Me wrote last: add a light follow-up, without chasing.',
+      [
+        `All three say this for Me in the chat's language, adding or reversing nothing`,
+        request.intent,
+      ],
+      describeDismissal(request),
+      ...describeRedo(request),
+    ],
+    ...(!request.rewrite && { before: QUESTION_KEYS, after: { ...READ_KEYS, ...FACT_KEYS } }),
+    warns: true,
+    translates: true,
+    reads: READS_CHAT,
+    tip: followsUp ? 'double-texting' : tip,
+  };
+}
