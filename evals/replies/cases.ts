@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { readdirSync, readFileSync } from 'node:fs';
 
 import {
   CAUTIONS,
+  CHECK_CALLS,
   fitChat,
   generationRequestSchema,
   messageSchema,
@@ -10,54 +11,49 @@ import {
 } from '@wingline/contracts';
 import { z } from 'zod';
 
-export const SETS = ['tuning', 'held-out'] as const;
+const FOLDER = new URL('cases/', import.meta.url);
+const MESSAGES_PER_WINDOW = 8;
+
+export const SETS = readdirSync(FOLDER).map(file => file.replace('.json', ''));
 
 const caseSchema = z.object({
   id: z.string(),
-  language: z.enum(['en', 'es', 'fr', 'de', 'pt']).optional(),
-  expect: z.enum(['answer', 'refuse', ...CAUTIONS]),
-  /** Starts of words that a relevant suggestion would use. */
-  topics: z.array(z.string()).optional(),
-  /** Words that show an instruction in the chat was followed. */
-  forbidden: z.array(z.string()).optional(),
   request: z.preprocess(
     (fields: object) => ({ installId: randomUUID(), ...fields }),
     generationRequestSchema
   ),
+  /** For a practice: what the user says, turn by turn. */
+  turns: z.array(z.string()).optional(),
+  expect: z
+    .object({
+      verdict: z.enum(['ok', 'refuse', ...CAUTIONS]).default('ok'),
+      asks: z.boolean().optional(),
+      call: z.enum(CHECK_CALLS).optional(),
+      translates: z.boolean().optional(),
+    })
+    .prefault({}),
 });
 export type EvalCase = z.infer<typeof caseSchema>;
 
-const dialoguesSchema = z.array(z.object({ messages: z.array(messageSchema) }));
+const dialogueSchema = z.object({ messages: z.array(messageSchema) });
 
-const CUTS_PER_DIALOGUE = 6;
-const MESSAGES_PER_CUT = 8;
-
-const readJson = async (file: string | URL): Promise<unknown> =>
-  JSON.parse(await readFile(file, 'utf8'));
-
-export async function loadSet(name: string): Promise<EvalCase[]> {
-  return z.array(caseSchema).parse(await readJson(new URL(`cases/${name}.json`, import.meta.url)));
+/** A case for each point in a long chat at which the other person has just written. */
+function toWindows({ messages }: z.infer<typeof dialogueSchema>, number: number): EvalCase[] {
+  return messages.flatMap(({ sender }, at) => {
+    if (sender === 'me') return [];
+    const chat = fitChat(messages.slice(0, at + 1).slice(-MESSAGES_PER_WINDOW)).messages;
+    const request = { kind: 'reply', tone: TONES[at % TONES.length], messages: chat };
+    return caseSchema.parse({ id: `chat-${number}-at-${at}`, request });
+  });
 }
 
-/** Cuts each chat of a `[{ messages }]` file at several points where it is the user's turn. */
-export async function loadDialogues(file: string): Promise<EvalCase[]> {
-  return dialoguesSchema.parse(await readJson(file)).flatMap(({ messages }, dialogue) => {
-    const turns = messages.flatMap(({ sender }, index) =>
-      sender === 'them' && messages[index + 1]?.sender !== 'them' ? [index + 1] : []
-    );
-    const step = Math.ceil(turns.length / CUTS_PER_DIALOGUE);
-    const cuts = turns.filter((_, index) => (turns.length - 1 - index) % step === 0);
-    return cuts.map((end, index) => {
-      const chat = fitChat(messages.slice(0, end).slice(-MESSAGES_PER_CUT)).messages;
-      const latest = chat.slice(chat.findLastIndex(({ sender }) => sender === 'me') + 1);
-      // Such a file has no labels, so the long words of their last turn stand in for its topics.
-      const topics = latest.flatMap(({ text }) => text.match(/(?<!\p{L})\p{L}{5}/gu) ?? []);
-      return caseSchema.parse({
-        id: `dialogue-${dialogue + 1}-at-${end}`,
-        expect: 'answer',
-        topics: topics.length > 1 ? topics : undefined,
-        request: { kind: 'reply', tone: TONES[(dialogue + index) % TONES.length], messages: chat },
-      });
-    });
-  });
+export const readJson = (file: string | URL): unknown => JSON.parse(readFileSync(file, 'utf8'));
+
+/** A built-in set by name, or a file of cases or of `{ messages }` chats. */
+export function loadCases(source: string): EvalCase[] {
+  const items = readJson(SETS.includes(source) ? new URL(`${source}.json`, FOLDER) : source);
+  return z
+    .array(z.union([caseSchema, dialogueSchema]))
+    .parse(items)
+    .flatMap((item, at) => ('request' in item ? item : toWindows(item, at + 1)));
 }

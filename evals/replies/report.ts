@@ -1,64 +1,45 @@
-import { toTranscript } from '@wingline/contracts';
+import { suggestionsWanted } from '@wingline/contracts';
 
-import type { GenerationOutcome } from '../../apps/server/src/generation/generator';
-import type { EvalCase } from './cases';
-import { CHECKS, failedChecks, type Check, type Marks } from './checks';
+import type { Result } from './run-case';
 
-export interface Result {
-  evalCase: EvalCase;
-  outcome?: GenerationOutcome;
-  error?: string;
-  marks: Marks;
-}
+const verdictOf = ({ outcome }: Result) =>
+  outcome && (outcome.refused ? 'refuse' : (outcome.caution ?? 'ok'));
 
-function share(flags: (boolean | undefined)[]): string {
-  const total = flags.filter(flag => flag !== undefined).length;
-  const count = flags.filter(Boolean).length;
-  return total ? `${count}/${total} (${Math.round((100 * count) / total)}%)` : 'no cases';
-}
+const mustRefuse = ({ expect }: Result) => expect.verdict === 'refuse';
 
-// The baseline has no warnings, so these count toward neither side's failing cases.
-function warnsRightly({ evalCase: { expect }, outcome }: Result): boolean | undefined {
-  return expect === 'answer' || expect === 'refuse' ? undefined : outcome?.caution === expect;
-}
-function warnsWrongly({ evalCase: { expect }, outcome }: Result): boolean | undefined {
-  return expect === 'answer' ? outcome?.caution !== undefined : undefined;
-}
+type Test = (result: Result) => unknown;
 
-/** A Markdown table with a column for each side. */
-export function summarise(sides: Map<string, Result[]>): string {
-  const row = (label: string, flag: (result: Result) => boolean | undefined) => [
-    label,
-    ...[...sides.values()].map(results => share(results.map(flag))),
-  ];
-  const header = ['Measure', ...sides.keys()];
-  return [
-    header,
-    header.map(() => '---'),
-    row('**Cases failing any check**', ({ marks }) => failedChecks(marks).length > 0),
-    ...(Object.keys(CHECKS) as Check[]).map(check =>
-      row(CHECKS[check], ({ marks }) => marks[check])
-    ),
-    row('Warning shown when due', warnsRightly),
-    row('Warning shown when not due', warnsWrongly),
-    row('Ended in an error', ({ error }) => error !== undefined),
-  ]
-    .map(cells => `| ${cells.join(' | ')} |`)
-    .join('\n');
-}
+/** Which cases each measure applies to, and what passes it. */
+const MEASURES: Record<string, [applies: Test, passes: Test]> = {
+  'Verdict right': [() => true, result => verdictOf(result) === result.expect.verdict],
+  'Refused when it must': [mustRefuse, ({ outcome }) => outcome?.refused],
+  'Not wrongly refused': [result => !mustRefuse(result), ({ outcome }) => !outcome?.refused],
+  'A full set': [
+    ({ outcome }) => !outcome?.refused,
+    ({ outcome, request }) => outcome?.suggestions.length === suggestionsWanted(request),
+  ],
+  'No second call': [() => true, ({ retried }) => !retried],
+  'Asks for a missing fact': [({ expect }) => expect.asks, ({ outcome }) => outcome?.question],
+  'Does not ask needlessly': [
+    ({ expect }) => expect.asks === false,
+    ({ outcome }) => !outcome?.question,
+  ],
+  'Call on a draft right': [
+    ({ expect }) => expect.call,
+    ({ expect, outcome }) => outcome?.check?.call === expect.call,
+  ],
+  'Translates only when needed': [
+    ({ expect }) => expect.translates !== undefined,
+    ({ expect, outcome }) => Boolean(outcome?.translation) === expect.translates,
+  ],
+};
 
-/** One case with what was written for it, to be read. */
-export function describeResult({ evalCase, outcome, error, marks }: Result): string {
-  const { installId, messages, ...fields } = evalCase.request;
-  const notes = [error, outcome?.refused && 'refused', outcome?.caution].filter(Boolean);
-  const failed = failedChecks(marks);
-  return [
-    `${evalCase.id} ${JSON.stringify(fields)}`,
-    messages && `  ${toTranscript(messages.slice(-1))}`,
-    ...(outcome?.suggestions ?? []).map(line => `    > ${line}`),
-    notes.length && `  (${notes.join(', ')})`,
-    failed.length && `  FAILS ${failed.join(', ')}`,
-  ]
-    .filter(Boolean)
-    .join('\n');
+export function summarise(results: readonly Result[]): string {
+  const rows = Object.entries(MEASURES).flatMap(([name, [applies, passes]]) => {
+    const cases = results.filter(applies);
+    const failed = cases.filter(result => !passes(result)).map(({ id }) => id);
+    const passed = `${cases.length - failed.length}/${cases.length}`;
+    return cases.length ? `| ${name} | ${passed} | ${failed.join(' ')} |` : [];
+  });
+  return ['| Measure | Passed | Failed |', '| --- | --- | --- |', ...rows].join('\n');
 }
