@@ -40,6 +40,8 @@ export const LIMITS = {
   imageQuality: 0.7,
   imageBytes: 4 * MEGABYTE,
   requestBytes: 8 * MEGABYTE,
+  /** An exported chat: the .txt or .zip, and the text inside a .zip. */
+  chatFileBytes: 10 * MEGABYTE,
 
   generationsPerHour: 30,
   clientTimeoutMs: 30_000,

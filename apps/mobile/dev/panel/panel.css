@@ -88,6 +88,8 @@
   pre {
     margin: 0;
     font: 12px/1.6 monospace;
+    white-space: pre-wrap;
+    overflow-wrap: anywhere;
   }
   .samples {
     display: grid;

@@ -2,8 +2,9 @@ import { TextInput, View } from 'react-native';
 
 import { version } from '../../package.json';
 import type { Device, GradientProps } from '../../src/native';
+import { isDiskFull } from '../../src/native/diskFull';
 import { createPortableAdapters } from '../../src/native/portableAdapters';
-import { browserDocuments, createBrowserImageFolder } from './browserFiles';
+import { browserDocuments, createBrowserImageFolder, writeToDisk } from './browserFiles';
 import { createBrowserPhotos } from './browserPhotos';
 import { createSimulatedPhone } from './simulatedPhone';
 
@@ -29,12 +30,9 @@ export function createBrowserDevice() {
       getAllKeys: () => keyValue.getAllKeys(),
       getMany: keys => keyValue.getMany(keys),
       removeMany: keys => keyValue.removeMany(keys),
-      setMany: entries =>
-        phone.getState().diskFull
-          ? Promise.reject(new Error('Disk full'))
-          : keyValue.setMany(entries),
+      setMany: entries => writeToDisk(phone, () => keyValue.setMany(entries)),
     },
-    imageFolder: createBrowserImageFolder(),
+    imageFolder: createBrowserImageFolder(phone),
     photos: createBrowserPhotos(phone),
     documents: browserDocuments,
     lock: {
@@ -43,12 +41,11 @@ export function createBrowserDevice() {
       // A browser has no app switcher.
       hideInAppSwitcher: () => undefined,
     },
-    shareInbox: {
-      subscribe: listener =>
-        phone.subscribe(
-          ({ shared }, before) => shared && shared !== before.shared && listener(shared)
-        ),
-    },
+    shareInbox: phone.inbox,
+    shareText: async text => phone.setState({ sharedOut: text }),
+    language: () => phone.getState().language || navigator.language,
+    isDiskFull,
+    reportError: error => phone.setState(({ log }) => ({ log: [...log, error] })),
     setAppearance(appearance) {
       document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
     },

@@ -29,6 +29,6 @@ export interface PhotoSource {
   pick(origin: PhotoOrigin, limit: number): Promise<PickResult>;
   /** Rejects if the file is not an image. */
   open(uri: string): Promise<OpenPhoto>;
-  /** Deletes every temporary copy that picking, cropping, resizing or exporting made. */
+  /** Deletes the copies that picking and opening made, and any that an earlier run left. */
   sweep(): Promise<void>;
 }

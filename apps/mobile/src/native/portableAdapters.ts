@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 
 import type { Device } from './device';
@@ -9,6 +10,12 @@ type PortableAdapters = Pick<
   Device,
   'keyValue' | 'network' | 'copyText' | 'readClipboard' | 'hapticTap'
 >;
+
+async function readClipboard(): Promise<string> {
+  const text = await Clipboard.getString();
+  // On Android the library turns a clip with no text, such as an image, into this word.
+  return Platform.OS === 'android' && text === 'null' ? '' : text;
+}
 
 /** The adapters whose libraries run under every React Native renderer. */
 export function createPortableAdapters(): PortableAdapters {
@@ -23,7 +30,7 @@ export function createPortableAdapters(): PortableAdapters {
         NetInfo.addEventListener(state => listener(state.isConnected !== false)),
     },
     copyText: text => Clipboard.setString(text),
-    readClipboard: () => Clipboard.getString(),
+    readClipboard,
     hapticTap: () => trigger('impactLight'),
   };
 }

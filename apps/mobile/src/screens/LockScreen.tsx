@@ -20,7 +20,7 @@ export function LockScreen() {
     asked.current = true;
     Keyboard.dismiss();
     void appLock.unlock().then(result => {
-      setDenied(result === 'denied');
+      setDenied(result === 'failed');
       if (result === 'unavailable')
         feedback.warn('App lock is paused until you set a passcode or fingerprint.');
     });

@@ -8,7 +8,9 @@ export async function exportHistory({ store, device, appLock, feedback, now }: S
   try {
     const text = await store.exportHistory();
     const fileName = `wingline-${format(now(), 'yyyy-MM-dd')}.json`;
-    const saved = await appLock.runErrand(() => device.documents.save(fileName, text));
+    const saved = await appLock.runErrand(() =>
+      device.documents.save(fileName, append => append(text))
+    );
     if (saved) feedback.toast('History exported');
   } catch (error) {
     const tooLarge = error instanceof ExportTooLargeError;

@@ -32,7 +32,7 @@ export async function setAppLock(services: Services, appLock: boolean) {
   const result = await services.appLock.unlock();
   if (result === 'unavailable' && appLock) {
     services.feedback.warn('Set a passcode or fingerprint on this phone first.');
-  } else if (result !== 'denied') {
+  } else if (result === 'unlocked' || result === 'unavailable') {
     await saveSettings(services, { appLock });
   }
 }

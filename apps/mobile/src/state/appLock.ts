@@ -43,7 +43,7 @@ export function createAppLock({ lock, isOn, now }: AppLockOptions) {
   async function unlock(): Promise<UnlockResult> {
     const result = await runErrand(() => lock.unlock());
     // With no passcode on the phone there is nothing to check, and history must still open.
-    if (result !== 'denied') state.setState({ locked: false });
+    if (result === 'unlocked' || result === 'unavailable') state.setState({ locked: false });
     return result;
   }
 

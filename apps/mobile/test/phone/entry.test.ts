@@ -1,59 +1,38 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import Clipboard from '@react-native-clipboard/clipboard';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
-import { sessionKey } from '../../src/storage/keys';
-import { buildSession } from '../support/builders';
+import { ANSWER, app, QUESTION, REPLIES, SIGNS } from './driver';
 import { disk, folders, onAndroid } from './fakes/disk';
-import { decodeImage, imageFile } from './fakes/images';
-import { security } from './fakes/keychain';
-import { requests } from './fakes/networking';
+import { imageFile, imagesIn } from './fakes/images';
+import { lineOf, requests } from './fakes/networking';
 import { pickers } from './fakes/pickers';
-import { shareLink, system } from './fakes/system';
-import { haptics, launchApp, press } from './launchApp';
-
-const QUESTION = 'what are you up to this weekend?';
-const REPLIES = ['feeding my sourdough', 'plotting a hike. you?', 'open to offers'];
-const ANSWER = { suggestions: REPLIES, transcript: null, requestId: 'request-1' };
+import { haptics, system } from './fakes/system';
 
 jest.useFakeTimers();
-beforeEach(() => createAsyncStorage('wingline').clear());
 
-async function openHome() {
-  await launchApp();
-  await press('Accept');
-  await screen.findByText('Reply to a chat');
-}
-
-async function generate() {
-  await press('Generate');
-  await waitFor(() => expect(requests).toHaveLength(1));
-  return requests[0];
+async function askForReplies() {
+  await app.openHome();
+  await app.typeChat(QUESTION);
+  return app.generate();
 }
 
 test('first launch shows the notice, then Home, and sends nothing', async () => {
-  await launchApp();
-  expect(screen.getByText('Suggestions are written by AI; review before sending')).toBeVisible();
-  expect(screen.queryByText('Reply to a chat')).toBeNull();
+  await app.launch();
+  await app.sees(SIGNS.notice);
+  app.doesNotSee(SIGNS.home);
 
-  await press('Accept');
-  expect(await screen.findByText('Reply to a chat')).toBeVisible();
+  await app.acceptNotice();
+  await app.sees(SIGNS.home);
   expect(requests).toEqual([]);
 });
 
 test('launch sweeps what an earlier run left', async () => {
   disk.write(`${folders.caches}/0B0E7C0E-6F0A-4C57-9D55-0A3F4C1B2D3E.jpg`, imageFile(576, 1280));
-  await launchApp();
+  await app.launch();
   await waitFor(() => expect(disk.contents()).toEqual([]));
 });
 
-test('a typed reply streams in and is copied', async () => {
-  await openHome();
-  await press(/Reply to a chat/);
-  await press('Type', 'tab');
-  fireEvent.changeText(screen.getByLabelText('Message 1'), QUESTION);
-
-  const request = await generate();
+test('a typed chat is sent to the API, and a reply is copied', async () => {
+  const request = await askForReplies();
   expect(request).toMatchObject({
     method: 'POST',
     url: `http://${onAndroid ? '10.0.2.2' : 'localhost'}:8787/generate`,
@@ -63,93 +42,68 @@ test('a typed reply streams in and is copied', async () => {
     },
   });
 
-  await act(async () => request.writeLine({ suggestion: REPLIES[0] }));
-  await screen.findByText(REPLIES[0]);
-  await act(async () => request.end(ANSWER));
-  await screen.findByText(REPLIES[2]);
-
-  await userEvent.press(screen.getAllByRole('button', { name: 'Copy' })[1]);
-  expect(Clipboard.setString).toHaveBeenLastCalledWith(REPLIES[1]);
+  await app.receiveAnswer(request);
+  await app.copyReply(1);
+  expect(system.clip).toEqual({ text: REPLIES[1] });
   expect(haptics.trigger).toHaveBeenCalledTimes(1);
 });
 
-test('a picked screenshot is sent resized, with no copy left on disk', async () => {
-  await openHome();
-  await press(/Reply to a chat/);
-  await press('Screenshot', 'tab');
-  pickers.chosen = [imageFile(1080, 2400)];
-  await press('Add from gallery');
-  await screen.findByLabelText('Preview of screenshot 1');
+test('a stream cut inside lines and characters shows each reply once it is whole', async () => {
+  const request = await askForReplies();
+  const trickle = bytes =>
+    act(async () => {
+      for (let at = 0; at < bytes.length; at += 3) request.write(bytes.subarray(at, at + 3));
+      await jest.advanceTimersByTimeAsync(500);
+    });
 
-  const request = await generate();
-  expect(decodeImage(request.body.imageBase64)).toMatchObject({ height: 1280, quality: 70 });
-  await act(async () => request.end({ ...ANSWER, messages: [{ sender: 'them', text: QUESTION }] }));
-  await screen.findByText(REPLIES[0]);
+  for (const suggestion of REPLIES) {
+    const line = lineOf({ suggestion });
+    await trickle(line.subarray(0, -5));
+    app.doesNotSee(new RegExp(suggestion.slice(0, 10)));
+    await trickle(line.subarray(-5));
+    await app.sees(suggestion);
+  }
+  await trickle(lineOf(ANSWER));
+  await act(async () => request.end());
+
+  await app.restart();
+  await app.sees(QUESTION);
+});
+
+test('picked screenshots are sent resized and in order, with no copy left on disk', async () => {
+  await app.openHome();
+  pickers.chosen = ['later', 'earlier'].map(name => imageFile(1080, 2400, { name }));
+  await app.pickFromGallery();
+
+  const request = await app.generate();
+  expect(imagesIn(request)).toMatchObject([
+    { name: 'later', height: 1280, quality: 70 },
+    { name: 'earlier', height: 1280, quality: 70 },
+  ]);
+  await app.receiveAnswer(request);
   expect(disk.contents()).toEqual([]);
 });
 
-test('a chat shared before the first launch opens Reply once the notice is accepted', async () => {
-  const text = `[07/01/2027, 21:04:11] Alex: hey\n[07/01/2027, 21:05:40] Sam: ${QUESTION}`;
-  system.launchLink = shareLink({ id: 'text', text });
-  await launchApp();
-  await press('Accept');
-
-  expect(await screen.findByLabelText('Message 2')).toHaveDisplayValue(QUESTION);
-  expect(screen.getByRole('radio', { name: 'Alex' })).toBeVisible();
-  expect(requests).toEqual([]);
+test('denied photo access is explained', async () => {
+  await app.openHome();
+  pickers.failure = 'permission';
+  await app.pickFromGallery();
+  await app.sees(SIGNS.photosDenied);
 });
 
-test('images shared to the running app open Reply, with no copy left on disk', async () => {
-  await openHome();
-  const images = [1, 2].map(id => `content://media/external/images/media/${id}`);
-  images.forEach(uri => disk.granted.set(uri, imageFile(1080, 2400)));
-  await act(async () => system.openLink(shareLink({ id: 'images', images })));
+test('a full disk is named, and the replies stay to be copied', async () => {
+  const request = await askForReplies();
+  disk.full = true;
+  await app.receiveAnswer(request);
+  await app.sees(SIGNS.diskFull);
 
-  expect(await screen.findByLabelText('Preview of screenshot 2')).toBeVisible();
-  expect(disk.contents()).toEqual([]);
+  await app.copyReply(0);
+  expect(system.clip).toEqual({ text: REPLIES[0] });
 });
 
-describe('with the app lock on', () => {
-  beforeEach(async () => {
-    await openHome();
-    await press('Settings');
-    await press('App lock', 'switch');
-    await screen.findByRole('switch', { name: 'App lock', checked: true });
-    security.promptError = 'E_AUTH_CANCELED';
-  });
-
-  test('leaving hides the app until its owner unlocks it', async () => {
-    expect(security.previewHidden).toBe(true);
-    await act(async () => system.moveApp('background'));
-    await act(async () => system.moveApp('active'));
-    expect(screen.getByText('Wingline is locked')).toBeVisible();
-    expect(screen.queryByText('App lock')).toBeNull();
-
-    security.promptError = null;
-    await press('Unlock');
-    expect(await screen.findByText('App lock')).toBeVisible();
-  });
-
-  test('the app starts locked, and opens once the phone has no passcode', async () => {
-    screen.unmount();
-    await launchApp();
-    expect(screen.getByText('Wingline is locked')).toBeVisible();
-    expect(screen.queryByText('Reply to a chat')).toBeNull();
-
-    security.removePasscode();
-    await press('Unlock');
-    expect(await screen.findByText('Reply to a chat')).toBeVisible();
-  });
-});
-
-test('a screen reader deletes a session without swiping', async () => {
-  const session = buildSession();
-  await createAsyncStorage('wingline').setItem(sessionKey(session.id), JSON.stringify(session));
-  await openHome();
-  await press('See all');
-
-  const row = await screen.findByRole('button', { name: /^any plans for Saturday/ });
-  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
-  await press('Delete');
-  expect(await screen.findByText(/^Nothing saved yet/)).toBeOnTheScreen();
+test('a screen reader deletes a saved chat without swiping', async () => {
+  await app.receiveAnswer(await askForReplies());
+  await app.restart();
+  await app.deleteAsScreenReader(QUESTION);
+  await app.sees(SIGNS.emptyHistory);
 });

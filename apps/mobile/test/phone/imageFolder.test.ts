@@ -1,3 +1,4 @@
+import { isDiskFull } from '../../src/native/diskFull';
 import { createImageFolder } from '../../src/native/phone/imageFolder';
 import { disk, folders } from './fakes/disk';
 
@@ -30,4 +31,10 @@ test('rejects when an image could not be removed', async () => {
   await images.write('a.jpg', JPEG);
   disk.undeletable.add(`${FOLDER}/a.jpg`);
   await expect(images.remove('a.jpg')).rejects.toThrow('EPERM');
+});
+
+test('a full disk is recognised, and leaves no half-written image', async () => {
+  disk.full = true;
+  expect(await images.write('a.jpg', JPEG).catch(isDiskFull)).toBe(true);
+  expect(await images.list()).toEqual([]);
 });

@@ -1,14 +1,11 @@
 import { randomBytes } from 'node:crypto';
 
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { AppRegistry, NativeModules } from 'react-native';
 
 import { name as appName } from '../../app.json';
 
-export const haptics = { trigger: jest.fn() };
-
 Object.assign(NativeModules, {
-  RNHapticFeedback: haptics,
   RNGetRandomValues: { getRandomBase64: length => randomBytes(length).toString('base64') },
 });
 
@@ -30,8 +27,4 @@ const Root = provideRoot();
 export async function launchApp() {
   render(<Root />);
   await act(async () => {});
-}
-
-export async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }

@@ -1,18 +1,14 @@
 import { NativeModules } from 'react-native';
 
+import { RNAsyncStorage, rows } from './fakes/database';
 import { disk, ReactNativeFs } from './fakes/disk';
 import { ImageLoader, ImageResizer, RNCImageEditor } from './fakes/images';
-import { AppSwitcher, RNKeychainManager, security } from './fakes/keychain';
 import { Networking, requests } from './fakes/networking';
 import { ImagePicker, pickers, RNDocumentPicker } from './fakes/pickers';
-import { system } from './fakes/system';
+import { AppSwitcher, ScreenLock, security } from './fakes/screenLock';
+import { IncomingShares } from './fakes/shares';
+import { system, systemModules } from './fakes/system';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest')
-);
-jest.mock('@react-native-clipboard/clipboard', () =>
-  require('@react-native-clipboard/clipboard/jest/clipboard-mock')
-);
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock')
 );
@@ -29,15 +25,18 @@ jest.mock(
 
 // These stand in for native code only, so each library's own JavaScript still runs.
 Object.assign(NativeModules, {
+  ...systemModules,
   AppSwitcher,
   ImageLoader,
   ImagePicker,
   ImageResizer,
+  IncomingShares,
   Networking,
   ReactNativeFs,
+  RNAsyncStorage,
   RNCImageEditor,
   RNDocumentPicker,
-  RNKeychainManager,
+  ScreenLock,
 });
 
 // React Native's XMLHttpRequest, URLSearchParams and AbortController differ from Node's.
@@ -45,5 +44,6 @@ jest.requireActual('react-native/Libraries/Core/setUpXHR');
 
 beforeEach(() => {
   [disk, pickers, security, system].forEach(fake => fake.reset());
+  rows.clear();
   requests.length = 0;
 });

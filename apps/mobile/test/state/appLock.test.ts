@@ -15,7 +15,8 @@ function setUp(result = 'unlocked') {
 it.each([
   ['unlocked', false],
   ['unavailable', false],
-  ['denied', true],
+  ['cancelled', true],
+  ['failed', true],
 ])('starts locked, and after "%s" locked is %s', async (result, locked) => {
   const { lock } = setUp(result);
   expect(lock.state.getState().locked).toBe(true);

@@ -1,13 +1,7 @@
-import {
-  DocumentDirectoryPath,
-  exists,
-  mkdir,
-  readFile,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import { DocumentDirectoryPath, exists, mkdir, readFile } from '@dr.pogodin/react-native-fs';
 
 import type { ImageFolder } from '../persistence';
-import { namesIn, removeIfPresent } from './files';
+import { namesIn, removeIfPresent, writeBase64 } from './files';
 
 export function createImageFolder(): ImageFolder {
   const folder = `${DocumentDirectoryPath}/screenshots`;
@@ -18,7 +12,7 @@ export function createImageFolder(): ImageFolder {
     async write(name, base64) {
       // Android's backups are switched off in the manifest.
       await mkdir(folder, { NSURLIsExcludedFromBackupKey: true });
-      await writeFile(pathTo(name), base64, 'base64');
+      await writeBase64(pathTo(name), base64);
     },
     read: async name => ((await exists(pathTo(name))) ? readFile(pathTo(name), 'base64') : null),
     remove: name => removeIfPresent(pathTo(name)),

@@ -1,19 +1,11 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
-import { copyFile, readFile } from '@dr.pogodin/react-native-fs';
+import { readFile } from '@dr.pogodin/react-native-fs';
 import ImageEditor from '@react-native-community/image-editor';
 import { Image } from 'react-native';
 
 import type { Band, JpegOptions, OpenPhoto } from '../photos';
-import { removeIfPresent, uriOf } from './files';
+import { localPathOf, removeIfPresent, uriOf } from './files';
 import { makeTemporaryFolder } from './temporaryFiles';
-
-// Another app's grant can lapse, and the resizer then crashes instead of rejecting.
-async function asLocalFile(uri: string): Promise<string> {
-  if (!uri.startsWith('content:')) return uri;
-  const path = `${await makeTemporaryFolder()}/shared`;
-  await copyFile(uri, path);
-  return uriOf(path);
-}
 
 async function encode(uri: string, { maxSide, quality }: JpegOptions): Promise<string> {
   const rotation = 0;
@@ -44,7 +36,8 @@ function crop(uri: string, width: number, { top, height }: Band) {
 }
 
 export async function openPhoto(source: string): Promise<OpenPhoto> {
-  const uri = await asLocalFile(source);
+  // Read from a copy: another app's grant can lapse, and the resizer then crashes.
+  const uri = uriOf(await localPathOf(source, await makeTemporaryFolder()));
   // This reads the header, so a tall image is not scaled; local files never enter the disk cache.
   const { width, height } = await Image.getSize(uri);
   // iOS measures a file that is not an image as 0 by 0.

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import type { PickResult } from '../photos';
-import { fetchPickedFile, unlessCancelled } from './filePicker';
+import { unlessCancelled } from './filePicker';
 
 const IMAGE_UTIS = ['public.jpeg', 'public.png', 'org.webmproject.webp'];
 const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
@@ -29,9 +29,5 @@ export async function pickFromFiles(limit: number): Promise<PickResult> {
   const type = Platform.OS === 'ios' ? IMAGE_UTIS : IMAGE_MIME_TYPES;
   const files = await unlessCancelled(pick({ type, allowMultiSelection: limit > 1 }));
   if (!files) return { status: 'cancelled' };
-
-  // One at a time, so that no copy is still being written when a failure leads to a sweep.
-  const uris: string[] = [];
-  for (const file of files.slice(0, limit)) uris.push(await fetchPickedFile(file.uri));
-  return { status: 'picked', uris };
+  return { status: 'picked', uris: files.slice(0, limit).map(file => file.uri) };
 }

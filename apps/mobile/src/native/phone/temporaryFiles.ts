@@ -16,21 +16,40 @@ const LEFTOVER_NAMES = [
   /^ReactNative_cropped_image_/,
   // Where iOS puts what is picked from Files.
   /-Inbox$/,
-  // The resizer, the gallery picker on iOS, the document picker's folders and our own.
+  // The resizer, the gallery picker on iOS, and our own folders.
   /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}(\.\w+)?$/i,
 ];
 
-/** A new folder that `sweepTemporaryFiles` finds if the app dies before removing it. */
+const foldersInUse = new Set<string>();
+
+const newFolderPath = () => `${CachesDirectoryPath}/${uuid()}`;
+
+/** A new folder that lasts until the next sweep. */
 export async function makeTemporaryFolder(): Promise<string> {
-  const folder = `${CachesDirectoryPath}/${uuid()}`;
+  const folder = newFolderPath();
   await mkdir(folder);
   return folder;
+}
+
+/** Lends `work` a new folder that sweeps leave alone, and removes it afterwards. */
+export async function withTemporaryFolder<Result>(work: (folder: string) => Promise<Result>) {
+  const folder = newFolderPath();
+  foldersInUse.add(folder);
+  try {
+    await mkdir(folder);
+    return await work(folder);
+  } finally {
+    foldersInUse.delete(folder);
+    // The next sweep tries again, and the work's own outcome matters more.
+    await removeIfPresent(folder).catch(() => null);
+  }
 }
 
 async function leftoversIn(folder: string): Promise<string[]> {
   return (await namesIn(folder))
     .filter(name => LEFTOVER_NAMES.some(pattern => pattern.test(name)))
-    .map(name => `${folder.replace(/\/$/, '')}/${name}`);
+    .map(name => `${folder.replace(/\/$/, '')}/${name}`)
+    .filter(path => !foldersInUse.has(path));
 }
 
 export async function sweepTemporaryFiles(): Promise<void> {

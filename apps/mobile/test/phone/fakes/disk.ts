@@ -30,7 +30,12 @@ export const disk = {
   granted: new Map(),
   excludedFromBackup: new Set(),
   undeletable: new Set(),
+  full: false,
+  /** The paths that JavaScript has read or copied. */
+  opened: new Set(),
   reset() {
+    disk.full = false;
+    disk.opened.clear();
     [entries, disk.granted, disk.excludedFromBackup, disk.undeletable].forEach(set => set.clear());
     roots.forEach(root => entries.set(root, FOLDER));
   },
@@ -56,7 +61,27 @@ export const disk = {
   },
   /** Every file and folder that a fresh install does not have. */
   contents: () => [...entries.keys()].filter(path => !roots.includes(path)),
+  files: () => disk.contents().filter(path => entries.get(path) !== FOLDER),
 };
+
+const failure = (code, message, userInfo) => Object.assign(new Error(message), { code, userInfo });
+
+function outOfSpace(method, path) {
+  if (onAndroid) return failure('RNFS', 'write failed: ENOSPC (No space left on device)');
+  if (method === 'writeFile') {
+    return failure('ENOENT', `ENOENT: no such file or directory, open '${path}'`);
+  }
+  return failure('RNFS:0', 'The operation couldn’t be completed. (RNFS error 0.)', {
+    ExceptionName: 'NSFileHandleOperationException',
+    ExceptionReason: '*** -[NSConcreteFileHandle writeData:]: No space left on device',
+  });
+}
+
+function writeBase64(method, path, base64, before = Buffer.alloc(0)) {
+  if (!entries.has(posix.dirname(path))) throw failure('ENOENT', `ENOENT: ${path}`);
+  if (disk.full && base64) throw outOfSpace(method, path);
+  disk.write(path, Buffer.concat([before, Buffer.from(base64, 'base64')]));
+}
 
 export const ReactNativeFs = {
   getConstants: () => ({
@@ -78,11 +103,13 @@ export const ReactNativeFs = {
       .filter(path => posix.dirname(path) === posix.resolve(folder))
       .map(path => ({ path, name: posix.basename(path) }));
   },
-  readFile: async path => disk.read(path).toString('base64'),
-  async writeFile(path, base64) {
-    if (!entries.has(posix.dirname(path))) throw new Error(`ENOENT: ${path}`);
-    disk.write(path, Buffer.from(base64, 'base64'));
+  stat: async path => ({ size: disk.read(path).length }),
+  async readFile(path) {
+    disk.opened.add(path);
+    return disk.read(path).toString('base64');
   },
+  writeFile: async (path, base64) => writeBase64('writeFile', path, base64),
+  appendFile: async (path, base64) => writeBase64('appendFile', path, base64, entries.get(path)),
   copyFile: async (from, to) => ReactNativeFs.writeFile(to, await ReactNativeFs.readFile(from)),
   unlink: async path => disk.remove(path),
 };

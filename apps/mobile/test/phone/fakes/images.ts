@@ -6,6 +6,8 @@ import { disk, folders, onAndroid } from './disk';
 // An image file here is JSON that describes the picture, so a test can see what was done to it.
 export const imageFile = (width, height, rest = {}) => JSON.stringify({ width, height, ...rest });
 export const decodeImage = base64 => JSON.parse(Buffer.from(base64, 'base64').toString());
+export const imagesIn = ({ body }) =>
+  [body.imageBase64, ...(body.moreImagesBase64 ?? [])].map(decodeImage);
 
 export const nativeUuid = () => (onAndroid ? randomUUID() : randomUUID().toUpperCase());
 

@@ -1,3 +1,6 @@
+import { Buffer } from 'node:buffer';
+import { StringDecoder } from 'node:string_decoder';
+
 import { DeviceEventEmitter } from 'react-native';
 
 import { onAndroid } from './disk';
@@ -5,25 +8,30 @@ import { onAndroid } from './disk';
 /** The calls made through React Native's own XMLHttpRequest, for a test to answer. */
 export const requests = [];
 
+/** One line of the server's streamed answer, as bytes. */
+export const lineOf = value => Buffer.from(`${JSON.stringify(value)}\n`);
+
 function record(id, method, url, data, incremental) {
   const emit = (event, ...details) => DeviceEventEmitter.emit(event, [id, ...details]);
-  let sent = '';
+  // Both platforms hold back half a character until the rest of it arrives.
+  const decoder = new StringDecoder('utf8');
+  let received = null;
 
-  function writeLine(value) {
-    const line = `${JSON.stringify(value)}\n`;
-    if (!sent)
+  function write(bytes) {
+    if (received === null) {
       emit('didReceiveNetworkResponse', 200, { 'content-type': 'application/x-ndjson' }, url);
-    sent += line;
-    if (incremental) emit('didReceiveNetworkIncrementalData', line, sent.length, -1);
+    }
+    const text = decoder.write(bytes);
+    received = (received ?? '') + text;
+    if (incremental) emit('didReceiveNetworkIncrementalData', text, received.length, -1);
   }
 
-  function end(value) {
-    writeLine(value);
-    if (!incremental) emit('didReceiveNetworkData', sent);
-    emit('didCompleteNetworkResponse', null, false);
+  function end(error = null) {
+    if (!incremental && !error) emit('didReceiveNetworkData', received);
+    emit('didCompleteNetworkResponse', error, false);
   }
 
-  requests.push({ method, url, body: JSON.parse(data.string), writeLine, end });
+  requests.push({ method, url, body: JSON.parse(data.string), write, end });
 }
 
 export const Networking = {

@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { posix } from 'node:path';
 
 import { disk, folders, onAndroid } from './disk';
@@ -38,21 +39,15 @@ function offerFile(content, index) {
 
 export const RNDocumentPicker = {
   async pick({ allowMultiSelection }) {
+    if (pickers.failure) throw new Error(pickers.failure);
     if (pickers.chosen.length === 0) throw cancelled();
     return pickers.chosen
       .slice(0, allowMultiSelection ? undefined : 1)
-      .map((content, index) => ({ uri: offerFile(content, index), type: 'image/png' }));
-  },
-  async keepLocalCopy({ files, destination }) {
-    const root = destination === 'cachesDirectory' ? folders.caches : folders.documents;
-    const folder = `${root}/${nativeUuid()}`;
-    disk.mkdir(folder);
-    return files.map(({ uri, fileName }) => {
-      if (pickers.failure) return { status: 'error', copyError: pickers.failure };
-      const localUri = disk.write(`${folder}/${fileName}`, disk.read(uri));
-      if (!onAndroid) disk.remove(disk.pathOf(uri));
-      return { status: 'success', localUri };
-    });
+      .map((content, index) => ({
+        uri: offerFile(content, index),
+        name: `a ${index}`,
+        size: Buffer.from(content).length,
+      }));
   },
   saveDocument: async options => options,
   async writeDocuments({ sourceUris: [source], fileName }) {
