@@ -1,16 +1,20 @@
-export { ExportTooLargeError, holdsScreenshots } from './exportFile';
-export { RECENT_SESSIONS } from './launchHint';
+export { RECENT_SESSIONS } from './disk/launchHint';
+export { chatUpTo } from './filing/chatUpTo';
+export { editChat } from './filing/chatEdits';
+export { editFacts, factsOf } from './filing/facts';
 export { openStore } from './openStore';
-export { inputSchema } from './records';
+export { blankPractice, blankProfile } from './records/coaching';
+export type { Practice, Profile, ProfileAdvice } from './records/coaching';
+export { BY_USER } from './records/match';
+export type { ChatLine, Fact, Match, PlannedDate } from './records/match';
+export { inputSchema, reportKey, wordingOf } from './records/session';
 export type {
   Batch,
   Draft,
-  Match,
   Screenshot,
   Session,
   SessionInput,
-  Settings,
   Suggestion,
-} from './records';
-export type { ImportResult, Store, StoredState } from './store';
-export type { StoreOptions } from './storeParts';
+} from './records/session';
+export type { Settings } from './records/settings';
+export type { ImportResult, Store, StoredState, StoreOptions } from './store';

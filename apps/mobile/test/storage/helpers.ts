@@ -1,6 +1,7 @@
 import { vi } from 'vitest';
 
-import { buildSession, createTestPhone, TEST_TIME } from '../support';
+import { chat } from '../../../../packages/contracts/test/chat-windows';
+import { buildSession, buildSuggestion, createTestPhone, TEST_TIME } from '../support';
 
 export const NOOR = { name: 'Noor', app: 'Hinge', notes: 'Climbs on Tuesdays' };
 
@@ -59,3 +60,35 @@ export function holdAnswer(device, method) {
   );
   return { reached, release };
 }
+
+/** A session with these lines, of which those that start with ">" are the user's. */
+export const round = (lines, sent?, fields = {}) =>
+  buildSession({
+    messages: chat(...lines),
+    suggestions: [buildSuggestion({ text: sent ?? 'Unsent', sent: !!sent })],
+    ...fields,
+  });
+
+export const withLine = fields => session => ({
+  ...session,
+  suggestions: session.suggestions.with(0, { ...session.suggestions[0], ...fields }),
+});
+
+/** A session or match as release 1.0 stored it. */
+export function inFormat1(record, continuesChat = false) {
+  const { id, name, app, notes, createdAt, updatedAt } = record;
+  if (name) return { id, name, app, notes, createdAt, updatedAt };
+  const { ownMessage, theirName, basedOn, sourceHash, facts, reported, ...session } = record;
+  return { continuesChat, ...session };
+}
+
+export async function exportOf(store) {
+  let text = '';
+  await store.exportHistory({ append: async piece => void (text += piece) });
+  return text;
+}
+
+export const importInto = (store, text, keep = false) =>
+  store.importHistory(text, { keepScreenshots: async () => keep });
+
+export const storedText = phone => JSON.stringify(phone.contents());

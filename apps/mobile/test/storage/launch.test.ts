@@ -3,6 +3,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { buildDraft, buildMatch, buildSession, createTestPhone, starred } from '../support';
 import {
   buildHistory,
+  exportOf,
   failOnce,
   holdAnswer,
   phoneWith,
@@ -24,7 +25,7 @@ describe('opening', () => {
     expect(stateOf(await phone.open()).settings).toEqual(settings);
   });
 
-  test.each([3, 400])('reads nine keys in two calls with %i sessions', async count => {
+  test.each([3, 400])('reads the same keys in two calls with %i sessions', async count => {
     const match = buildMatch();
     const { phone, store } = await phoneWith({ sessions: buildHistory(count), matches: [match] });
     await store.saveDraft('reply', buildDraft());
@@ -39,7 +40,7 @@ describe('opening', () => {
       matches: [match],
       drafts: { reply: buildDraft() },
     });
-    expect(getMany.mock.calls.map(([keys]) => keys.length)).toEqual([5, 4]);
+    expect(getMany.mock.calls.map(([keys]) => keys.length)).toEqual([15, 4]);
     expect(getAllKeys).not.toHaveBeenCalled();
     expect(setMany).not.toHaveBeenCalled();
   });
@@ -86,19 +87,17 @@ describe('loading history', () => {
     expect(titlesOf((await phoneWith({ sessions })).store)).toEqual(times.reverse());
   });
 
-  test('lets the screen draw between chunks, and redraws it once', async () => {
-    const { phone } = await phoneWith({ sessions: buildHistory(78) });
+  test('lets the screen draw as time passes, and redraws it once', async () => {
+    const { phone } = await phoneWith({ sessions: buildHistory(20) });
     const store = await phone.open();
     const events = [];
-    const { getMany } = phone.keyValue;
-    phone.keyValue.getMany = keys => {
-      events.push(keys.length);
-      setTimeout(() => events.push('frame'));
-      return getMany(keys);
-    };
+    let time = Date.now();
+    const clock = vi.spyOn(Date, 'now').mockImplementation(() => (time += 5));
+    setTimeout(() => events.push('frame'));
     store.state.subscribe(state => events.push(state.history));
     await store.loadHistory();
-    expect(events).toEqual([25, 'frame', 25, 'frame', 25, 'loaded']);
+    clock.mockRestore();
+    expect(events).toEqual(['frame', 'loaded']);
   });
 
   test('holds up no write, and undoes none', async () => {
@@ -142,7 +141,7 @@ describe('loading history', () => {
     expect(stateOf(store)).toMatchObject({ history: 'failed', damagedRecords: 0 });
     expect(titlesOf(store)).toEqual(['0', '2', '3', '4', '5']);
     expect(phone.imageFolder.files.size).toBe(1);
-    await expect(store.exportHistory()).rejects.toThrow('could not be read');
+    await expect(exportOf(store)).rejects.toThrow('could not be read');
   });
 
   test('a favourite rewrites one key and leaves other records as they were', async () => {

@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import { describe, expect, test } from 'vitest';
 
 import { buildSession, newTestId, starred } from '../support';
@@ -47,6 +48,17 @@ describe('sessions', () => {
     await expect(store.updateSession(session.id, renamed(undefined))).rejects.toThrow('title');
     await expect(store.createSession(buildSession({ id: '../up' }), SHOTS)).rejects.toThrow('GUID');
     expect(phone.contents()).toEqual(before);
+  });
+
+  test('the error for a refused record holds none of its text', async () => {
+    const { store } = await phoneWith();
+    const bad = buildSession({
+      tone: 'private',
+      messages: [{ sender: 'private', text: 'private' }],
+    });
+    const error = await store.createSession(bad, []).catch(reason => reason);
+    expect(error.message).toContain('sender');
+    expect(inspect(error, { depth: null, showHidden: true })).not.toContain('private');
   });
 
   test('a late response does not bring back a deleted session', async () => {

@@ -1,20 +1,43 @@
 import { expect, test } from 'vitest';
 
+import { linesOf } from '../../../../packages/contracts/test/chat-windows';
 import exportFile from '../fixtures/version1/export.json';
 import stored from '../fixtures/version1/phone.json';
-import { createTestPhone } from '../support';
-import { stateOf, phoneKeepingScreenshots } from './helpers';
+import { buildMatch, createTestPhone, newTestId } from '../support';
+import {
+  importInto,
+  inFormat1,
+  phoneKeepingScreenshots,
+  phoneWith,
+  round,
+  stateOf,
+  storedText,
+} from './helpers';
 
 // The fixtures are what users have on their phones. If a test here fails, change the code.
 
-const storedRecord = key => JSON.parse(stored.rows[`v1:${key}`]);
+function storedRecord(key) {
+  const { continuesChat, ...record } = JSON.parse(stored.rows[`v1:${key}`]);
+  return record;
+}
 
 async function expectWholeHistory(store) {
   const { sessions, matches, damagedRecords } = stateOf(store);
   expect([sessions.length, matches.length, damagedRecords]).toEqual([9, 2, 0]);
   expect(matches).toMatchObject(exportFile.matches);
+  expect(matches[0].profile.text).toContain('night trains');
+  expect(matches[1].chatAt).toBe('2026-03-17T12:00:00.000Z');
+  expect(linesOf(matches[1].chat)).toEqual([
+    '>How is Pesto?',
+    'he stole a whole croissant 🥐',
+    '>Any sign of remorse at all?',
+    'none whatsoever',
+  ]);
+  expect(sessions.map(({ batches }) => batches[0].goal)).toEqual(sessions.map(({ goal }) => goal));
   expect(sessions).toMatchObject(
-    exportFile.sessions.map(({ session: { imageFiles, imageUri, ...fields } }) => fields)
+    exportFile.sessions.map(
+      ({ session: { imageFiles, imageUri, continuesChat, ...fields } }) => fields
+    )
   );
   expect(await Promise.all(sessions.map(store.readScreenshots))).toEqual(
     exportFile.sessions.map(({ screenshots }) => screenshots)
@@ -35,14 +58,55 @@ test('a version 1 phone opens whole', async () => {
   });
 });
 
-test('opening a version 1 phone changes nothing on it', async () => {
+test('the upgrade rewrites only matches, once', async () => {
   const phone = createTestPhone(stored);
+  await (await phone.open()).updateSettings({ autoDeleteDays: null });
+  const before = phone.contents().rows;
   await phone.load();
-  expect(phone.contents()).toEqual(stored);
+  const after = phone.contents();
+  expect(Object.keys(after.rows).filter(key => after.rows[key] !== before[key])).toEqual(
+    Object.keys(before).filter(key => key.includes(':match:'))
+  );
+  await phone.load();
+  expect(phone.contents()).toEqual(after);
+});
+
+test('a full version 1 phone opens whole, and what is deleted on it stays deleted', async () => {
+  const phone = createTestPhone(stored);
+  const setMany = () => Promise.reject(new Error('disk is full'));
+  const store = await phone.open({ keyValue: { ...phone.keyValue, setMany } });
+  await store.loadHistory();
+  await expectWholeHistory(store);
+  await store.deleteSession(stateOf(store).sessions.at(-1).id);
+  expect(stateOf(await phone.load())).toEqual(stateOf(store));
+  expect(storedText(phone)).not.toContain('stole');
+});
+
+const SAME_FORM = { roundId: newTestId() };
+const next = (lines, sent?) => round(lines, sent, { continuesChat: true });
+const shot = lines => round(lines, null, { ...SAME_FORM, inputMode: 'screenshot' });
+
+// prettier-ignore
+test.each([
+  [[round([], 'hello'), next(['hi'])], ['>hello', 'hi']],
+  [[round(['a', 'b'], 'c'), next(['b', '>c', 'd'])], ['a', 'b', '>c', 'd']],
+  [[round(['haha'], 'joke'), next(['haha'])], ['haha', '>joke', 'haha']],
+  [[round(['ok', '>x', 'y']), next(['ok', 'z'])], ['ok', '>x', 'y', 'ok', 'z']],
+  [[round(['a'], 'draft'), next(['a', '>final', 'b'])], ['a', '>final', 'b']],
+  [[round(['a'], 's'), round(['a', 'b'])], ['a', '>s', 'b']],
+  [[round(['a'], 's', SAME_FORM), next(['b']), round(['a'], null, SAME_FORM)], ['a', '>s', 'b']],
+  [[round(['tuesday?'], null, SAME_FORM), round(['thursday?'], 's', SAME_FORM)], ['thursday?', '>s']],
+  [[round(['a'], 's', SAME_FORM), round(['b'], null, SAME_FORM)], ['a', '>s', 'b']],
+  [[shot(['a']), shot(['b'])], ['a', 'b']],
+])('a match has the chat that 1.0 showed, case %#', async (rounds, expected) => {
+  const match = buildMatch();
+  const sessions = rounds.map(session => inFormat1({ ...session, matchId: match.id }));
+  const { store } = await phoneWith({ sessions, matches: [inFormat1(match)] });
+  expect(linesOf(stateOf(store).matches[0].chat)).toEqual(expected);
 });
 
 test('a version 1 export imports whole', async () => {
   const { phone, store } = await phoneKeepingScreenshots();
-  await store.importHistory(JSON.stringify(exportFile));
+  await importInto(store, JSON.stringify(exportFile));
   await expectWholeHistory(await phone.load());
 });

@@ -4,20 +4,28 @@ import { expect, test } from 'vitest';
 import { stateOf } from '../helpers';
 import { createOperations, isDue } from './operations';
 import { createUnreliableDevice } from './unreliableDevice';
-import { createStartingPhone, DAMAGED_IMAGE, describeWorld, EXPORT_FILE, inspect } from './world';
+import {
+  compareFiling,
+  createStartingPhone,
+  DAMAGED_IMAGE,
+  describeWorld,
+  EXPORT_FILE,
+  inspect,
+} from './world';
 
 const OFTEN = ['createSession', 'rename', 'deleteSession', 'loadHistory', 'saveDraft'];
 const DELETE_EVERY_IMAGE = ['deleteScreenshots', 'clearAll'];
 const OTHERS = [
   ...['branchSession', 'favourite', 'assign', 'createMatch', 'updateMatch', 'deleteMatch'],
   ...['clearDraft', 'keepScreenshots', 'autoDelete', 'deleteExpired'],
+  ...['correct', 'markSent', 'mergeMatches', 'practise', 'editProfile'],
   ...['importHistory', 'exportHistory'],
 ];
 
 const call = fc.record({
   name: fc.oneof(
     { weight: 8, arbitrary: fc.constantFrom(...OFTEN) },
-    { weight: 11, arbitrary: fc.constantFrom(...OTHERS) },
+    { weight: 17, arbitrary: fc.constantFrom(...OTHERS) },
     { weight: 1, arbitrary: fc.constantFrom(...DELETE_EVERY_IMAGE) }
   ),
   target: fc.nat(59),
@@ -39,14 +47,25 @@ const burst = fc.record({
 
 const distinct = worlds => [...new Map(worlds.map(one => [describeWorld(one), one])).values()];
 
+const dueIn = (world, now) =>
+  [...world.sessions, ...world.forms].filter(record => isDue(record, world, now));
+const without = (world, due) => ({
+  ...world,
+  sessions: world.sessions.filter(one => one !== due),
+  forms: world.forms.filter(one => one !== due),
+});
 const withAnyExpired = (world, now) =>
-  world.sessions
-    .filter(session => isDue(session, world, now))
-    .reduce(
-      (worlds, due) =>
-        worlds.flatMap(one => [one, { ...one, sessions: one.sessions.filter(s => s !== due) }]),
-      [world]
-    );
+  dueIn(world, now).reduce(
+    (worlds, due) => worlds.flatMap(one => [one, without(one, due)]),
+    [world]
+  );
+
+function expectToAgree(matches, world) {
+  for (const match of matches) {
+    const { held, due } = compareFiling(match, world);
+    expect(held).toEqual(due);
+  }
+}
 
 function possibleWorlds(start, outcomes, now) {
   let expiring = false;
@@ -65,6 +84,7 @@ function possibleWorlds(start, outcomes, now) {
 
 function expectScreenToMatchPhone(state, { world, toWorld }) {
   const shown = toWorld(state);
+  if (state.history === 'loaded') expectToAgree(state.matches, world);
   if (state.history === 'loaded') return expect(describeWorld(shown)).toBe(describeWorld(world));
   expect(world.sessions).toEqual(expect.arrayContaining(shown.sessions));
   expect(world.matches).toEqual(expect.arrayContaining(shown.matches));
@@ -83,7 +103,6 @@ async function settle(operation, { store, device }) {
 
 async function play(bursts, faultsSeen) {
   const phone = createStartingPhone();
-  await (await phone.load()).updateSettings({ keepScreenshots: true });
   const matchNames = new Map(EXPORT_FILE.matches.map(({ id, name }) => [id, name]));
   const sessionIds = new Set();
   let before = inspect(phone);
@@ -94,19 +113,24 @@ async function play(bursts, faultsSeen) {
     const now = phone.now().toISOString();
     if (!app || app.device.killed || restartFirst) {
       const device = createUnreliableDevice(phone);
-      app = { device, store: null };
+      app = { device, store: null, gone: {} };
     }
     app.device.follow(plan);
     app.store ??= await phone.open(app.device.storage).catch(() => null);
 
     for (const { id, name } of before.records.matches) matchNames.set(id, name);
     for (const { id } of before.records.sessions) sessionIds.add(id);
-    const operations = (app.store ? calls : []).map(({ name, target, ...choices }, index) => {
-      const [matchId, matchName] = [...matchNames][target % matchNames.size];
+    // An import takes its turn only once it has read its file.
+    const inOrder = calls.toSorted(
+      (a, b) => (a.name === 'importHistory') - (b.name === 'importHistory')
+    );
+    const known = [...matchNames].map(([id, name]) => ({ id, name }));
+    const operations = (app.store ? inOrder : []).map(({ name, target, ...choices }, index) => {
       const operation = createOperations({
         ...{ ...choices, now, matchNames, label: `${step}.${index}` },
         sessionId: [...sessionIds][target % sessionIds.size],
-        match: { id: matchId, name: matchName },
+        match: known[target % known.length],
+        other: known[(target + 1) % known.length],
       })[name];
       if (operation.newSessionId) sessionIds.add(operation.newSessionId);
       return operation;
@@ -117,8 +141,17 @@ async function play(bursts, faultsSeen) {
     const { killed, failedMethod } = app.device;
     if (failedMethod) faultsSeen.add(`${plan.fault.kind} ${failedMethod}`);
     else expect(app.store).not.toBeNull();
-    expect(possibleWorlds(before.world, outcomes, now).map(describeWorld)).toContain(
-      describeWorld(after.world)
+    const worlds = possibleWorlds({ ...before.world, gone: app.gone }, outcomes, now);
+    const found = worlds.find(world => describeWorld(world) === describeWorld(after.world));
+    expect(describeWorld(after.world)).toBe(describeWorld(found ?? worlds.at(-1)));
+    app.gone = found.gone;
+    // A match that is still in format 1 has no chat yet.
+    expectToAgree(
+      after.records.matches.filter(match => match.filed),
+      after.world
+    );
+    expect(after.records.pages).toHaveLength(
+      after.records.matches.flatMap(match => match.pages ?? []).length
     );
     if (app.store && !killed) expectScreenToMatchPhone(stateOf(app.store), after);
     if (!killed && failedMethod !== 'remove' && failedMethod !== 'list') {
@@ -130,11 +163,13 @@ async function play(bursts, faultsSeen) {
   const state = stateOf(await phone.load());
   const end = inspect(phone);
   const now = phone.now().toISOString();
-  const sessions = before.world.sessions.filter(session => !isDue(session, before.world, now));
-  expect(describeWorld(end.world)).toBe(describeWorld({ ...before.world, sessions }));
+  expect(describeWorld(end.world)).toBe(
+    describeWorld(dueIn(before.world, now).reduce(without, before.world))
+  );
   expect(state).toMatchObject({ history: 'loaded', damagedRecords: end.world.damaged.length });
   expectScreenToMatchPhone(state, end);
   expect(end.orphans).toEqual([]);
+  expect([...phone.keyValue.rows.values()]).not.toContain('"removed"');
   if (!bursts.some(({ calls }) => calls.some(({ name }) => DELETE_EVERY_IMAGE.includes(name)))) {
     expect(phone.imageFolder.files.has(DAMAGED_IMAGE)).toBe(true);
   }
@@ -145,7 +180,7 @@ test('random overlapping calls, failures and restarts lose no confirmed write an
   const sequence = fc.noBias(fc.array(burst, { minLength: 1, maxLength: 8 }));
   await fc.assert(
     fc.asyncProperty(sequence, bursts => play(bursts, faultsSeen)),
-    { seed: 20260314, numRuns: 1000 }
+    { seed: 20260314, numRuns: 1000, endOnFailure: true }
   );
   // Each kind of fault struck each of the eight storage and file methods.
   expect(faultsSeen.size).toBe(3 * 8);

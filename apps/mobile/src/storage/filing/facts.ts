@@ -1,0 +1,108 @@
+import { foldWords, isDecisiveWord } from '@wingline/contracts';
+
+import { BY_USER, type Fact, isByUser, type Match } from '../records/match';
+import type { Session } from '../records/session';
+
+const FILLER = new Set(
+  `a an the is are was be has have had got owns her his their she he they shes hes to on in at of for
+  with as and this really very called named name works`.split(/\s+/)
+);
+const LIKING = /^(?:likes?|loves?|enjoys?|adores?|into|fan)$/;
+
+const stemOf = (word: string) =>
+  isDecisiveWord(word)
+    ? word
+    : word.replace(/(?<=...)(?:ing|ed|es|s|e)$/, '').replace(/(.)\1$/, '$1');
+
+const stems = new WeakMap<Fact, string[]>();
+
+/** The words that carry a fact, without their endings. */
+function stemsOf(fact: Fact): string[] {
+  let known = stems.get(fact);
+  if (!known) {
+    const words = foldWords(fact.text).filter(word => !FILLER.has(word));
+    known = [...new Set(words.map(word => (LIKING.test(word) ? 'like' : stemOf(word))))];
+    stems.set(fact, known);
+  }
+  return known;
+}
+
+/** One has all the other's words and few more. A removed fact is recognised more readily. */
+function isSameFact(known: Fact, noted: Fact): boolean {
+  const [a, b] = [stemsOf(known), stemsOf(noted)];
+  const [short, long] = a.length <= b.length ? [a, b] : [b, a];
+  if (short.length === 0 || !short.every(stem => long.includes(stem))) return false;
+  const extra = long.filter(stem => !short.includes(stem));
+  if (known.removed) return extra.length <= short.length;
+  // A new first word is a new subject: "lives in Leeds" and "sister lives in Leeds".
+  return extra.length <= short.length / 2 && extra[0] !== long[0] && !extra.some(isDecisiveWord);
+}
+
+function placeOf(facts: readonly Fact[], noted: Fact): number {
+  const exact = facts.findIndex(fact => fact.text === noted.text);
+  return exact >= 0 ? exact : facts.findIndex(fact => isSameFact(fact, noted));
+}
+
+const withSource = (fact: Fact, source: string): Fact =>
+  fact.sources.includes(source) ? fact : { ...fact, sources: [...fact.sources, source] };
+
+export const factsOf = ({ facts }: Pick<Match, 'facts'>): string[] =>
+  facts.filter(fact => !fact.removed).map(fact => fact.text);
+
+/** A fact goes with its last source, unless it is one of `spared`. */
+export function withoutSources(facts: Fact[], gone: readonly string[], spared?: Set<Fact>): Fact[] {
+  const isAffected = (fact: Fact) =>
+    fact.sources.some(id => gone.includes(id)) && !spared?.has(fact);
+  if (gone.length === 0 || !facts.some(isAffected)) return facts;
+  return facts.flatMap(fact => {
+    if (!isAffected(fact)) return fact;
+    const sources = fact.sources.filter(source => !gone.includes(source));
+    return sources.length > 0 ? { ...fact, sources } : [];
+  });
+}
+
+/** Makes a session the source of the facts that it noted, and of no others. */
+export function fileFacts(known: Fact[], session: Session): Fact[] {
+  const facts = [...known];
+  const noted = new Set<Fact>();
+  for (const text of session.facts.map(fact => fact.trim()).filter(Boolean)) {
+    const fact = { text, sources: [session.id], removed: false };
+    const at = placeOf(facts, fact);
+    const filed = withSource(facts[at] ?? fact, session.id);
+    facts[at < 0 ? facts.length : at] = filed;
+    noted.add(filed);
+  }
+  const isUnchanged = facts.every((fact, at) => fact === known[at]);
+  return withoutSources(isUnchanged ? known : facts, [session.id], noted);
+}
+
+/** Adds (null, x), removes (x, null) or changes (x, y) a fact. The old wording never comes back. */
+export function editFacts(facts: Fact[], from: string | null, to: string | null): Fact[] {
+  const text = to?.trim();
+  if (text === from) return facts;
+  const edited = facts.map(fact => (fact.text === from ? { ...fact, removed: true } : fact));
+  if (!text) return edited;
+  const own = (fact: Fact) => withSource({ ...fact, removed: false }, BY_USER);
+  if (facts.some(fact => fact.text === text)) {
+    return edited.map(fact => (fact.text === text ? own(fact) : fact));
+  }
+  const at = facts.findIndex(fact => fact.text === from);
+  edited.splice(at < 0 ? facts.length : at + 1, 0, { text, sources: [BY_USER], removed: false });
+  return edited;
+}
+
+/** Carries over the facts that the user wrote or removed in another copy of the match. */
+export function withFactEdits(known: Fact[], others: readonly Fact[], areNewer: boolean): Fact[] {
+  const facts = [...known];
+  for (const other of others.filter(fact => fact.removed || isByUser(fact))) {
+    const at = other.removed
+      ? placeOf(facts, other)
+      : facts.findIndex(({ text }) => text === other.text);
+    const mine = facts[at];
+    const isSettled = mine && (other.removed ? isByUser(mine) : mine.removed);
+    if (!mine && isByUser(other)) facts.push({ ...other, sources: [BY_USER] });
+    if (!mine || (isSettled && !(areNewer && mine.text === other.text))) continue;
+    facts[at] = { ...(isByUser(other) ? withSource(mine, BY_USER) : mine), removed: other.removed };
+  }
+  return facts;
+}

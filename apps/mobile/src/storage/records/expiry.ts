@@ -1,0 +1,32 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { blankProfile, type Profile } from './coaching';
+import type { Entry } from './entries';
+import { type Match, matchSchema } from './match';
+import type { Settings } from './settings';
+
+function isSpared({ type, record }: Entry, now: Date): boolean {
+  if (type === 'session') return record.suggestions.some(line => line.favourite);
+  if (type !== 'match') return false;
+  return record.filed.length > 0 || (record.date?.day ?? '') >= lightFormat(now, 'yyyy-MM-dd');
+}
+
+/** Whether auto-delete is due to take this record, or all of it that does not last. */
+export function isExpired(entry: Entry, { autoDeleteDays }: Settings, now: Date): boolean {
+  if (autoDeleteDays === null) return false;
+  const changedAt = 'updatedAt' in entry.record ? Date.parse(entry.record.updatedAt) : 0;
+  const since = Math.max(changedAt, entry.keptAt ?? 0) || now.getTime();
+  return now.getTime() - since >= autoDeleteDays * millisecondsInDay && !isSpared(entry, now);
+}
+
+export function lastingPartOfMatch(match: Match): Match {
+  const { id, name, app, notes, underage, archived, createdAt, updatedAt } = match;
+  return matchSchema.parse({ id, name, app, notes, underage, archived, createdAt, updatedAt });
+}
+
+export const lastingPartOfProfile = ({ app, entries, updatedAt }: Profile): Profile => ({
+  ...blankProfile(app),
+  entries: entries.map(entry => ({ ...entry, advice: null })),
+  updatedAt,
+});
