@@ -44,7 +44,10 @@ function tolerantLeads<Row extends ReadMessage>({ stretches, joined, unplaced }:
   const edges = stretches
     .slice(Math.max(0, at - NEARBY_STRETCHES), at + 1 + NEARBY_STRETCHES)
     .flatMap(stretch => (stretch === joined ? [] : endsOf(stretch, 1)));
-  const recent = stretches[at - 1]?.slice(-RECENT_LINES) ?? [];
+  const recent = stretches
+    .slice(Math.max(0, at - NEARBY_STRETCHES), at)
+    .flatMap(stretch => stretch.slice(-RECENT_LINES))
+    .slice(-RECENT_LINES);
   const lines = endsOf([...unplaced], MOST_LEADS);
   const leadsTo = (candidates: Line<Row>[]) => (kept: Line<Row>) =>
     candidates.filter(seen => weigh(kept, seen)).map((seen): Lead<Row> => [kept, seen]);
@@ -100,9 +103,11 @@ function bestOf<Row extends ReadMessage>(leads: Lead<Row>[], search: Search<Row>
     if (evidence < needed || !isBetter) continue;
     best = { alignment, evidence, needed };
     isSettled =
-      evidence >= BEYOND_DOUBT && alignment.pairs.some(pair => pair.evidence >= 3 * EXACT_LINE);
+      alignment.doubt === 0 &&
+      evidence >= BEYOND_DOUBT &&
+      alignment.pairs.some(pair => pair.evidence >= 3 * EXACT_LINE);
   }
-  return best;
+  return { alignment: best?.alignment, isSettled };
 }
 
 /** The most convincing overlap between the new part and another stretch, if any is convincing. */
@@ -110,6 +115,6 @@ export function findOverlap<Row extends ReadMessage>(search: Search<Row>) {
   if (search.stretches.length === 1) return undefined;
   const leads = exactLeads(search);
   const exact = bestOf(leads, search);
-  if (exact && exact.evidence >= BEYOND_DOUBT) return exact.alignment;
-  return bestOf([...leads, ...tolerantLeads(search)], search)?.alignment;
+  if (exact.isSettled) return exact.alignment;
+  return bestOf([...leads, ...tolerantLeads(search)], search).alignment;
 }
