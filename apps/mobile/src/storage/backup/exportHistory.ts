@@ -2,7 +2,7 @@ import { withImageFiles } from '../disk/keptImages';
 import { toPages } from '../disk/pages';
 import { findMatch } from '../operations/matchLinks';
 import type { StoreParts } from '../operations/storeParts';
-import { type Entry, toText } from '../records/entries';
+import { type Entry, MAX_ROW_CHARS, toText } from '../records/entries';
 import type { Session } from '../records/session';
 import { preferencesSchema } from '../records/settings';
 import type { ExportOptions } from '../store';
@@ -18,7 +18,10 @@ type Piece = string | Session;
 async function takeSnapshot(parts: StoreParts): Promise<Entry[]> {
   const { mirror, reader, pace } = parts;
   await reader.readAll();
-  const entries: Entry[] = mirror.entries('draft', 'practice', 'profile');
+  // Format 1 set no limit on a draft, and one over today's would get the whole file turned down.
+  const entries: Entry[] = mirror
+    .entries('draft', 'practice', 'profile')
+    .filter(entry => toText(entry).length <= MAX_ROW_CHARS);
   for (const { id } of mirror.matches()) {
     const match = await findMatch(parts, id);
     if (!match) continue;

@@ -61,6 +61,7 @@ function fileChat(chat: OpenChat, session: Session, { sessionOf }: Filing) {
     .filter(reading => !chat.removed.has(id + hashOf(reading)))
     .map(reading => lineOf([reading]));
   if (rows.length > 0 && last && !hadMovedOn(chat, last, session)) {
+    // The last message leads the part only to give the sent line its place.
     chat.add([{ ...last.row, sources: [] }, ...rows], { anchor: { line: last, index: 0 } });
   } else if (rows.length > 0) {
     chat.add(rows, { before: before ?? chat.firstLaterThan(session) });

@@ -28,14 +28,14 @@ export function historyOperations(parts: StoreParts) {
 
     async loadHistory() {
       if (mirror.state.getState().history === 'failed') mirror.publish('loading');
-      await reader.readAll().catch(leaveForNextLaunch);
+      const [reading] = await Promise.allSettled([reader.readAll()]);
       // Building the chats of matches from format 1 takes a while, and History need not wait.
       if (mirror.entries('match').some(match => !match.pages)) mirror.publish();
       for (const { id } of mirror.matches()) {
         await inTurn(() => findMatch(parts, id)).catch(leaveForNextLaunch);
         await pace();
       }
-      if (!reader.isComplete()) return mirror.publish('failed');
+      if (reading.status === 'rejected') return mirror.publish('failed');
 
       await deleteExpired(parts).catch(leaveForNextLaunch);
       mirror.publish('loaded');
