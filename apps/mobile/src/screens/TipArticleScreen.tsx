@@ -1,14 +1,16 @@
 import { Button, layout, Text } from '@wingline/design';
 import { View } from 'react-native';
 
-import { Screen } from '../components/frame/Screen';
-import { ArticleBody } from '../tips/ArticleBody';
-import { blankDraft } from '../forms';
 import { Leave } from '../components/frame/Leave';
-import type { ScreenProps } from '../routes';
+import { Screen } from '../components/frame/Screen';
+import { blankDraft } from '../forms';
 import { useOpenForm } from '../forms/useOpenForm';
+import type { ScreenProps } from '../routes';
 import { useStored } from '../state';
 import { findArticle, readingMinutes, TIP_CATEGORIES, type TipArticle } from '../tips';
+import { ArticleBody } from '../tips/ArticleBody';
+import { Helplines } from '../tips/Helplines';
+import { Takeaway } from '../tips/Takeaway';
 
 function TryIt({ label, ...choices }: NonNullable<TipArticle['action']>) {
   const openForm = useOpenForm();
@@ -29,8 +31,10 @@ export function TipArticleScreen({ route }: ScreenProps<'TipArticle'>) {
         <Text variant="meta" color="muted">
           {`${readingMinutes(article)} min read`}
         </Text>
-        <ArticleBody markdown={article.bodyMd} />
       </View>
+      <Takeaway text={article.takeaway} />
+      <ArticleBody markdown={article.bodyMd} />
+      {article.helplines && <Helplines helplines={article.helplines} />}
       {article.action && <TryIt {...article.action} />}
     </Screen>
   );

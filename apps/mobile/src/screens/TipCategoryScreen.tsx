@@ -15,7 +15,7 @@ export function TipCategoryScreen({ route, navigation }: ScreenProps<'TipCategor
             key={article.id}
             testID="article-row"
             label={article.title}
-            detail={article.summary}
+            detail={article.takeaway}
             onPress={() => navigation.navigate('TipArticle', { articleId: article.id })}
           />
         ))}

@@ -1,77 +1,77 @@
-import {
-  font,
-  Icon,
-  layout,
-  radius,
-  space,
-  typography,
-  useColors,
-  type Palette,
-} from '@wingline/design';
-import { useMemo, type ReactNode } from 'react';
+import { font, layout, space, Text } from '@wingline/design';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Markdown, { type ASTNode, type RenderRules } from 'react-native-markdown-display';
+import Markdown, {
+  AstRenderer,
+  MarkdownIt,
+  type ASTNode,
+  type RenderRules,
+} from 'react-native-markdown-display';
 
-const plainText = (node: ASTNode): string => node.content || node.children.map(plainText).join('');
+import { Comparison } from './Comparison';
+import { readExample } from './example';
 
-function Example({ weak, children }: { weak: boolean; children: ReactNode }) {
-  const colors = useColors();
-  return (
-    <View style={[styles.example, { backgroundColor: weak ? colors.raised : colors.accentSoft }]}>
-      <View style={styles.verdict}>
-        <Icon
-          name={weak ? 'close-circle' : 'checkmark-circle'}
-          color={weak ? 'muted' : 'accent'}
-          size="sm"
-        />
-      </View>
-      <View style={layout.fill}>{children}</View>
-    </View>
-  );
+function plainText({ type, content, children }: ASTNode): string {
+  return type === 'softbreak' ? '\n' : content || children.map(plainText).join('');
 }
 
+/** All the Markdown that an article may use. */
 const RULES: RenderRules = {
-  blockquote: (node, children) => (
-    <Example key={node.key} weak={plainText(node).startsWith('Weak')}>
-      {children}
-    </Example>
-  ),
-  heading2: (node, children) => (
-    <View key={node.key} accessible role="heading" style={styles.heading}>
+  body: ({ key }, children) => (
+    <View key={key} style={styles.body}>
       {children}
     </View>
   ),
+  heading2: node => (
+    <Text key={node.key} role="heading" aria-level={2} variant="heading" style={styles.heading}>
+      {plainText(node)}
+    </Text>
+  ),
+  blockquote: node => <Comparison key={node.key} {...readExample(plainText(node))} />,
+  bullet_list: ({ key }, children) => (
+    <View key={key} role="list" style={layout.tight}>
+      {children}
+    </View>
+  ),
+  list_item: ({ key }, children) => (
+    <View key={key} role="listitem" style={styles.item}>
+      <Text aria-hidden variant="reading" color="accent">
+        •
+      </Text>
+      <View style={layout.fill}>{children}</View>
+    </View>
+  ),
+  paragraph: ({ key }, children) => <Fragment key={key}>{children}</Fragment>,
+  textgroup: ({ key }, children) => (
+    <Text key={key} variant="reading">
+      {children}
+    </Text>
+  ),
+  strong: ({ key }, children) => (
+    <Text key={key} variant="reading" style={styles.strong}>
+      {children}
+    </Text>
+  ),
+  text: plainText,
+  softbreak: plainText,
 };
 
-const markdownStyles = (colors: Palette) =>
-  ({
-    body: { ...typography.reading, color: colors.text },
-    heading2: typography.heading,
-    strong: { fontFamily: font.semibold, fontWeight: 'normal' },
-    paragraph: { marginTop: space.sm, marginBottom: space.sm },
-    list_item: { marginVertical: space.xs },
-  }) as const;
+// Left to its defaults, the library builds a parser and a style sheet each time an article opens.
+const parser = MarkdownIt({ typographer: true });
+const renderer = new AstRenderer(RULES, {});
 
 /** For bundled articles only: the parser is not fit for anyone else's text. */
 export function ArticleBody({ markdown }: { markdown: string }) {
-  const colors = useColors();
-  const style = useMemo(() => markdownStyles(colors), [colors]);
   return (
-    <Markdown rules={RULES} style={style}>
+    <Markdown markdownit={parser} renderer={renderer}>
       {markdown}
     </Markdown>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: space.gutter },
-  example: {
-    flexDirection: 'row',
-    gap: space.sm,
-    marginVertical: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.row,
-  },
-  verdict: { paddingTop: space.md },
+  body: { gap: space.md },
+  heading: { marginTop: space.md },
+  item: { flexDirection: 'row', gap: space.sm },
+  strong: { fontFamily: font.semibold },
 });

@@ -1,16 +1,23 @@
-import type { Goal, Kind, OpenerKind } from '@wingline/contracts';
+import type { Goal, Kind, OpenerKind, Scene } from '@wingline/contracts';
 import type { TipCategory } from './categories';
+
+export type Helpline = { name: string; serves: string } & ({ phone: string } | { site: string });
 
 export interface TipArticle {
   id: string;
   category: TipCategory['id'];
   title: string;
-  summary: string;
-  /** Without the title. An example is a blockquote that opens `**Weak:**` or `**Better:**`. */
+  /** The one thing to remember, for someone who reads no further. */
+  takeaway: string;
+  /** Without the title. Each blockquote is an example, in the form that `readExample` takes. */
   bodyMd: string;
   order: number;
   /** A button into the flow that the article teaches. */
   action?: { label: string; kind: Kind; goal?: Goal; openerKind?: OpenerKind };
+  /** The practice scene in which to try it out. */
+  scene?: Scene;
+  /** Listed straight after the body. */
+  helplines?: readonly Helpline[];
 }
 
 /** An article takes its category and order from the list that it is in. */

@@ -1,3 +1,4 @@
+import { controllingBehaviour } from './controllingBehaviour';
 import { lettingDownKindly } from './lettingDownKindly';
 import { settingBoundaries } from './settingBoundaries';
 import { soundingLikeYourself } from './soundingLikeYourself';
@@ -8,6 +9,7 @@ export const confidence = [
   soundingLikeYourself,
   waitingForAReply,
   settingBoundaries,
+  controllingBehaviour,
   lettingDownKindly,
   spottingScams,
 ];

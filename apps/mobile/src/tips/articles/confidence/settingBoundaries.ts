@@ -3,33 +3,31 @@ import type { UnfiledArticle } from '../../article';
 export const settingBoundaries: UnfiledArticle = {
   id: 'setting-boundaries',
   title: 'Saying what you are not up for',
-  summary: 'One clear sentence, and then watch what they do with it.',
+  takeaway: 'Say no in one clear sentence, then watch what they do with it.',
+  scene: 'boundary',
   action: { label: 'Write a reply', kind: 'reply' },
-  bodyMd: `Sooner or later someone will ask for something you don't want to give. It might be your number or a photo, or a turn in the conversation that you weren't ready for. You can say no and still like them. You can also say no to something that you were fine with yesterday.
+  bodyMd: `You can say no and still like them. You can also say no to something that was fine yesterday.
 
 ## Keep it short
 
-Excuses invite solutions. Say that your camera is broken and you will get technical support. State what you do or don't do, and if you want to keep talking, offer something else.
+Excuses invite solutions. "I stay on the app until I've met someone" needs no reason. If you want to keep talking, offer something else.
 
-> **Weak:** Haha maybe later, I look awful right now, sorry!
-
-> **Better:** I don't send photos like that. I do want to hear how the gig went, though.
-
-The same shape works for smaller things: "I stay on the app until I've met someone" needs no further reason.
+> Them: send me a cheeky pic
+> Tempting: Haha maybe later, I look awful right now, sorry!
+> Better: I don't send photos like that. I do want to hear how the gig went, though.
 
 ## When they have been crude
 
-It is natural to laugh it off, and there is no shame in having done so. A plain sentence is harder to mistake for encouragement.
+There is no shame in having laughed it off, but plain words are harder to mistake. You can also just block them. Nobody is owed a warning.
 
-> **Weak:** Lol wow, ok, someone's forward.
-
-> **Better:** That's too sexual for me. Please leave it out if you want to keep talking.
-
-You are also free to skip the sentence and block them. Nobody is owed a warning.
+> Them: so what are you like in bed
+> Tempting: Lol wow, ok, someone's forward.
+> Better: That's too sexual for me. Please leave it out if you want to keep talking.
 
 ## Watch what happens next
 
-A good response is brief and a bit dull: "Sorry, understood." Then it doesn't happen again. Be wary of anyone who sulks, or who asks again on Thursday in different words. How a person takes a small no is your best preview of how they would take a big one.
-
-If they threaten you or keep pushing, take screenshots and report them to the app. Threats, including threats to share pictures, are also a matter for the police.`,
+- **"Sorry, understood"** is a good answer, if it doesn't happen again.
+- **Sulking or asking again** shows how they would take a bigger no.
+- **If they keep pushing or threaten you,** take screenshots and report them to the app.
+- **Threats are also for the police,** including threats to share pictures.`,
 };

@@ -3,33 +3,30 @@ import type { UnfiledArticle } from '../../article';
 export const emptyProfiles: UnfiledArticle = {
   id: 'empty-profiles',
   title: 'When their profile gives you nothing',
-  summary: 'Four selfies and no bio? Bring your own topic.',
+  takeaway: 'Bring your own topic: a small choice, with your side declared first.',
+  scene: 'firstMessage',
   action: { label: 'Write an opener', kind: 'opener', openerKind: 'opener' },
-  bodyMd: `Some lovely people have terrible profiles. They filled it in at midnight, wrote "just ask" and never went back. You can't comment on what isn't there, so you will need to bring a topic with you.
+  bodyMd: `Some lovely people wrote "just ask" at midnight and never went back.
 
 ## Skip the review
 
-It is tempting to point out the blank space. However lightly you put it, your first words to this person will be a complaint.
+However lightly you point out the blank space, your first words will be a complaint.
 
-> **Weak:** Wow, not giving me much to work with here.
-
-> **Better:** You've got a free Saturday and it isn't raining. Where are you by eleven?
-
-The answer to that will tell you more than most bios do.
+> Caption: Their profile: four selfies and no bio
+> Weak: Wow, not giving me much to work with here.
+> Better: You've got a free Saturday and it isn't raining. Where are you by eleven?
 
 ## Check the background
 
-Look behind the face. There may be a dog's ear at the edge of the frame, or a houseplant that is clearly losing. Ask about whatever they would be happy to have noticed. If you recognise their street or their office, keep that to yourself, because it is alarming to hear from a stranger.
+- **Look behind the face** for a dog's ear, or a houseplant that is clearly losing.
+- **Never mention their street or office.** That is alarming to hear from a stranger.
 
 ## Offer a small choice
 
-Big open questions make minds go blank. A choice between two things can be answered half asleep, and it goes better if you declare your own side first.
+Big questions make minds go blank. A choice of two can be answered half asleep. Pick one that you have a real opinion on.
 
-> **Weak:** So tell me about yourself.
+> Weak: So tell me about yourself.
+> Better: Airport three hours early, or sprinting to the gate? I've usually had two breakfasts by boarding.
 
-> **Better:** Airport three hours early, or sprinting to the gate? I've usually had two breakfasts by the time we board.
-
-Pick something you have a real opinion on, since you may be defending it for the next ten minutes.
-
-If their replies turn out as bare as their bio, you have made a fair attempt. You are allowed to wander off towards someone who brought a topic of their own.`,
+If their replies are as bare as their bio, you have made a fair attempt and can move on.`,
 };

@@ -3,35 +3,36 @@ import type { UnfiledArticle } from '../../article';
 export const choosingPhotos: UnfiledArticle = {
   id: 'choosing-photos',
   title: 'Choosing your photos',
-  summary: 'Look like the person who is going to turn up.',
-  bodyMd: `The aim is for your date to walk into the café, recognise you at once and be pleased. A photo from six years and one haircut ago can only get in the way of that, however wonderful the light was.
+  takeaway: 'Look like the person who is going to turn up.',
+  bodyMd: `Your date should walk into the café, recognise you at once and be pleased.
 
 ## The first one
 
-Use a recent picture of you alone, with your eyes visible. Daylight is kinder than any filter, so stand facing a window or go outside on a cloudy day. Get a friend to take thirty while talking to you. The good one is usually just after you stop posing.
+- **Recent and alone,** with your eyes visible.
+- **In daylight,** facing a window or outside on a cloudy day. It is kinder than any filter.
+- **One of thirty** that a friend took while talking to you. The good one comes after you stop posing.
 
 ## The rest
 
-Each of the others should add something new:
+- **One from further back,** in clothes you really wear.
+- **One of you absorbed** in something you enjoy.
+- **One with friends** who have agreed, where it is obvious which is you.
+- **One that needs explaining,** such as you with a rosette and a marrow.
 
-- One from further back, in clothes you really wear.
-- One of you absorbed in something you enjoy.
-- One with friends who have agreed to it, where it is obvious which person is you.
-- One that needs explaining, such as you holding a rosette and a marrow.
-
-Let someone who is fond of you make the final choice. You will be studying your chin. They will pick the one where you look like good company.
+Let someone who is fond of you choose. You will only be studying your chin.
 
 ## Caption the story
 
-If the app allows captions, tell people what the picture can't.
+Tell people what the picture can't.
 
-> **Weak:** Me in Scotland.
-
-> **Better:** Taken four minutes before we learnt that this was the wrong mountain.
+> Caption: Under a photo of you on a summit
+> Weak: Me in Scotland.
+> Better: Taken four minutes before we learnt that this was the wrong mountain.
 
 ## Check the edges
 
-Zoom in before you upload. A work lanyard or a house number tells strangers where to find you, and so can a running route. Leave children's faces out. Bear in mind that a picture you also use on a public account can be searched, and may lead straight to your full name.
-
-And if you have cropped out an ex, make sure that you got the whole arm.`,
+- **Hide where to find you:** a lanyard, a house number, a running route.
+- **Leave out children's faces.**
+- **Avoid pictures from your public accounts.** A search can lead to your full name.
+- **Cropped out an ex?** Get the whole arm.`,
 };
