@@ -7,7 +7,10 @@ export interface ProfileEntry {
   text: string;
 }
 
-/** In characters. Null where the app has no bio. */
+/**
+ * In characters. Null where the app has no bio. The lengths are those that users of each app
+ * report, except for an answer on Tinder or Bumble, which is an estimate.
+ */
 export const PROFILE_LENGTHS: Record<ProfileApp, { bio: number | null; answer: number }> = {
   hinge: { bio: null, answer: 150 },
   tinder: { bio: 500, answer: 150 },
