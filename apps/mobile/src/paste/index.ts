@@ -1,3 +1,2 @@
-export type { PastedMessage } from './format';
-export { readPaste } from './readPaste';
+export { readPaste, readPlainLines, type Paste, type PastedMessage } from './readPaste';
 export { senderNamed } from './speakers';

@@ -1,9 +1,6 @@
 import type { Sender } from '@wingline/contracts';
-import { exactly } from './patterns';
-
-const LONGEST_NAME = 100;
-const MOST_NAME_WORDS = 14;
-const UNCLOSED_QUOTE = /(?:\s["“”]|[„«「]|[\u4e00-\u9fff]“)[^"“”»」]*$/;
+import { isLeadIn } from './wording/leadIns';
+import { exactly } from './wording/patterns';
 
 // "You" is in neither list: apps use it for the user, and people use it opposite "Me".
 // Nor are Ella, Elle and Lui, which are names as well as pronouns.
@@ -17,13 +14,7 @@ export function senderNamed(speaker: string): Sender | null {
   return THEM.test(label) ? 'them' : null;
 }
 
-/** Contact names hold almost anything, but the colon in `named it "Trip: day 1"` ends no name. */
-export function couldBeName(text: string): boolean {
-  return text.split(' ').length <= MOST_NAME_WORDS && !UNCLOSED_QUOTE.test(text);
-}
-
 const NAME_PARTICLE = /^(?:de[lnr]?|d[aiou]s?|van|von|l[ae]|[ae]l|bin|from)$/;
-
 const startsSmall = (word: string) => word.charAt(0) !== word.charAt(0).toUpperCase();
 
 /** True of scripts without capitals, too. */
@@ -32,18 +23,47 @@ export function isCapitalised(name: string): boolean {
   return !startsSmall(name) && words.every(word => !startsSmall(word) || NAME_PARTICLE.test(word));
 }
 
-export interface Labelled {
-  speaker: string;
-  text: string;
+const PHONE_NUMBER = /^\+?(?:[ ()‑-]{0,2}\d){9,15}$/;
+const FEW_WORDS = /^\S{1,40}(?: \S{1,40}){0,3}$/;
+const SENTENCE_MARKS = /^[\d*•#"“([{<>—-]|[,;!?，。？！、/]|\d:\d|: |:$/;
+/** As dating apps head a profile: `Sarah, 28`. */
+export const AGE = /, ?[1-9]\d$/;
+
+function isNameShaped(text: string): boolean {
+  if (text.length > 60) return false;
+  const name = text.replace(AGE, '');
+  return PHONE_NUMBER.test(name) || (FEW_WORDS.test(name) && !SENTENCE_MARKS.test(name));
 }
 
-const LABEL = new RegExp(`^(.{0,${LONGEST_NAME}}?)(?::(?:\\s|$)|：)`);
+/** A capitalised name or a one-word handle, and not a word that opens a sentence. */
+export const readsAsName = (text: string) =>
+  isNameShaped(text) && !isLeadIn(text) && (isCapitalised(text) || !text.includes(' '));
 
-const TIGHT_LABEL = /^([^\s\d:]{1,20}):(?=[^\s\d/():]{2}[^\s:]{0,40}(?: |$))/;
+/** Allows `Price, Ben`, and a surname such as Price or Day that is a lead-in word as well. */
+export const isFullName = (text: string) =>
+  text.includes(' ') && isNameShaped(text.replace(', ', ' ')) && isCapitalised(text);
 
-/** Parts `Name: text` or `Name:text`. WhatsApp puts a tilde before people who are not contacts. */
-export function splitLabel(line: string): Labelled | null {
-  const [label, name = ''] = LABEL.exec(line) ?? TIGHT_LABEL.exec(line) ?? [];
-  if (!label || !couldBeName(name)) return null;
-  return { speaker: name.replace(/^~ ?(?=.)/, '').trim(), text: line.slice(label.length).trim() };
+const UNCLOSED_QUOTE = /(?:\s["“”]|[„«「]|[\u4e00-\u9fff]“)[^"“”»」]*$/;
+
+/** Contact names hold almost anything, but the colon in `named it "Trip: day 1"` ends no name. */
+export const couldBeName = (text: string) =>
+  text.split(' ').length < 15 && !UNCLOSED_QUOTE.test(text);
+
+// With no space after the colon, the rest must be neither a smiley nor an address.
+const LABEL = /^(?:> )?([^\s\d:：]{1,20}(?=:(?![\s/\\()]|-?[DPp*|()]$))|.{1,60}?(?=:(?:\s|$)|：))./;
+const ADDRESS = /^[a-z]{1,20}:(?:\d|[^\s:]{1,40}:)/;
+
+/** Parts `Name: text` or `Name:text`. */
+export function splitLabel(line: string): { speaker: string; text: string } | null {
+  const [label = '', name = ''] = LABEL.exec(line) ?? [];
+  if (!isNameShaped(name.trim()) || (ADDRESS.test(line) && !senderNamed(name))) return null;
+  return { speaker: name.trim(), text: line.slice(label.length).trim() };
+}
+
+/** Those that occur more than once. */
+export function recurring(texts: readonly string[]): Set<string> {
+  const seen = new Set<string>();
+  const again = new Set<string>();
+  for (const text of texts) (seen.has(text) ? again : seen).add(text);
+  return again;
 }

@@ -34,7 +34,7 @@ export function usePaste(update: DraftForm['update']) {
   const add = useCallback(
     async (text: string) => {
       setReading(true);
-      const pasted = await readPaste(text);
+      const { messages: pasted } = await readPaste(text);
       setReading(false);
       if (pasted.length === 0) return setNote('There were no messages to paste');
       update(draft => {

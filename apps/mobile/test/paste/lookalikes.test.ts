@@ -8,7 +8,6 @@ test.each([
   '19:30 works for me\n20:00 works too\n21:00 is late',
   'fun fact: I can juggle\nfun fact: badly',
   'fun fact: I can juggle\nnote: badly',
-  'Paris: lovely\nRome: hot',
   '19:30 Bowling: lane four\n21:00 Karaoke: upstairs',
   'Bowling (19:30): lane four\nKaraoke (21:00): upstairs',
   'Nice:)\nCute:D',

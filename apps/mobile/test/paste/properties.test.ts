@@ -3,6 +3,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { readPaste } from '../../src/paste';
 import { LAYOUTS } from './layouts';
 
+const messagesIn = async paste => (await readPaste(paste)).messages;
 const check = (...parts) => fc.assert(fc.asyncProperty(...parts), { seed: 314, numRuns: 150 });
 const joined = (item, separator, maxLength) =>
   fc.array(item, { minLength: 1, maxLength, size: 'max' }).map(items => items.join(separator));
@@ -33,7 +34,7 @@ afterEach(() => vi.restoreAllMocks());
 
 test.each(Object.entries(LAYOUTS))('any chat written as %s is read back whole', (_, layout) =>
   check(chat, async messages => {
-    expect(await readPaste(written(layout, messages))).toEqual(messages);
+    expect(await messagesIn(written(layout, messages))).toEqual(messages);
   })
 );
 
@@ -49,20 +50,20 @@ test.each([
   ['a Markdown fence', paste => `\`\`\`text\n${paste}\`\`\`\n`],
 ])('%s change nothing', (_, mangle) =>
   check(chat, anyLayout, async (messages, layout) => {
-    expect(await readPaste(mangle(written(layout, messages)))).toEqual(messages);
+    expect(await messagesIn(mangle(written(layout, messages)))).toEqual(messages);
   })
 );
 
 test('wherever a paste starts, the messages after that point are read whole', () =>
   check(chat, text, anyLayout, fc.nat(), async (messages, earlier, layout, cut) => {
     const before = layout(messages[1].speaker, earlier);
-    const read = await readPaste(before.slice(cut % before.length) + written(layout, messages));
+    const read = await messagesIn(before.slice(cut % before.length) + written(layout, messages));
     expect(read.slice(-messages.length)).toEqual(messages);
   }));
 
 test('plain lines come back one to a row', () =>
   check(fc.array(laterLine), async lines => {
-    expect(await readPaste(lines.join(''))).toEqual(
+    expect(await messagesIn(lines.join(''))).toEqual(
       lines.map(line => ({ speaker: null, text: line.trim() }))
     );
   }));
@@ -77,7 +78,7 @@ test('no input throws or gives a blank row', () => {
     fc.constantFrom('\n', '\u200e', '\ud83d', '```')
   );
   return check(joined(junk, '', 30), async paste => {
-    for (const { speaker, text } of await readPaste(paste)) {
+    for (const { speaker, text } of await messagesIn(paste)) {
       expect(text).toMatch(/^\S(.*\S)?$/s);
       expect(speaker).not.toBe('');
     }
@@ -85,7 +86,7 @@ test('no input throws or gives a blank row', () => {
 });
 
 test.each(['', ' \n\u200b\n'])('%j has no messages', async paste => {
-  expect(await readPaste(paste)).toEqual([]);
+  expect(await messagesIn(paste)).toEqual([]);
 });
 
 test('a 1 MB export is read in full, with other work running in between', async () => {
@@ -93,7 +94,7 @@ test('a 1 MB export is read in full, with other work running in between', async 
   vi.spyOn(Date, 'now').mockImplementation(() => (now += 0.01));
   let turns = 0;
   const otherWork = setInterval(() => (turns += 1));
-  const messages = await readPaste(
+  const messages = await messagesIn(
     LAYOUTS['WhatsApp, Android']('Noor', 'ha '.repeat(25)).repeat(10_500)
   );
   clearInterval(otherWork);

@@ -1,33 +1,4 @@
-import { anyOf, exactly } from '../patterns';
-
-/** What WhatsApp calls an attachment. */
-export const MEDIA = anyOf(String.raw`
-  (?:view once )?(?:video|voice) (?:note|message)|view once (?:photo|video)
-  (?:multi)?m[eéèí]di[aeáj]\S{0,6}|medya|mitjans|image[nm]?|immagine|photo|foto|v[ií]d[eé]o|[aá]udio|gif
-  sticker|figurinha|autocollant|do[ck]ument[oe]?|contact card|vcard
-  bild|afbeelding|kontaktkarte|videonachricht|tarjeta de contacto|cartão do contato|nota de v[ií]deo
-  archivo|arquivo|ficheiro|fichier|vedlegg|pliki|gambar|stiker|görüntü|ses|çıkartma|phương tiện
-  мед[иі]а\S{0,8}|файл|изображение|видео|аудио\S{0,4}|стикер|документ|πολυμέσ\S{1,2}
-  ה?מדיה|התמונה|סרטון הווידאו|השמע|סטיקר|الوسائط|الصورة|الفيديو|الملصق|المقطع الصوتي|رسانه|मीडिया
-  メディア|画像|媒[体體]|[图圖][片像]|视频|影片|音[频訊]|[贴貼][图圖]|미디어|สื่อ
-`);
-
-/** How it says that one was left out of the export. */
-export const OMITTED = anyOf(String.raw`
-  omitted|omitid[oa]s?|omitió|omise?s?|omess[oaie]|omesos|absente?|ocult[oa]|ocultad[oa]|não revelado
-  weggelassen|ausgeschlossen|weggelaten|utelämna\S{1,2}|udeladt|utelatt|uten|jätet\S{2,4} pois
-  pominięto|vynech\S{2,4}|hiányzó|elhagyva|izostavljen|dahil edilmedi|atlan\S{2,3}|tidak disertakan
-  dikecualikan|bỏ qua|без|пропущен\S?|отсутствует|опущен\S?|εξαίρεση|παραλείφθηκ\S{1,2}
-  לא נכללה|הושמטה?|تم استبعاد|لم يتم إدراج|حذف شد|के बिना|なし|含まれていません|省略|忽略|略去|제외됨|생략
-  ไม่มี|ถูกลบ
-`);
-
-/** How it says that one came with the export. */
-export const ATTACHED = anyOf(`
-  file attached|archivo adjunto|(?:arquivo|ficheiro) anexado|Datei angehängt|fichier joint
-  file allegato|bestand bijgevoegd|bifogad fil|fil vedhæftet|fil vedlagt|załączony plik|dosya ekli
-  file terlampir|файл добавлен|קובץ מצורף|الملف مرفق|添付ファイル|ファイル添付|附件檔案|文件附件|파일 첨부됨
-`);
+import { anyOf, exactly } from './patterns';
 
 const MESSAGE = anyOf(`
   mess?a[gj]|mensa[gj]|nachricht|bericht|meddelande|besked|melding|viesti|wiadomoś|zpráva|pesan
@@ -82,7 +53,7 @@ export const STOCK_MESSAGE = exactly(String.raw`
   You received a view once (?:message|photo|video)\..{0,100}
 `);
 
-const SOMEONE = String.raw`(?!(?:I|We|S?[Hh]e|They|Who|Someone) )(?:[^\sa-z]\S{0,30} ){1,5}`;
+export const SOMEONE = String.raw`(?!(?:I|We|S?[Hh]e|They|Who|Someone|Just|Also|Really|Totally) )(?:[^\sa-z]\S{0,30} ){1,5}`;
 
 /** Notices that an iPhone files under the chat's name, for pastes that have lost their marks. */
 export const CHAT_NOTICE = exactly(String.raw`
@@ -111,3 +82,35 @@ export const GROUP_CHANGE = new RegExp(
     . (?:hat den Betreff|cambió el (?:asunto|nombre)|a (?:modifié|changé) le|alterou o (?:assunto|nome))
   `)
 );
+
+/** Calls and other events that an export files under the name of whoever caused them. */
+export const EVENT = exactly(String.raw`
+  ☎.{0,30}(?:\d:\d\d|(?:Missed call|[Cc]ancell?ed (?:the )?call|No answer|不在着信|通話|來電|통화|โทร).{0,20})
+  (?:Pinned a message|Joined the server|(?:Added|Removed) a recipient|Started a call that lasted .{1,30})\.
+  사진(?: \d\d?장)?|동영상|이모티콘|unsent a message
+`);
+
+/** What follows a person's own name in a notice about them. */
+export const OWN_EVENT = exactly(`
+  left|is a contact|(?:joined|left|invited .{1,200} to) the (?:group|chat)
+  が(?:グループに)?参加しました|が(?:グループを)?退[会出]しました|が.{1,200}招待しました
+`);
+
+export const UNSENT = exactly(
+  '.{0,80}(?: unsent a message|メッセージの送信を取り消しました|已收回訊息)'
+);
+
+/** What an app writes beside a name. */
+export const NAME_TRIMMINGS =
+  /^From | to Everyone$| in reply to .*| ?Role icon, .*| (?:APP|BOT|OP)$| ?\((?:pinned|\d{5,15})\)$/g;
+
+/** Captures the other person's name. */
+export const FILE_TITLE = exactly(String.raw`
+  (?:\[LINE\] |WhatsApp |KakaoTalk )?(?:Chats?(?: history)?|Conversation) (?:with|in|mit|con|avec|com) (.{1,70}?)(?:\.txt)?
+  (?:Conversation|Channel): (.{1,70}?)(?: \([^()]{1,60}\))?|(.{1,70}?) (?:님과 카카오톡 대화|with KakaoTalk Chats)
+  \[LINE\] ?(?:與|与)?(.{1,70}?)(?:と?のトーク履歴|的聊天[記记][錄录])
+`);
+
+export const FILE_FURNITURE = exactly(String.raw`
+  ={40,80}|Exported [\d,]{1,9} message\(s\)|\[LINE\] .{1,100}|(?:Saved on|Date Saved|保存日時) ?[:：].{1,40}\d
+`);

@@ -7,6 +7,7 @@ const LAST_WORDS = anyOf(String.raw`
   tip|idea|thought|theory|plan|option|step|rule|lesson|reason|problem|solution|result|score|verdict
   pros?|cons?|flags?|bonus|goals?|mood|status|rating|review|summary|conclusion|challenge|offer|deal
   p\.?p?\.?s\.?|n\.?b\.?|re|fyi|btw|tbh|imo|psa|pov|eta|tl;?dr|lol|omg|haha|wow|oh|ok|okay|yes|no
+  hello|hmm|true|nice|same|maybe|nope|lmao|hahaha|goodnight|bye|about|around|say|at|by|or
   yeah|yep|sure|fine|great|perfect|lovely|cool|done|booked|confirmed|sorry|thanks|hey|hi|well
   also|anyway|actually|honestly|seriously|basically|finally|first|second|third|next|then|now|so|but
   and|plus|wait|look|listen|imagine|remember|this|that|is|was|said|says|like|things?
@@ -26,3 +27,7 @@ const LEAD_IN = new RegExp(`(?:^| )${LAST_WORDS}(?: #?(?:\\d{1,2}|[a-d]))?$`, 'i
 export function isLeadIn(label: string): boolean {
   return LEAD_IN.test(label);
 }
+
+/** The end of a line after which labels are the items of a list. */
+export const OPENS_LIST =
+  /\b(?:(?:two|three|four|few|\d|the|your) (?:options|choices|ideas)|pick one):?$/i;

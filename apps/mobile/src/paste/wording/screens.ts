@@ -1,0 +1,59 @@
+import { shapePattern } from '../lines';
+import { AT } from './calendar';
+import { SOMEONE } from './exports';
+import { anyOf, exactly } from './patterns';
+
+const STATUS = anyOf(`
+  Sent|Read|Seen|Opened|Received|Edited|Sending|(?:Not )?Delivered|Liked|Gesendet|Zugestellt|Gelesen|Gesehen
+  Envoyé|Distribué|Remis|Lu|Vu|Enviad[oa]|Entregado|Entregue|Leído|Lid[oa]|Visto|Inviato|Consegnato|Letto
+  Visualizzato|Verzonden|Afgeleverd|Bezorgd|Gelezen|Отправлено|Доставлено|Прочитано|既読|配信済み|已[读讀]|已送[达達]|읽음
+`);
+
+const AGO = String.raw`(?:Now|[Jj]ust now|\d\d?[mhdw](?: ago)?|\d\d? (?:min|minute|hr|hour|day|week)s? ago)`;
+export const TICKS = '[✓✔√/]{1,2}';
+
+/** What an app says of a message, alone or beside a stamp. */
+export const RECEIPT = shapePattern(
+  String.raw`(?:${STATUS}(?: by [A-Z]\S{1,30})?(?::? (?:${AT} )?(?:[§¤]|${AGO}))?|${AGO}|(?:§ ?)?${TICKS}|(?:[§¤]|${AGO}|\d\d? min) [•·] (?:SMS|MMS|RCS|${STATUS}))$`
+);
+
+/** The hint in the typing box. */
+export const TYPING_HINT = exactly(String.raw`
+  (?:(?:Type|Send|Write|Start) (?:a |your )?(?:new )?(?:[Mm]essage|[Cc]hat)(?: here)?|(?:Your m|M)essage) ?(?:\.\.\.|…)?
+  iMessage|(?:Text|RCS|SMS|Chat|Signal) [Mm]essage(?: ?[•·(] ?(?:SMS|RCS)\)?)?|Aa|Message (?:[@#]\S{1,40}|\S{1,30}(?:\.\.\.|…))
+  (?:Nachricht(?: schreiben| senden)?|Mensaje|Mensagem|Messaggio|Bericht|Сообщение|メッセージを入力|메시지 입력)(?:\.\.\.|…)?
+  [A-ZÀ-Ý]\S{2,12} (?:eine Nachricht|un mensaje|un message|uma mensagem|un messaggio|een bericht)(?:\.\.\.|…)?
+`);
+
+const THING = '(?:photo|video|answer|prompt|profile|message|story|comment|reel|post|voice prompt)';
+
+/** An app reports in the third person, or says what to tap. People write "I" and "my". */
+export const SCREEN_NOTICE = exactly(String.raw`
+  (?:${SOMEONE}(?:liked|commented on|replied to|reacted to)|Liked|Replied to) (?:your|their|an?|\S{1,30}['’]s?) ${THING}
+  ${SOMEONE}(?:replied to (?:you|yourself|themselves|[A-Z]\S{1,30})|reacted \S{1,12} to .{1,60}|is typing(?:\.\.\.|…)?)
+  ${SOMEONE}(?:(?:unsent|deleted|pinned) a message(?: to this channel\..{0,100})?|sent an attachment|started the chat)
+  .{1,70} started a call(?: that lasted .{1,30})?\.(?: — .{4,56})?|You have \d\d? hours to [^!?]{1,30}|You missed a call from .{1,160}
+  (?:Liked|Loved|Laughed at|Emphasi[sz]ed|Disliked|Questioned) [“"].{1,300}[”"]|.{1,40} has notifications silenced
+  (?:Double[ -]tap|Tap(?: and hold)?|Press and hold|Swipe(?: up)?|Click) (?:\S{1,3} )?to [^!?]{1,40}
+  (?:Texting|RCS chat|Chatting) with [A-Z+][^!?]{1,40}|.{0,40}[Ee]nd-to-end encrypted(?:\..{1,160})?|\d{1,3} (?:[Rr]epl(?:y|ies)|(?:unread|new) messages?)
+  You replied|Click to see attachment|Add Reaction|Original message was deleted|New [Mm]essages?|Enter|TEXT|Learn [Mm]ore|Get [Rr]ead [Rr]eceipts
+`);
+
+/** Captures the match's name. */
+export const MATCHED = exactly(
+  String.raw`(?:You matched with|Du hast ein Match mit|Hiciste match con|Você deu match com|(?:Tu as|Vous avez) matché avec) ([^\s!?]{1,30})(?: (?:on|am|el|em|le) [^!?]{0,20}\d)?`,
+  'i'
+);
+
+/** The status bar, buttons, tabs and presence, which stand only above and below a chat. */
+export const CHROME = exactly(
+  String.raw`
+  (?:(?:[.:•]?[il1!|]{2,4}|[345]G\+?|LTE|Wi-?Fi|\d{1,3}%?|[<>‹›←〈〉•·.…⋮+@=&)×-]{1,4})(?: |$)){1,5}
+  (?:(?:Back|Chats?|Profile?|Perfil|Messages|Matches|Details|View profile|Instagram|Verified|GIF|Send) ?){1,3}
+  (?:Verizon|AT&T|T-Mobile|Vodafone|EE|O2)(?: \S{2,5})?|\S{1,6} followers.{0,30}
+  Online|Typing(?:\.\.\.|…)?|Active (?:now|today|yesterday|${AGO})|Last seen .{1,40}|en línea|en ligne|в сети
+  `,
+  'i'
+);
+
+export const KEYBOARD = exactly('space|return|\\??123|q ?w ?e ?r ?t ?[yz].{0,10}', 'i');
