@@ -21,13 +21,7 @@ const MAIN = path.join(ANDROID, 'app/src/main');
 const MANIFEST = path.join(MAIN, 'AndroidManifest.xml');
 
 // None of these asks the user for anything.
-const PERMISSIONS = [
-  'ACCESS_NETWORK_STATE',
-  'INTERNET',
-  'USE_BIOMETRIC',
-  'USE_FINGERPRINT',
-  'VIBRATE',
-];
+const PERMISSIONS = ['ACCESS_NETWORK_STATE', 'INTERNET', 'USE_BIOMETRIC', 'VIBRATE'];
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -89,5 +83,7 @@ export function checkAndroidProject(): string {
     .forEach(assertExists);
   assertMentions(sourceOf('MainActivity'), `"${APP_NAME}"`);
   assertMentions(path.join(ANDROID, 'app/build.gradle'), `versionName "${mobilePackage.version}"`);
-  return 'paths, resources, permissions, version';
+  assertMentions(path.join(ANDROID, 'app/build.gradle'), 'androidx.activity:activity:');
+  assertMentions(MANIFEST, 'photopicker_activity:0:required');
+  return 'paths, resources, permissions, photo picker, version';
 }

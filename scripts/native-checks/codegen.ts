@@ -13,6 +13,7 @@ import {
 } from './workspace';
 
 const GENERATOR = path.join(MODULES, 'react-native/scripts/generate-codegen-artifacts.js');
+const KOTLIN = path.join(MOBILE, 'android/app/src/main/java/app/wingline');
 
 /** Generates every library's bindings, and matches our own modules to theirs by name. */
 export async function checkCodegen(scratch: string): Promise<string> {
@@ -25,17 +26,25 @@ export async function checkCodegen(scratch: string): Promise<string> {
     return file;
   }
 
-  const { name: library, ios } = mobilePackage.codegenConfig;
+  const { name: library, jsSrcsDir, ios } = mobilePackage.codegenConfig;
+  const required = filesUnder(path.join(MOBILE, jsSrcsDir), /\.ts$/).flatMap(file =>
+    captures(read(file), /getEnforcing<Spec>\('(\w+)'\)/g)
+  );
+  assert.deepEqual(new Set(Object.keys(ios.modulesProvider)), new Set(required));
+
   for (const [module, iosClass] of Object.entries(ios.modulesProvider)) {
     const spec = `Native${module}Spec`;
     const javaSpec = read(generated(`${spec}.java`));
-    const kotlin = path.join(MOBILE, `android/app/src/main/java/app/wingline/${module}Module.kt`);
+    const kotlin = path.join(KOTLIN, `${module}Module.kt`);
     const objectiveC = path.join(MOBILE, `ios/Wingline/${iosClass}.mm`);
 
     assertMentions(kotlin, `import ${captures(javaSpec, /^package (.+);/gm)[0]}.${spec}`);
     assertMentions(generated(`${library}.h`), `@protocol ${spec}`);
     assertMentions(generated('RCTModuleProviders.mm'), iosClass);
-    assertMentions(objectiveC, `@interface ${iosClass} : NSObject <${spec}>`);
+    assertMentions(path.join(KOTLIN, 'WinglinePackage.kt'), `"${module}" to ::${module}Module`);
+    for (const text of [`@implementation ${iosClass}`, `@"${module}"`, `<${spec}>`, `${spec}JSI`]) {
+      assertMentions(objectiveC, text);
+    }
     for (const method of captures(javaSpec, /public abstract \w+ (\w+)\(/g)) {
       assertMentions(kotlin, `override fun ${method}(`);
       assertMentions(objectiveC, `)${method}`);

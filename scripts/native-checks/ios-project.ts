@@ -4,11 +4,13 @@ import path from 'node:path';
 import { PBXFileReference, PBXNativeTarget, XcodeProject } from '@bacons/xcode';
 import { parse as parsePlist } from 'plist';
 
+import { palettes } from '../../packages/design/src/themes';
 import { font } from '../../packages/design/src/tokens';
 import {
   APP_NAME,
   assertExists,
   assertMentions,
+  captures,
   filesUnder,
   MOBILE,
   mobilePackage,
@@ -52,14 +54,26 @@ function checkTarget() {
   for (const { props } of target.props.buildConfigurationList.props.buildConfigurations) {
     assert.equal(props.buildSettings.MARKETING_VERSION, mobilePackage.version);
     assertExists(path.join(IOS, props.buildSettings.INFOPLIST_FILE));
+    assert.ok('SWIFT_OBJC_BRIDGING_HEADER' in props.buildSettings, 'Swift has no bridging header');
+    assertExists(path.join(IOS, String(props.buildSettings.SWIFT_OBJC_BRIDGING_HEADER)));
+    // Objective-C++ links nothing by itself, and iOS 15 has no AppIntents to load.
+    const linkerFlags = [props.buildSettings.OTHER_LDFLAGS].flat().join(' ');
+    assert.match(linkerFlags, /-framework LocalAuthentication/);
+    assert.match(linkerFlags, /-weak_framework AppIntents/);
   }
+}
+
+// The launch screen cannot follow the app's own setting. Always dark, it never flashes white.
+function checkLaunchColor(name: string) {
+  const colorSet = read(ASSETS, `${name}.colorset/Contents.json`);
+  assert.equal(`#${captures(colorSet, /"0x(\w\w)"/g).join('')}`, palettes.dark.background);
 }
 
 function checkInfoPlist() {
   const info = parsePlist(read(SOURCES, 'Info.plist')) as unknown as InfoPlist;
   // The icon font is copied in by its own pod.
   assert.deepEqual(new Set(info.UIAppFonts), new Set([...FONT_FILES, 'Ionicons.ttf']));
-  assertExists(path.join(ASSETS, `${info.UILaunchScreen.UIColorName}.colorset`));
+  checkLaunchColor(info.UILaunchScreen.UIColorName);
   assertExists(path.join(ASSETS, `${info.UILaunchScreen.UIImageName}.imageset`));
 
   for (const [key, value] of Object.entries(info)) assert.ok(value !== '', `${key} is empty`);
@@ -82,5 +96,5 @@ export function checkIosProject(): string {
   checkAssetCatalog();
   const privacy = parsePlist(read(SOURCES, 'PrivacyInfo.xcprivacy')) as Record<string, unknown>;
   assert.equal(privacy.NSPrivacyTracking, false);
-  return 'sources, resources, fonts, plists, version';
+  return 'sources, resources, fonts, frameworks, plists, version';
 }

@@ -8,6 +8,8 @@ import { checkCodegen } from './codegen';
 import { checkIosProject } from './ios-project';
 import { checkAutolinking, checkResizerPatch } from './libraries';
 import { checkReleaseBundle, checkUnsafeReleaseIsRefused } from './release-bundles';
+import { checkSharing } from './sharing';
+import { checkStatusBar } from './status-bar';
 import { ROOT, run } from './workspace';
 
 async function checkServerBuild(): Promise<string> {
@@ -20,6 +22,8 @@ async function checkServerBuild(): Promise<string> {
 const CHECKS: Record<string, (scratch: string) => string | Promise<string>> = {
   'android-project': checkAndroidProject,
   'ios-project': checkIosProject,
+  sharing: checkSharing,
+  'status-bar': checkStatusBar,
   'resizer-patch': checkResizerPatch,
   autolinking: checkAutolinking,
   codegen: checkCodegen,

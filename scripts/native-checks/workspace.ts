@@ -13,7 +13,11 @@ export const read = (...parts: string[]) => readFileSync(path.join(...parts), 'u
 export const mobilePackage = JSON.parse(read(MOBILE, 'package.json')) as {
   version: string;
   dependencies: Record<string, string>;
-  codegenConfig: { name: string; ios: { modulesProvider: Record<string, string> } };
+  codegenConfig: {
+    name: string;
+    jsSrcsDir: string;
+    ios: { modulesProvider: Record<string, string> };
+  };
 };
 
 export const APP_NAME = (JSON.parse(read(MOBILE, 'app.json')) as { name: string }).name;

@@ -21,7 +21,7 @@ export const SIGNS = {
   locked: 'Wingline is locked',
   unlockFailed: "Couldn't confirm that it's you.",
   photosDenied: /allow.*photo|photo.*allow/i,
-  diskFull: /free .*space/i,
+  diskFull: /Couldn't save/,
   emptyHistory: /^Nothing saved yet/,
 };
 

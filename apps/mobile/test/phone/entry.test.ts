@@ -91,7 +91,7 @@ test('denied photo access is explained', async () => {
   await app.sees(SIGNS.photosDenied);
 });
 
-test('a full disk is named, and the replies stay to be copied', async () => {
+test('a full disk is reported, and the replies stay to be copied', async () => {
   const request = await askForReplies();
   disk.full = true;
   await app.receiveAnswer(request);
