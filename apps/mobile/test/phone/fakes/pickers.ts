@@ -41,13 +41,11 @@ export const RNDocumentPicker = {
   async pick({ allowMultiSelection }) {
     if (pickers.failure) throw new Error(pickers.failure);
     if (pickers.chosen.length === 0) throw cancelled();
-    return pickers.chosen
-      .slice(0, allowMultiSelection ? undefined : 1)
-      .map((content, index) => ({
-        uri: offerFile(content, index),
-        name: `a ${index}`,
-        size: Buffer.from(content).length,
-      }));
+    return pickers.chosen.slice(0, allowMultiSelection ? undefined : 1).map((content, index) => ({
+      uri: offerFile(content, index),
+      name: `a ${index}`,
+      size: Buffer.from(content).length,
+    }));
   },
   saveDocument: async options => options,
   async writeDocuments({ sourceUris: [source], fileName }) {
