@@ -100,7 +100,7 @@ function withoutPlaceholders(texts: string[], heading: Heading): string[] {
   return texts.map((text, n) => (isAllTheApps || start < 0 || n < start ? '' : text));
 }
 
-const isDashedLog = ({ source, mark }: Heading) => source === 'log' && mark?.includes(' - ');
+const isDashedLog = ({ source, mark }: Heading) => source === 'log' && / [-–] /.test(mark ?? '');
 
 function isStockMessage(text: string, heading: Heading): boolean {
   const { source, speaker } = heading;

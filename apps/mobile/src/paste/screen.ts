@@ -114,7 +114,7 @@ export function withoutFurniture(lines: readonly Line[]) {
     if ((kind !== 'clock' && kind !== 'weekday') || hasOddMinute(text)) return '';
     if (timesBubbles) return furnitureOf(lines[index + 1])?.kind === 'clock' ? text : '';
     if (isDay) return lines[index - 1]?.text.endsWith('?') ? text : '';
-    return kind === 'clock' || / at |^[a-z]/.test(text) ? text : '';
+    return (kind === 'clock' ? /[^M]$/ : / at |^[a-z]/).test(text) ? text : '';
   };
   return { title: title ?? sample.map(matchNamedIn).find(Boolean) ?? null, typedIn };
 }

@@ -21,7 +21,7 @@ export const RECEIPT = shapePattern(
 export const TYPING_HINT = exactly(String.raw`
   (?:(?:Type|Send|Write|Start) (?:a |your )?(?:new )?(?:[Mm]essage|[Cc]hat)(?: here)?|(?:Your m|M)essage) ?(?:\.\.\.|…)?
   iMessage|(?:Text|RCS|SMS|Chat|Signal) [Mm]essage(?: ?[•·(] ?(?:SMS|RCS)\)?)?|Aa|Message (?:[@#]\S{1,40}|\S{1,30}(?:\.\.\.|…))
-  (?:Nachricht(?: schreiben| senden)?|Mensaje|Mensagem|Messaggio|Bericht|Сообщение|メッセージを入力|메시지 입력)(?:\.\.\.|…)?
+  (?:Nachricht(?: [a-z]{4,8}en)?|Mensaje|Mensagem|Messaggio|Bericht|Сообщение|メッセージを入力|메시지 입력)(?:\.\.\.|…)?
   [A-ZÀ-Ý]\S{2,12} (?:eine Nachricht|un mensaje|un message|uma mensagem|un messaggio|een bericht)(?:\.\.\.|…)?
 `);
 
@@ -29,13 +29,14 @@ const THING = '(?:photo|video|answer|prompt|profile|message|story|comment|reel|p
 
 /** An app reports in the third person, or says what to tap. People write "I" and "my". */
 export const SCREEN_NOTICE = exactly(String.raw`
-  (?:${SOMEONE}(?:liked|commented on|replied to|reacted to)|Liked|Replied to) (?:your|their|an?|\S{1,30}['’]s?) ${THING}
+  (?:${SOMEONE}(?:liked|commented on|replied to|reacted to)|Liked|Replied to|Reacted to) (?:your|their|an?|\S{1,30}['’]s?) ${THING}
   ${SOMEONE}(?:replied to (?:you|yourself|themselves|[A-Z]\S{1,30})|reacted \S{1,12} to .{1,60}|is typing(?:\.\.\.|…)?)
   ${SOMEONE}(?:(?:unsent|deleted|pinned) a message(?: to this channel\..{0,100})?|sent an attachment|started the chat)
   .{1,70} started a call(?: that lasted .{1,30})?\.(?: — .{4,56})?|You have \d\d? hours to [^!?]{1,30}|You missed a call from .{1,160}
   (?:Liked|Loved|Laughed at|Emphasi[sz]ed|Disliked|Questioned) [“"].{1,300}[”"]|.{1,40} has notifications silenced
   (?:Double[ -]tap|Tap(?: and hold)?|Press and hold|Swipe(?: up)?|Click) (?:\S{1,3} )?to [^!?]{1,40}
   (?:Texting|RCS chat|Chatting) with [A-Z+][^!?]{1,40}|.{0,40}[Ee]nd-to-end encrypted(?:\..{1,160})?|\d{1,3} (?:[Rr]epl(?:y|ies)|(?:unread|new) messages?)
+  It['’]s your (?:turn|move) to \w{3,9}|\S{1,30}['’]s Opening Move|You['’]re (?:now )?(?:friends|connected) on \w{3,12}
   You replied|Click to see attachment|Add Reaction|Original message was deleted|New [Mm]essages?|Enter|TEXT|Learn [Mm]ore|Get [Rr]ead [Rr]eceipts
 `);
 
