@@ -63,7 +63,7 @@ describe('contact details', () => {
       },
     ],
     [
-      5,
+      4,
       {
         ...shared,
         kind: 'opener',
