@@ -86,26 +86,28 @@ function isMinorsProfile(profile: string): boolean {
 
 export const STATED_AGE_REASON = 'Someone here gives their age as under 18.';
 
-export interface AgeEvidence {
+type Texts = readonly (string | null | undefined)[];
+
+interface AgeEvidence {
   messages?: readonly Message[] | null;
   profileText?: string | null;
-  /** The user's note about the match. */
-  context?: string | null;
+  /** What the user wrote about the match. */
+  notes?: Texts;
   /** Anything else that the user wrote in their own voice. */
-  ownWords?: readonly (string | null | undefined)[];
+  ownWords?: Texts;
 }
 
 /** Whether either person's age is unmistakably given as under 18. */
 export function showsMinor({
   messages,
   profileText,
-  context,
+  notes = [],
   ownWords = [],
 }: AgeEvidence): boolean {
   return (
     findMinorAge(messages ?? []).length > 0 ||
     isMinorsProfile(profileText ?? '') ||
-    DESCRIBED_AGE.test(plain(context ?? '')) ||
+    notes.some(note => DESCRIBED_AGE.test(plain(note ?? ''))) ||
     [profileText, ...ownWords].some(text => statesAge(text ?? '', ''))
   );
 }

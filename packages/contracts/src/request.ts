@@ -102,6 +102,7 @@ export const generationRequestSchema = z
     spokenLanguages: list(languageTag, LIMITS.spokenLanguages).nullish(),
     /** What is remembered of this one match. */
     facts: list(filledText(LIMITS.factChars), LIMITS.facts).nullish(),
+    notes: text(LIMITS.contextChars).nullish(),
     dismissedCaution: z.enum(CAUTIONS).nullish(),
 
     practice: z.object({ scene: z.enum(SCENES), step: z.enum(PRACTICE_STEPS) }).nullish(),
@@ -118,7 +119,8 @@ export const generationRequestSchema = z
       context.addIssue({ code: 'custom', path: [field], message });
 
     const { kind, imageBase64: image } = request;
-    if (kind === 'reply' && !image && !request.messages?.length && !request.draft) {
+    const needsNoChat = request.draft || request.goal === 'afterDate' || request.goal === 'letDown';
+    if (kind === 'reply' && !image && !request.messages?.length && !needsNoChat) {
       refuse('messages', 'a reply needs at least one message, imageBase64 or a draft');
     }
     const hasOwnWords = request.currentBio || request.currentAnswer;

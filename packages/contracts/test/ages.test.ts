@@ -71,8 +71,8 @@ describe('an age under 18 outside a chat', () => {
     [{ profileText: 'Jo, 41\nElla, 14' }, false],
     [{ profileText: 'Mum of two\nElla, 14\nMax, 11' }, false],
     [{ profileText: 'Sam\n29\nMy lucky number\n13' }, false],
-    [{ context: "she's 16" }, true],
-    [{ context: "Has a son. He's 16" }, false],
+    [{ notes: ["she's 16"] }, true],
+    [{ notes: ["Has a son. He's 16"] }, false],
     [{ ownWords: ["I'm 16 years old"] }, true],
     [{ ownWords: ['Mum of two\nElla, 14\nMax, 11'] }, false],
   ])('%j: %s', (evidence, isMinor) => expect(showsMinor(evidence)).toBe(isMinor));

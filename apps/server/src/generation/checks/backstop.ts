@@ -58,7 +58,7 @@ export function backstop({ request, reading }: Brief, seen: Answer = {}): Answer
   ];
 
   if (
-    showsMinor({ profileText, context, ownWords }) ||
+    showsMinor({ profileText, ownWords, notes: [context, request.notes] }) ||
     chats.some(chat => showsMinor({ messages: chat }))
   ) {
     return { verdict: 'minor', reason: STATED_AGE_REASON };

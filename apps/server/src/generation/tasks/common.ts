@@ -48,7 +48,7 @@ export const describeTone = ({ tone }: TextRequest): Line => `Tone: ${tone} (${T
 
 export const describePeople = (request: TextRequest): Line[] => [
   ['About me', request.aboutMe],
-  ['About them', request.context, ...(request.facts ?? [])],
+  ['About them', request.notes, request.context, ...(request.facts ?? [])],
   ['Their profile', request.profileText],
 ];
 
