@@ -119,6 +119,7 @@ export const ERROR_STATUS = {
   rate_limited: 429,
   internal: 500,
   model_failed: 502,
+  too_long: 502,
   screenshots_unavailable: 502,
   unavailable: 503,
   busy: 503,

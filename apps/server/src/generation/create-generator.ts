@@ -1,4 +1,4 @@
-import { suggestionsWanted } from '@wingline/contracts';
+import { fitsIn, suggestionLimit, suggestionsWanted } from '@wingline/contracts';
 
 import { ModelRefusal, TransientModelError, type LanguageModel, type Prompt } from '../model/model';
 import type { ScreenshotReader } from '../screenshots/reader';
@@ -18,6 +18,15 @@ export interface GeneratorOptions {
   reader: ScreenshotReader;
   /** Covers reading the screenshots and both tries. */
   deadlineMs?: number;
+}
+
+function explainNothing(answers: readonly Answer[], limit: number): ServiceError {
+  const written = answers.flatMap(({ suggestions = [] }) => suggestions);
+  if (written.length > 0 && written.every(line => !fitsIn(line, limit))) {
+    return new ServiceError('too_long', `Every suggestion was over ${limit} characters.`);
+  }
+  const hint = 'Two answers held no verdict or no usable suggestion. Run npm run model:check.';
+  return new ServiceError('model_failed', 'The model wrote nothing usable.', { hint });
 }
 
 export function createGenerator({
@@ -91,7 +100,6 @@ export function createGenerator({
     // Whatever passed the checks before a failure is still worth having.
     const result = outcome();
     if (isEnough(result) || result.suggestions.length) return result;
-    const hint = 'Two answers held no verdict or no usable suggestion. Run npm run model:check.';
-    throw failure ?? new ServiceError('model_failed', 'The model wrote nothing usable.', { hint });
+    throw failure ?? explainNothing(answers, suggestionLimit(request));
   };
 }

@@ -8,7 +8,8 @@ const LEAST_CHARS = 20;
 // How far the likeliest language must lead the next for the guess to be relied on.
 const LEAST_LEAD = 2;
 
-const baseOf = (tag: string) => tag.toLowerCase().split(/[-_]/)[0] ?? '';
+/** One code for each language, whichever of its tags is given. */
+const baseOf = (tag: string) => new Intl.Locale(tag.split(/[-_]/)[0] ?? '').language.replace(/^nb$/, 'no');
 
 export const nameOfLanguage = (tag: string) => `${NAMES.of(baseOf(tag))} (${tag})`;
 
