@@ -90,7 +90,13 @@ export function createChatMerger<Row extends ReadMessage>(
     isIndexed = true;
 
     const part = toStretch(rows, rules);
-    const search = { stretches, joined: part, unplaced: new Set(part), twinsOf };
+    const search = {
+      stretches,
+      joined: part,
+      unplaced: new Set(part),
+      enclosed: new Set<Line<Row>[]>(),
+      twinsOf,
+    };
     let lastLine = part.at(-1);
     stretches.splice(before ? splitAt(before) : stretches.length, 0, part);
 
@@ -99,7 +105,12 @@ export function createChatMerger<Row extends ReadMessage>(
     for (; overlap; overlap = findOverlap(search)) {
       const theirs = stretches.lastIndexOf(overlap.first.kept.stretch);
       const ours = stretches.lastIndexOf(search.joined);
-      const takesTheirPlace = search.unplaced.size === rows.length || theirs < ours;
+      const isFirstOverlap = search.unplaced.size === rows.length;
+      if (!isFirstOverlap && Math.abs(theirs - ours) < rows.length) {
+        const between = stretches.slice(Math.min(theirs, ours) + 1, Math.max(theirs, ours));
+        for (const stretch of between) search.enclosed.add(stretch);
+      }
+      const takesTheirPlace = isFirstOverlap || theirs < ours;
       search.joined = stretches[takesTheirPlace ? theirs : ours] = weave(overlap);
       stretches.splice(takesTheirPlace ? ours : theirs, 1);
       for (const { kept, seen } of overlap.pairs) {

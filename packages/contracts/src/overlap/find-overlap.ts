@@ -1,6 +1,7 @@
 import type { ReadMessage } from '../vocabulary';
 import { align, type Alignment } from './alignment';
 import { EXACT_LINE, type Line, weigh } from './lines';
+import { wordingIn } from './wording';
 
 export interface Search<Row extends ReadMessage> {
   stretches: Line<Row>[][];
@@ -8,6 +9,8 @@ export interface Search<Row extends ReadMessage> {
   joined: Line<Row>[];
   /** The part's lines that have not been found in the chat. Only these count as evidence. */
   unplaced: Set<Line<Row>>;
+  /** Stretches that lay between two that the part has joined, and so are likely to be in it. */
+  enclosed: Set<Line<Row>[]>;
   /** The chat's latest lines that read exactly as this one does. */
   twinsOf(line: Line<Row>): Line<Row>[];
 }
@@ -41,7 +44,10 @@ function tolerantLeads<Row extends ReadMessage>({ stretches, joined, unplaced }:
   const edges = stretches
     .slice(Math.max(0, at - NEARBY_STRETCHES), at + 1 + NEARBY_STRETCHES)
     .flatMap(stretch => (stretch === joined ? [] : endsOf(stretch, 1)));
-  const recent = stretches[at - 1]?.slice(-RECENT_LINES) ?? [];
+  const recent = stretches
+    .slice(Math.max(0, at - NEARBY_STRETCHES), at)
+    .flatMap(stretch => stretch.slice(-RECENT_LINES))
+    .slice(-RECENT_LINES);
   const lines = endsOf([...unplaced], MOST_LEADS);
   const leadsTo = (candidates: Line<Row>[]) => (kept: Line<Row>) =>
     candidates.filter(seen => weigh(kept, seen)).map((seen): Lead<Row> => [kept, seen]);
@@ -54,7 +60,7 @@ function tolerantLeads<Row extends ReadMessage>({ stretches, joined, unplaced }:
 /** The more places in which lines could agree by chance, the more evidence it takes. */
 function evidenceNeeded<Row extends ReadMessage>(
   { first, last, doubt }: Alignment<Row>,
-  { stretches, joined, unplaced }: Search<Row>
+  { stretches, joined, unplaced, enclosed }: Search<Row>
 ): number {
   const keptAfter = last.kept.stretch.length - 1 - last.keptAt;
   const seenAfter = joined.length - 1 - last.seenAt;
@@ -65,7 +71,8 @@ function evidenceNeeded<Row extends ReadMessage>(
   const continuesNeighbour =
     (offset === -1 && keptAfter === 0 && areNew(0, first.seenAt)) ||
     (offset === 1 && first.keptAt === 0 && areNew(last.seenAt + 1, joined.length));
-  if (doubt === 0 && continuesNeighbour) return EXACT_LINE;
+  const fillsGap = enclosed.has(first.kept.stretch) && first.keptAt + keptAfter === 0;
+  if (doubt === 0 && (continuesNeighbour || fillsGap)) return EXACT_LINE;
 
   const meetsEndToEnd = (first.keptAt > 0 && seenAfter > 0) || (first.seenAt > 0 && keptAfter > 0);
   if (doubt === 0 && meetsEndToEnd && Math.min(keptAfter, seenAfter) === 0) {
@@ -77,7 +84,10 @@ function evidenceNeeded<Row extends ReadMessage>(
 function bestOf<Row extends ReadMessage>(leads: Lead<Row>[], search: Search<Row>) {
   const tried = new Map<Line<Row>, Set<Line<Row>>>();
   let best: { alignment: Alignment<Row>; evidence: number; needed: number } | undefined;
+  let isSettled = false;
   for (const [kept, seen] of leads.slice(0, MOST_LEADS)) {
+    // Once a long line has placed the part, its "haha" need not be tried against every other.
+    if (isSettled && wordingIn(seen.row).weight < EXACT_LINE) continue;
     if (tried.get(seen)?.has(kept) || weigh(kept, seen) === null) continue;
     const alignment = align(kept, seen);
     let evidence = -alignment.doubt;
@@ -90,15 +100,21 @@ function bestOf<Row extends ReadMessage>(leads: Lead<Row>[], search: Search<Row>
     if (evidence < (best?.evidence ?? EXACT_LINE)) continue;
     const needed = evidenceNeeded(alignment, search);
     const isBetter = !best || evidence > best.evidence || needed <= best.needed;
-    if (evidence >= needed && isBetter) best = { alignment, evidence, needed };
+    if (evidence < needed || !isBetter) continue;
+    best = { alignment, evidence, needed };
+    isSettled =
+      alignment.doubt === 0 &&
+      evidence >= BEYOND_DOUBT &&
+      alignment.pairs.some(pair => pair.evidence >= 3 * EXACT_LINE);
   }
-  return best;
+  return { alignment: best?.alignment, isSettled };
 }
 
 /** The most convincing overlap between the new part and another stretch, if any is convincing. */
 export function findOverlap<Row extends ReadMessage>(search: Search<Row>) {
+  if (search.stretches.length === 1) return undefined;
   const leads = exactLeads(search);
   const exact = bestOf(leads, search);
-  if (exact && exact.evidence >= BEYOND_DOUBT) return exact.alignment;
-  return bestOf([...leads, ...tolerantLeads(search)], search)?.alignment;
+  if (exact.isSettled) return exact.alignment;
+  return bestOf([...leads, ...tolerantLeads(search)], search).alignment;
 }

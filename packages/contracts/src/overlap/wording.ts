@@ -43,7 +43,7 @@ const asLetter = (digit: string) => (digit === '0' ? 'o' : 'l');
 /** Folded words without punctuation. Each number, and each Chinese or Japanese character, is one. */
 export function foldWords(text: string): string[] {
   const words = foldText(text)
-    .replace(/['\ufe0f]/g, '')
+    .replace(/'|\ufe0f/g, '')
     .replaceAll('|', 'l')
     .replace(/(?<=[a-z])[01](?=[a-z])/g, asLetter)
     .replace(/\d+|[\u3040-\u9fff]/g, ' $& ')
