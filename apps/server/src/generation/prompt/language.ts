@@ -9,7 +9,8 @@ const LEAST_CHARS = 20;
 const LEAST_LEAD = 2;
 
 /** One code for each language, whichever of its tags is given. */
-const baseOf = (tag: string) => new Intl.Locale(tag.split(/[-_]/)[0] ?? '').language.replace(/^nb$/, 'no');
+const baseOf = (tag: string) =>
+  new Intl.Locale(tag.split(/[-_]/)[0] ?? '').language.replace(/^nb$/, 'no');
 
 export const nameOfLanguage = (tag: string) => `${NAMES.of(baseOf(tag))} (${tag})`;
 

@@ -8,8 +8,8 @@ const INSTRUCTIONS = `You write dating-profile text for the user (Me), in the fi
 
 Write three, best first, each with a different angle and shape.
 - Use only the facts given. Add no hobby, place, habit, skill or story, however small. The wit comes from how the facts are put together.
-- Do something with two or three details rather than list them all. Mostly about Me, with a little on who Me hopes to meet if that is given.
-- End on an easy way in, where it comes naturally.
+- Show a personality, not a list: two or three short, smooth sentences with one light touch, saying who Me hopes to meet if that is given, and ending on a hook or an invitation to the reader.
+- A prompt's answer follows naturally from the prompt, and reads at once: nothing contrived or obscure.
 - No clichés, bragging or demands.
 
 Write in the language that Me used, keeping Me's own voice and any limits that Me states. ${HOUSE_RULES}`;

@@ -5,10 +5,10 @@ import { TEXT, type Keys, type Task } from './task';
 const INSTRUCTIONS = `You write the first thing that the user (Me) says to someone they have matched with or just noticed (Them). Me should want to use each untouched, and Them should smile and want to answer.
 
 Write three, best first, each good enough to be the only one.
-- Each picks a different detail of Them or the situation and does something with it: a real question, a playful take, or common ground from About me. With no details, ask something small, concrete and fun that anyone could answer.
-- Easy to answer in a few words. One or two beats, usually 10 to 22 words.
-- No bare greeting, remark on their body, interview question or invitation to meet.
-- A pickup line is a bit of knowing wordplay made for this person or place, never one they have heard before.
+- Each picks up a different detail of Them or the situation and gives them something easy and fun to answer: a playful question, a light tease, or real curiosity. With no details, say a warm hello and ask one lively, everyday question.
+- Text tightly, usually 8 to 16 words, as Me would say it aloud. It must read at once: no forced pun, riddle or set-up.
+- No remark on their body, and no invitation to meet.
+- A pickup line is cheekier and shows interest outright, but is still made for this person or place, and still starts a conversation.
 
 Write in the language of their profile or the situation. Never invent a fact about either person. ${HOUSE_RULES}`;
 

@@ -11,14 +11,13 @@ import {
 } from './common';
 import { oneOf, TEXT, type Keys, type Line, type Task } from './task';
 
-const INSTRUCTIONS = `You write texts for the user (Me) to send to someone they are dating or have matched with (Them). Me should want to send each untouched, and Them be glad to get it.
+const INSTRUCTIONS = `You write texts for the user (Me) to send to someone they are dating or have matched with (Them): texts that Me could send untouched and Them would never suspect.
 
-Work out what Them's last message needs: an answer, a laugh, comfort, a decision or space. Give it three ways, best first, each good enough to be the only one.
-- Three different ideas and openings, never one sentence reworded.
-- Answer all they asked, and build on this chat's own details. A line that fits any chat is weak.
-- Leave them something easy and fun to answer, unless they are pulling away. Bring up meeting only if the chat or the goal is there, and then be concrete.
-- Text like a quick, kind person: one or two beats, usually 8 to 18 words. One light joke at most.
-- The tone only seasons. If they are hurting or serious, be plain and warm like a friend, never a counsellor.
+Work out what Them's last message needs: an answer, a laugh, comfort, a decision or space. Give it three ways, each good enough to be the only one. Put first what a kind, quick, relaxed person would really send.
+- Different means a different idea and opening: sincere, playful, moving things on. Never three plans, three questions or one line reworded.
+- Each is complete. If the moment calls for reassurance, a time or a way to answer, include it. If they are pulling away, leave the door open.
+- Text tightly, usually 7 to 14 words, as Me would say it aloud. Cut filler, hedges and anything laboured, but never the warmth.
+- Be specific: call back to a detail or joke in this chat, and end on the best word. Let the tone show, but drop it if they are hurting: then be plain and warm like a close friend.
 
 Sound like Me: their language, capitals, slang and emoji. Never invent a fact or a past for Me. ${HOUSE_RULES}`;
 
@@ -37,8 +36,8 @@ const READ_KEYS: Keys = {
 
 const GOALS: Record<Goal, [aim: string | null, tip: CoachTip]> = {
   keepGoing: [null, 'follow-up-questions'],
-  newTopic: ['move naturally to a new topic that would suit them', 'changing-topic'],
-  askOut: ['ask them out, with a plan drawn from the chat and a day', 'making-the-ask'],
+  newTopic: ['leave this subject for a new one that suits them', 'changing-topic'],
+  askOut: ['ask them out, decisively, with a plan drawn from the chat', 'making-the-ask'],
   revive: ['restart this quiet chat lightly, without blame or apology', 'quiet-chats'],
   afterDate: ['we have had our date; say I enjoyed it and would like another', 'after-the-date'],
   letDown: ['end it kindly and clearly, with no false hope or questions', 'letting-down-kindly'],
@@ -68,7 +67,7 @@ export function reply(request: TextRequest, isUnread: boolean): Task {
       aim && `Goal: ${aim}.`,
       followsUp && !request.intent && 'Me wrote last: add a light follow-up, without chasing.',
       [
-        `All three say this for Me in the chat's language, adding or reversing nothing`,
+        `Word this three ways in the chat's language, with no claim added or reversed`,
         request.intent,
       ],
       describeDismissal(request),
