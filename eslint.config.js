@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -6,22 +8,39 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-// A layer of the app imports only from itself and from those after it.
-const APP_LAYERS = [
-  ['screens'],
-  ['components'],
-  ['reply', 'opener', 'bio', 'history', 'matches', 'tips', 'settings'],
-  ['generation'],
-  ['state'],
-  ['storage', 'api'],
-  ['native'],
-].map(layer => layer.map(folder => `./apps/mobile/src/${folder}`));
+// Each part imports only from itself and from those after it. A part that is not listed is an error.
+const LAYERS = {
+  'apps/mobile/src': [
+    ...['App.tsx', 'shell', 'screens'],
+    ...[
+      'home',
+      'reply',
+      'results',
+      'matches',
+      'history',
+      'profile',
+      'practice',
+      'tips',
+      'settings',
+    ],
+    ...['components', 'forms', 'calls', 'sessions', 'paste', 'routes.ts'],
+    ...['state', 'storage', 'api', 'native'],
+  ],
+  'apps/server/src': ['http', 'limits', 'generation', 'screenshots', 'model'],
+};
 
-const layerZones = APP_LAYERS.slice(1).map((target, index) => ({
-  target,
-  from: APP_LAYERS.slice(0, index + 1).flat(),
-  message: 'Imports point one way: see docs/ARCHITECTURE.md.',
-}));
+const layerZones = Object.entries(LAYERS).flatMap(([root, parts]) => {
+  const unlisted = readdirSync(new URL(root, import.meta.url), { withFileTypes: true }).find(
+    entry => entry.isDirectory() && !parts.includes(entry.name)
+  );
+  if (unlisted) throw new Error(`Give ${root}/${unlisted.name} its place in LAYERS.`);
+  const paths = parts.map(part => `./${root}/${part}`);
+  return paths.slice(1).map((target, at) => ({
+    target,
+    from: paths.slice(0, at + 1),
+    message: 'Imports point one way: see docs/ARCHITECTURE.md.',
+  }));
+});
 
 const shippedCodeZones = [
   {
@@ -71,7 +90,8 @@ export default defineConfig(
   {
     files: ['apps/mobile/{src,dev}/**/*.{ts,tsx}', 'packages/design/src/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    // These include what the React Compiler needs of a component.
+    rules: reactHooks.configs.flat.recommended.rules,
   },
   {
     files: ['apps/mobile/src/**/*.{ts,tsx}', 'packages/*/src/**/*.{ts,tsx}'],

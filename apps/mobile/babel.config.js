@@ -1,6 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
+    // Must come first.
+    'babel-plugin-react-compiler',
     [
       'transform-inline-environment-variables',
       { include: ['WINGLINE_API_URL', 'WINGLINE_AI_PROVIDER'] },

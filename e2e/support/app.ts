@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 import type { GenerationRequest } from '@wingline/contracts';
 
+import { SAMPLE_CHATS } from '../../apps/mobile/dev/samples/chats.mjs';
 import type { Switches } from '../../apps/server/dev/switches';
 
 export const sample = (name: string) => resolve('apps/mobile/dev/samples', name);
@@ -35,6 +36,8 @@ export function driveApp(page: Page, url: string) {
     lines: page.getByRole('article').getByTestId('suggestion-text'),
     stars: page.getByRole('checkbox', { name: 'Favourite' }),
     sessions: page.getByRole('button').and(page.getByTestId('session-row')),
+    matches: page.getByRole('button').and(page.getByTestId('match-row')),
+    group: byRole('group'),
     search: page.getByRole('searchbox'),
     dialog: page.getByRole('dialog').last(),
     text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).last(),
@@ -46,7 +49,7 @@ export function driveApp(page: Page, url: string) {
     },
 
     /** Goes back to the tabs and opens one. */
-    async goTo(tab: 'Home' | 'Tips' | 'History') {
+    async goTo(tab: 'Home' | 'Matches' | 'Tips' | 'History') {
       const target = page.getByRole('tab', { name: tab });
       for (;;) {
         await expect(target.or(button('Back'))).toBeVisible();
@@ -73,12 +76,12 @@ export function driveApp(page: Page, url: string) {
 
     async paste(text: string) {
       await tap('Paste a chat');
-      await page.evaluate(copied => navigator.clipboard.writeText(copied), text);
+      await app.copy(text);
       await app.field('Paste box').press('ControlOrMeta+v');
     },
 
     /** Taps a button that asks the server, and waits for the whole answer. */
-    async generate(name = 'Generate', within: Locator | Page = page) {
+    async generate(name: string | RegExp = 'Generate', within: Locator | Page = page) {
       await Promise.all([page.waitForResponse('**/generate'), tap(name, within)]);
       await expect(button('Regenerate')).toBeEnabled({ timeout: 30_000 });
     },
@@ -86,6 +89,30 @@ export function driveApp(page: Page, url: string) {
     async reply(message: string) {
       await app.typeReply(message);
       await app.generate();
+    },
+
+    /** Answers a bundled chat, by the first word of its title, through Home's Paste button. */
+    async replyTo(name: string) {
+      const [, text = ''] =
+        Object.entries(SAMPLE_CHATS).find(([title]) => title.startsWith(name)) ?? [];
+      await app.copy(text);
+      await app.open('Paste');
+      await app.chip('Neither').click();
+      await app.generate();
+    },
+
+    /** The Screenshot button on the screen that is open. */
+    async screenshot(...names: string[]) {
+      await Promise.all([
+        page.waitForResponse('**/generate'),
+        app.chooseFiles('Screenshot', names.map(sample)),
+      ]);
+      await expect(button('Regenerate')).toBeEnabled({ timeout: 30_000 });
+    },
+
+    async openMatch(name: string) {
+      await app.goTo('Matches');
+      await app.matches.filter({ hasText: name }).first().click();
     },
 
     async chooseFiles(name: string, files: Parameters<FileChooser['setFiles']>[0]) {
@@ -102,7 +129,7 @@ export function driveApp(page: Page, url: string) {
     },
 
     async createMatch(name: string, notes: string) {
-      await tap(/^Who is this/);
+      await tap(/^(Who is this|For .*, Change)/);
       await expect(app.dialog).toBeVisible();
       if (await button('New match').isVisible()) await tap('New match');
       await app.field('Name').fill(name);
@@ -126,6 +153,7 @@ export function driveApp(page: Page, url: string) {
       await page.mouse.up();
     },
 
+    copy: (text: string) => page.evaluate(copied => navigator.clipboard.writeText(copied), text),
     clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
 
     setServer: (data: Partial<Switches>) => page.request.put(`${url}stand-in`, { data }),

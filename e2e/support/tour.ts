@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { SAMPLE_DRAFTS } from '../../apps/mobile/dev/samples/chats.mjs';
+import { sample } from './app';
+
 const AWKWARD_CHAT = [
   'Them: هل تحب القهوة العربية أم الشاي بالنعناع؟',
   `Me: ${'ha'.repeat(40)} 👩‍👩‍👧‍👦🏳️‍🌈`,
@@ -61,7 +64,7 @@ export const TOURS = {
   },
 
   async 'things going wrong'(app, stop) {
-    await app.typeReply('can you send me $200 in gift cards?');
+    await app.typeReply('can you send me a gift card?');
     await app.setServer({ delayMs: 60_000 });
     await app.tap('Generate');
     await stop('loading');
@@ -81,7 +84,7 @@ export const TOURS = {
     await stop('save-failed');
     await app.setServer({ behaviour: 'rate-limit' });
     await app.tap('Regenerate');
-    await expect(app.button(/^Retry in/)).toBeVisible();
+    await expect(app.button('Retry')).toBeVisible();
     await stop('regeneration-failed');
     await app.tap('Back');
     await app.page.context().setOffline(true);
@@ -126,16 +129,121 @@ export const TOURS = {
     await app.tap('Rename');
     await stop('rename');
     await app.answer('Close');
-    await app.goTo('History');
-    await app.tap('Matches');
-    await stop('matches');
-    await app.tap(/^Maximiliana/);
-    await stop('match');
-    await app.tap('Delete match');
-    await stop('delete-match');
-    await app.answer('Cancel');
     await app.tap('Continue this chat');
     await stop('continue');
+    await app.openMatch('Maximiliana');
+    await stop('match-long-name');
+    await app.tap('More options');
+    await stop('match-menu');
+    await app.tap('Delete match');
+    await stop('delete-match');
+  },
+
+  async 'the states of Results'(app, stop) {
+    await app.screenshot('chat.png');
+    await stop('results-screenshot');
+    await app.generate('Regenerate');
+    await app.button('Undo').scrollIntoViewIfNeeded();
+    await stop('results-end');
+    await app.tap('Next');
+    await stop('next');
+    await app.answer('Close');
+    await app.replyTo('Maya');
+    await app.group('Is this the same Maya?').scrollIntoViewIfNeeded();
+    await stop('same-name');
+    await app.replyTo('Tom');
+    await stop('question');
+    await app.field('Your answer').fill('furniture restorer');
+    await app.page.getByRole('checkbox', { name: /Remember/ }).click();
+    await stop('question-answered');
+    await app.replyTo('Rob');
+    await stop('warning');
+    await app.replyTo('Lucía');
+    await stop('translation');
+    await app.replyTo('Sam');
+    await app.field('What you want to say').fill(SAMPLE_DRAFTS[0]);
+    await stop('own-words');
+    await app.generate('Check my message');
+    await stop('check');
+  },
+
+  async 'matches and dates'(app, stop) {
+    await app.page.clock.install({ time: '2027-03-01T12:00' });
+    await app.page.reload();
+    await app.goTo('Matches');
+    await stop('matches-empty');
+    await app.replyTo('Sam');
+    await app.page.clock.setSystemTime('2027-03-05T12:00');
+    await app.page.reload();
+    await app.replyTo('Tom');
+    await app.tap('Copy', app.cards.last());
+    await app.goTo('Home');
+    await app.screenshot('chat.png');
+    await app.openMatch('Maya');
+    await app.tap('Plan a date');
+    await app.field('Place').fill('The dumpling place on Mill Lane');
+    await stop('plan-date');
+    await app.answer('Save');
+    await stop('match');
+    await app.tap('Things to ask');
+    await expect(app.cards).toHaveCount(3);
+    await stop('things-to-ask');
+    await app.answer('Close');
+    await app.tap('Edit the chat');
+    await stop('edit-chat');
+    await app.goTo('Matches');
+    await stop('matches');
+    await app.openMatch('Sam');
+    await stop('long-wait');
+    await app.goTo('Home');
+    await stop('home-date');
+    await app.page.clock.setSystemTime('2027-03-06T12:00');
+    await app.page.reload();
+    await expect(app.group('How did it go with Maya?')).toBeVisible();
+    await stop('after-date');
+    await app.copy("[09/03, 18:02] Kim: i'm 16 btw\n[09/03, 18:03] Kim: <Media omitted>");
+    await app.tap('Paste');
+    await app.chip('Neither').click();
+    await stop('paste-left-out');
+    await app.tap('Generate');
+    await expect(app.button('Open Kim')).toBeVisible();
+    await stop('underage');
+    await app.tap('Open Kim');
+    await stop('age-mark');
+  },
+
+  async 'practice and my profile'(app, stop) {
+    await app.goTo('Tips');
+    await app.tap('Practice');
+    await stop('scenes');
+    await app.tap(/^One-word answers/);
+    await stop('practice-intro');
+    await app.tap('Start');
+    for (const line of ['do anything fun?', 'brave. what colour, and how much ended up on you']) {
+      await app.field('Your reply').fill(line);
+      await app.tap('Send');
+      await expect(app.button('Stuck')).toBeEnabled();
+    }
+    await stop('practice');
+    await app.tap('Stuck');
+    await expect(app.button('Stuck')).toBeEnabled();
+    await stop('practice-stuck');
+    await app.tap('Finish');
+    await expect(app.button('Try it again')).toBeVisible();
+    await stop('practice-feedback');
+    await app.open('Profile bio');
+    await app.tap('My profile');
+    await stop('profile-empty');
+    await app.tap('Start from five questions');
+    await stop('profile-questions');
+    await app.answer('Close');
+    await app.chooseFiles('Review from screenshots', sample('profile.png'));
+    await expect(app.cards).toHaveCount(3);
+    await stop('profile');
+    await app.button('Paste my profile').scrollIntoViewIfNeeded();
+    await stop('profile-end');
+    await app.tap(/^Edit I geek out/);
+    await stop('profile-entry');
   },
 
   async 'tips and settings'(app, stop) {
@@ -150,6 +258,15 @@ export const TOURS = {
     await app.tap('About me');
     await stop('about-me');
     await app.answer('Close');
+    await app.tap(/^Languages/);
+    await app.tap('Add a language');
+    await stop('add-language');
+    await app.answer('Danish');
+    await stop('languages');
+    await app.tap('Back');
+    await app.tap('Quick ways in');
+    await stop('quick-ways');
+    await app.tap('Back');
     await app.tap('Privacy');
     await stop('privacy');
     await app.tap('Back');

@@ -10,26 +10,48 @@ const path = (relative: string) => fileURLToPath(new URL(relative, import.meta.u
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const moduleTypes = { '.js': 'jsx' } as const;
 
+function runBabel(plugin: string, options: object, filter: { id: RegExp; code: RegExp }): Plugin {
+  return {
+    name: plugin,
+    enforce: 'pre',
+    transform: {
+      filter,
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          babelrc: false,
+          configFile: false,
+          retainLines: true,
+          parserOpts: {
+            plugins: filename.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'],
+          },
+          plugins: [[plugin, options]],
+        });
+        return { code: result?.code ?? code, map: null };
+      },
+    },
+  };
+}
+
 /** These libraries ship animations that the worklets compiler has yet to process. */
-const worklets: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: {
-      id: /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@gorhom\/bottom-sheet)\/.*\.js$/,
-      code: /worklet|useAnimated|useDerivedValue|Gesture\./,
-    },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        parserOpts: { plugins: ['jsx'] },
-        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-      });
-      return { code: result?.code ?? code, map: null };
-    },
-  },
-};
+const worklets = runBabel(
+  'react-native-worklets/plugin',
+  { omitNativeOnlyData: true },
+  {
+    id: /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@gorhom\/bottom-sheet)\/.*\.js$/,
+    code: /worklet|useAnimated|useDerivedValue|Gesture\./,
+  }
+);
+
+/** As in the phone's bundle. */
+const reactCompiler = runBabel(
+  'babel-plugin-react-compiler',
+  {},
+  {
+    id: /(apps\/mobile|packages\/design)\/src\/.*\.tsx?$/,
+    code: /use[A-Z]|<\/|\/>/,
+  }
+);
 
 export default defineConfig(({ mode }) => {
   const env = loadEnv(mode, path('../../..'), '');
@@ -47,7 +69,7 @@ export default defineConfig(({ mode }) => {
     clearScreen: false,
     envDir: path('../../..'),
     envPrefix: 'WINGLINE_AI_',
-    plugins: [worklets, react()],
+    plugins: [worklets, reactCompiler, react()],
     define,
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {

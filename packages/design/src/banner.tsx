@@ -18,13 +18,15 @@ export interface BannerProps {
   title: string;
   detail?: string;
   icon?: IconName;
+  /** What a screen reader is told, if not the title. */
+  spoken?: string;
   /** What the user can do about it. */
   children?: ReactNode;
 }
 
-export function Banner({ look, title, detail, icon, children }: BannerProps) {
+export function Banner({ look, title, detail, icon, spoken = title, children }: BannerProps) {
   const { ink, fill, icon: usualIcon } = LOOKS[look];
-  useAnnouncement(title);
+  useAnnouncement(spoken);
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[fill] }]}>
       <Icon name={icon ?? usualIcon} color={ink} size="sm" />

@@ -13,6 +13,9 @@ const LOOKS = {
   secondary: { fill: 'raised', ink: 'text' },
   soft: { fill: 'accentSoft', ink: 'accent' },
   danger: { fill: 'danger', ink: 'onAccent' },
+  /** For use on the accent colour. */
+  inverse: { fill: 'background', ink: 'text' },
+  outline: { fill: 'accent', ink: 'onAccent' },
   link: { fill: null, ink: 'accent' },
   quiet: { fill: null, ink: 'muted' },
 } as const;
@@ -35,12 +38,13 @@ export function Button({ title, icon, look = 'primary', large, style, ...rest }:
       style={[
         styles.button,
         fill && [paints.fill[fill], styles.filled],
+        look === 'outline' && [paints.edge.onAccent, styles.outlined],
         large && styles.large,
         style,
       ]}
     >
       {icon && <Icon name={icon} color={ink} size="sm" />}
-      <Text variant={large ? 'subheading' : 'label'} color={ink} style={layout.shrink}>
+      <Text variant={large ? 'action' : 'label'} color={ink} style={layout.shrink}>
         {title ?? rest.label}
       </Text>
     </Touchable>
@@ -60,6 +64,18 @@ export function IconButton({ icon, color, style, ...rest }: IconButtonProps) {
   );
 }
 
+/** The button beside a box of text. */
+export function RoundButton({
+  icon,
+  quiet,
+  ...rest
+}: TouchableProps & { icon: IconName; quiet?: boolean }) {
+  const { fill, ink } = LOOKS[quiet ? 'secondary' : 'primary'];
+  return (
+    <IconButton {...rest} icon={icon} color={ink} style={[styles.round, usePaints().fill[fill]]} />
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
@@ -71,5 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   filled: { paddingHorizontal: space.md },
+  outlined: { borderWidth: size.line },
+  round: { borderRadius: radius.full },
   large: { minHeight: size.action, borderRadius: radius.row },
 });

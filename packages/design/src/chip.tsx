@@ -41,8 +41,10 @@ export interface ChoiceProps<Value> {
 }
 
 /** One choice among several. `scrolls` keeps the chips on one line, out to the screen's edges. */
-export function ChipGroup<Value>(props: ChoiceProps<Value> & { scrolls?: boolean }) {
-  const { label, options, titleOf, value, onChange, scrolls } = props;
+export function ChipGroup<Value>(
+  props: ChoiceProps<Value> & { scrolls?: boolean; disabled?: boolean }
+) {
+  const { label, options, titleOf, value, onChange, scrolls, disabled } = props;
   const scroller = useRef<ScrollView>(null);
   const inLaterHalf = options.indexOf(value) >= options.length / 2;
   const reveal = useCallback(() => {
@@ -60,6 +62,7 @@ export function ChipGroup<Value>(props: ChoiceProps<Value> & { scrolls?: boolean
           label={titleOf(option)}
           aria-checked={option === value}
           selected={option === value}
+          disabled={disabled}
           onPress={() => onChange(option)}
         />
       ))}

@@ -12,11 +12,20 @@ interface EmptyStateProps {
   detail?: string;
   /** Something went wrong, so the title is announced. */
   alert?: boolean;
+  /** What is announced, if not the title. */
+  spoken?: string;
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, detail, alert, children }: EmptyStateProps) {
-  useAnnouncement(alert ? title : undefined);
+export function EmptyState({
+  icon,
+  title,
+  detail,
+  alert,
+  spoken = title,
+  children,
+}: EmptyStateProps) {
+  useAnnouncement(alert ? spoken : undefined);
   return (
     <View style={styles.state}>
       <IconTile name={icon} large />

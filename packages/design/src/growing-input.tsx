@@ -10,6 +10,8 @@ export interface InputProps extends TextInputProps {
   value: string;
   /** Takes the place of `TextInput`, as a bottom sheet requires. */
   as?: ComponentType<TextInputProps>;
+  /** Past this a growing input scrolls instead. */
+  mostLines?: number;
 }
 
 /** A borderless input. Its container shows focus. */
@@ -28,10 +30,10 @@ export function Input({ label, as: Component = TextInput, style, ...rest }: Inpu
 }
 
 /** An unseen copy of the text sizes the input, so that it hugs its content in both directions. */
-export function GrowingInput(props: InputProps) {
+export function GrowingInput({ mostLines, ...props }: InputProps) {
   return (
     <View>
-      <Text aria-hidden style={[styles.text, styles.sizer]}>
+      <Text aria-hidden numberOfLines={mostLines} style={[styles.text, styles.sizer]}>
         {`${props.value || (props.placeholder ?? '')}\u00a0`}
       </Text>
       <Input {...props} multiline style={StyleSheet.absoluteFill} />

@@ -1,6 +1,8 @@
 export * from './appear';
 export * from './banner';
 export * from './button';
+export * from './callout';
+export * from './checkbox';
 export * from './chip';
 export * from './empty-state';
 export * from './growing-input';
@@ -8,6 +10,7 @@ export * from './icon';
 export * from './layout';
 export * from './paints';
 export * from './panel';
+export * from './reserved';
 export * from './row';
 export * from './segmented-control';
 export * from './text';

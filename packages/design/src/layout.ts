@@ -8,5 +8,7 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  /** Shares a wrapping row equally with its neighbours, until its text needs more. */
+  share: { flexGrow: 1, minWidth: '28%' },
   tight: { gap: space.sm },
 });

@@ -12,12 +12,14 @@ import { useAnnouncement } from './use-announcement';
 export interface TextFieldProps extends Omit<InputProps, 'onFocus' | 'onBlur'> {
   /** Shown in the field in place of the label above it. */
   icon?: IconName;
+  /** Drawn as a chat app's box, with no label above it. */
+  round?: boolean;
   counter?: string;
   error?: string;
   trailing?: ReactNode;
 }
 
-export function TextField({ icon, counter, error, trailing, ...input }: TextFieldProps) {
+export function TextField({ icon, round, counter, error, trailing, ...input }: TextFieldProps) {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const Control = input.multiline ? GrowingInput : Input;
@@ -26,7 +28,7 @@ export function TextField({ icon, counter, error, trailing, ...input }: TextFiel
 
   return (
     <View style={layout.tight}>
-      {!icon && (
+      {!icon && !round && (
         <View style={layout.row}>
           <Text variant="label" color="muted" style={layout.fill}>
             {input.label}
@@ -37,7 +39,12 @@ export function TextField({ icon, counter, error, trailing, ...input }: TextFiel
         </View>
       )}
       <View
-        style={[styles.box, icon && styles.inset, { backgroundColor: colors.surface, borderColor }]}
+        style={[
+          styles.box,
+          icon && styles.inset,
+          round && styles.round,
+          { backgroundColor: colors.surface, borderColor },
+        ]}
       >
         {icon && <Icon name={icon} size="sm" />}
         <View style={layout.fill}>
@@ -61,5 +68,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     borderWidth: size.line,
   },
+  round: { borderRadius: radius.sheet, paddingHorizontal: space.xs },
   inset: { paddingStart: space.md },
 });

@@ -13,6 +13,7 @@ const dark = {
   dangerSoft: '#2B1D20',
   warning: '#FBBF24',
   warningSoft: '#292519',
+  onTint: '#101820',
   scrim: '#000000A6',
   shimmer: '#F7FAFC14',
   shimmerEdge: '#F7FAFC00',
@@ -36,6 +37,7 @@ const light: Palette = {
   dangerSoft: '#FCECEC',
   warning: '#92400E',
   warningSoft: '#FCF2DE',
+  onTint: '#101820',
   scrim: '#10182073',
   shimmer: '#FFFFFFB3',
   shimmerEdge: '#FFFFFF00',
@@ -43,3 +45,6 @@ const light: Palette = {
 
 export const palettes = { dark, light };
 export type Scheme = keyof typeof palettes;
+
+/** Grounds for avatars, under `onTint`, in both themes. */
+export const tints = ['#FDA4AF', '#A7F3D0', '#FDE68A', '#C4B5FD', '#FDBA74', '#7DD3FC'];

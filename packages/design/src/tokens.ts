@@ -9,6 +9,7 @@ export const size = {
   header: 56,
   tabBar: 60,
   tile: 40,
+  badge: 28,
   hero: 64,
   sender: 60,
   swipeAction: 88,
@@ -20,7 +21,7 @@ export const size = {
 
 export const iconSize = { xs: 14, sm: 18, md: 22, lg: 28, xl: 40 } as const;
 
-export const duration = { base: 200, shimmer: 1280, toast: 2400 } as const;
+export const duration = { base: 200, slow: 320, shimmer: 1280, toast: 2400 } as const;
 
 export const opacity = { pressed: 0.65, disabled: 0.55 } as const;
 
@@ -36,7 +37,8 @@ export const typography = {
   title: { fontFamily: font.heavy, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   heading: { fontFamily: font.heavy, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   subheading: { fontFamily: font.heavy, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
-  suggestion: { fontFamily: font.medium, fontSize: 17, lineHeight: 25 },
+  action: { fontFamily: font.semibold, fontSize: 17, lineHeight: 22 },
+  suggestion: { fontFamily: font.medium, fontSize: 17, lineHeight: 23 },
   reading: { fontFamily: font.regular, fontSize: 16, lineHeight: 25 },
   body: { fontFamily: font.regular, fontSize: 15, lineHeight: 21 },
   strong: { fontFamily: font.semibold, fontSize: 15, lineHeight: 21 },

@@ -1,4 +1,5 @@
 import chat from '../samples/chat.png';
+import { SAMPLE_CHATS, SAMPLE_DRAFTS } from '../samples/chats.mjs';
 import landscape from '../samples/landscape.png';
 import profile from '../samples/profile.png';
 import { chooseFiles, readBrowserChat } from '../standIns/browserFiles';
@@ -36,6 +37,22 @@ export function Samples({ phone: { inbox } }: { phone: SimulatedPhone }) {
         <a href={profile} download="profile.png">
           Download a profile
         </a>
+      </div>
+      <h2>Copy a chat, then tap Paste</h2>
+      <div className="samples">
+        {Object.entries(SAMPLE_CHATS).map(([title, text]) => (
+          <button key={title} onClick={() => navigator.clipboard.writeText(text)}>
+            {title}
+          </button>
+        ))}
+      </div>
+      <h2>Copy a message to check</h2>
+      <div className="samples">
+        {SAMPLE_DRAFTS.map(text => (
+          <button key={text} onClick={() => navigator.clipboard.writeText(text)}>
+            {text}
+          </button>
+        ))}
       </div>
     </>
   );

@@ -1,40 +1,64 @@
-import type { ErrorResponse } from '@wingline/contracts';
+import type { ErrorResponse, GenerationResponse, LimitName } from '@wingline/contracts';
 
 export type FailureReason =
   | 'timeout'
   | 'connection'
   | 'rateLimited'
+  | 'busy'
   | 'tooLarge'
   | 'badInput'
   | 'screenshotsUnavailable'
+  | 'tooLong'
   | 'server'
   | 'refused'
   | 'noConversation'
   | 'noProfile';
 
+interface FailureDetails {
+  /** Seconds. */
+  retryAfter?: number;
+  limit?: LimitName;
+  /** For a refusal, or a screenshot with nothing in it. */
+  response?: Partial<GenerationResponse>;
+  /** Holds none of the user's text. */
+  cause?: unknown;
+}
+
 export class GenerationFailure extends Error {
   constructor(
     readonly reason: FailureReason,
-    /** Seconds. */
-    readonly retryAfter = 0
+    readonly details: FailureDetails = {}
   ) {
-    super(reason);
+    super(reason, { cause: details.cause });
   }
 }
 
 // For a 429 from a proxy, which may name no wait.
 const USUAL_WAIT_SECONDS = 60;
 
-export function failureFrom(status: number, { error, retryAfter }: ErrorResponse) {
-  if (status === 429) {
-    return new GenerationFailure('rateLimited', Math.ceil(retryAfter ?? USUAL_WAIT_SECONDS));
-  }
-  if (status === 413) return new GenerationFailure('tooLarge');
-  if (status === 400 || status === 415) return new GenerationFailure('badInput');
-  if (status === 408 || status === 504 || error?.code === 'model_timeout') {
-    return new GenerationFailure('timeout');
-  }
-  return new GenerationFailure(
-    error?.code === 'screenshots_unavailable' ? 'screenshotsUnavailable' : 'server'
-  );
+const BY_CODE: Record<string, FailureReason> = {
+  busy: 'busy',
+  model_timeout: 'timeout',
+  too_long: 'tooLong',
+  screenshots_unavailable: 'screenshotsUnavailable',
+};
+
+const BY_STATUS: Record<number, FailureReason> = {
+  400: 'badInput',
+  408: 'timeout',
+  413: 'tooLarge',
+  415: 'badInput',
+  429: 'rateLimited',
+  504: 'timeout',
+};
+
+export function failureFrom(
+  status: number,
+  { error, retryAfter, limit, requestId }: ErrorResponse
+) {
+  return new GenerationFailure(BY_STATUS[status] ?? BY_CODE[error?.code ?? ''] ?? 'server', {
+    retryAfter: retryAfter ?? (status === 429 ? USUAL_WAIT_SECONDS : undefined),
+    limit,
+    cause: { status, code: error?.code, requestId },
+  });
 }

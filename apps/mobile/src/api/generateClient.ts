@@ -9,7 +9,7 @@ import {
   type GenerationResponse,
   type SuggestionLine,
 } from '@wingline/contracts';
-import axios, { type AxiosProgressEvent } from 'axios';
+import axios, { type AxiosError, type AxiosProgressEvent } from 'axios';
 
 import { failureFrom, GenerationFailure } from './failure';
 
@@ -25,12 +25,11 @@ export type GenerateClient = (
   options: GenerateOptions
 ) => Promise<GenerationResponse>;
 
-function linesSoFar({ event }: AxiosProgressEvent): SuggestionLine[] {
-  const text = (event as { target?: { responseText?: string } } | undefined)?.target?.responseText;
-  return (text ?? '')
-    .split('\n')
-    .flatMap(line => suggestionLineSchema.safeParse(parseJson(line)).data ?? []);
-}
+const textSoFar = ({ event }: AxiosProgressEvent) =>
+  (event as { target?: { responseText?: string } } | undefined)?.target?.responseText ?? '';
+
+const linesIn = (text: string): SuggestionLine[] =>
+  text.split('\n').flatMap(line => suggestionLineSchema.safeParse(parseJson(line)).data ?? []);
 
 function readAnswer(request: GenerationRequest, status: number, body: string): GenerationResponse {
   const lastLine = parseJson(body) ?? parseJson(body.trimEnd().split('\n').pop());
@@ -38,10 +37,12 @@ function readAnswer(request: GenerationRequest, status: number, body: string): G
   if (status !== 200 || problem.error) throw failureFrom(status, problem);
 
   const response = generationResponseSchema.safeParse(lastLine).data;
-  if (!response) throw new GenerationFailure('connection');
-  if (response.refused) throw new GenerationFailure('refused');
+  if (!response) throw new GenerationFailure('connection', { cause: 'The answer was cut off.' });
+  if (response.refused) throw new GenerationFailure('refused', { response });
   if (response.noConversation) {
-    throw new GenerationFailure(request.kind === 'reply' ? 'noConversation' : 'noProfile');
+    throw new GenerationFailure(request.kind === 'reply' ? 'noConversation' : 'noProfile', {
+      response,
+    });
   }
   if (response.suggestions.length === 0) throw new GenerationFailure('server');
   return response;
@@ -66,11 +67,13 @@ export function createGenerateClient(baseURL: string): GenerateClient {
     const { status, data } = await http
       .post<string>('/generate', request, {
         signal: call.signal,
-        onDownloadProgress: progress => call.signal.aborted || onLines?.(linesSoFar(progress)),
+        onDownloadProgress: progress =>
+          call.signal.aborted || onLines?.(linesIn(textSoFar(progress))),
       })
-      .catch(() => {
+      // Axios's own error holds the request, and so the chat.
+      .catch(({ code }: AxiosError) => {
         const timedOut = call.signal.aborted && !signal.aborted;
-        throw new GenerationFailure(timedOut ? 'timeout' : 'connection');
+        throw new GenerationFailure(timedOut ? 'timeout' : 'connection', { cause: { code } });
       })
       .finally(() => {
         clearTimeout(timer);

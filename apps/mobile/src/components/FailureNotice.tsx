@@ -1,46 +1,40 @@
 import { Banner, Button, EmptyState } from '@wingline/design';
+import type { ReactNode } from 'react';
 
-import type { GenerationFailure } from '../api';
-import { describeFailure } from '../calls';
-import { useAppNavigation } from '../routes';
+import { describeFailure, useWait, type Call } from '../calls';
 import { useOnline } from '../state';
 
-const asClock = (seconds: number) =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-
-interface FailureNoticeProps {
-  failure: GenerationFailure;
-  wait: number;
-  /** Earlier cards are still on screen, so the notice is a banner above them. */
-  besideCards: boolean;
-  onRetry: () => void;
+interface FailureNoticeProps<Ask> {
+  call: Call<Ask>;
+  onRetry: (ask: Ask) => unknown;
+  /** There is nothing else to show, so the notice fills the screen. */
+  alone?: boolean;
+  /** Other things that the user can do. */
+  children?: ReactNode;
 }
 
-export function FailureNotice({ failure, wait, besideCards, onRetry }: FailureNoticeProps) {
-  const navigation = useAppNavigation();
+export function FailureNotice<Ask>({ call, onRetry, alone, children }: FailureNoticeProps<Ask>) {
   const online = useOnline();
-  const { title, detail, retries } = describeFailure(failure);
+  const wait = useWait(call);
+  if (call.status !== 'failed') return null;
 
-  const retry = retries && (
-    <Button
-      label={wait ? `Retry in ${asClock(wait)}` : 'Retry'}
-      icon={wait ? 'time-outline' : 'refresh'}
-      disabled={wait > 0 || !online}
-      onPress={onRetry}
-    />
+  const { title, detail, retries } = describeFailure(call.failure, wait);
+  // A countdown is announced once, not every second.
+  const spoken = describeFailure(call.failure, call.failure.details.retryAfter ?? 0).title;
+  const actions = (retries || children) && (
+    <>
+      {retries && (
+        <Button
+          label="Retry"
+          icon="refresh"
+          disabled={wait > 0 || !online}
+          onPress={() => onRetry(call.ask)}
+        />
+      )}
+      {children}
+    </>
   );
-  if (besideCards) {
-    return (
-      <Banner look="danger" title={title}>
-        {retry}
-      </Banner>
-    );
-  }
-  const icon = failure.reason === 'rateLimited' ? 'hourglass-outline' : 'alert-circle-outline';
-  return (
-    <EmptyState alert icon={icon} title={title} detail={detail}>
-      {retry}
-      <Button label="Edit input" look="secondary" onPress={navigation.goBack} />
-    </EmptyState>
-  );
+  const words = { title, detail, spoken, children: actions };
+  if (!alone) return <Banner look="danger" {...words} />;
+  return <EmptyState alert icon={wait ? 'hourglass-outline' : 'alert-circle-outline'} {...words} />;
 }

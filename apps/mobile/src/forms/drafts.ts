@@ -1,17 +1,9 @@
-import { splitLongText, type Kind, type Message, type Tone } from '@wingline/contracts';
+import type { Kind, Tone } from '@wingline/contracts';
 
-import { inputSchema, type Draft, type Screenshot, type SessionInput } from '../storage';
-
-/** What a form opens with in place of its draft. */
-export interface Prefill {
-  draft: Draft;
-  screenshots?: readonly Screenshot[];
-  /** From the share sheet, for the form to read once it is open. */
-  sharedImages?: string[];
-  sharedText?: string;
-}
-
-export const EMPTY_ROW: Message = { sender: 'them', text: '' };
+import type { Submission } from '../routes';
+import { EMPTY_ROW, inputOf, toMessages } from '../sessions';
+import type { Services } from '../state';
+import type { Draft, Screenshot, SessionInput } from '../storage';
 
 export function blankDraft(kind: Kind, tone: Tone): Draft {
   return {
@@ -28,40 +20,35 @@ export function blankDraft(kind: Kind, tone: Tone): Draft {
     bioLength: kind === 'bio' ? 'short' : null,
     currentBio: null,
     profilePrompt: null,
+    ownMessage: null,
     matchId: null,
-    continuesChat: false,
+    theirName: null,
     roundId: null,
+    basedOn: null,
+    mySpeaker: null,
     pendingText: '',
   };
 }
 
-/** The input alone, out of a draft or a session. */
-export const inputOf = (source: SessionInput): SessionInput => inputSchema.parse(source);
-
-/** Everything the user wrote in a draft, without their choices. */
-export function textOf(draft: Draft): string {
-  const { messages, interests, context, lookingFor, currentBio, profilePrompt } = draft;
-  const fields = [context, lookingFor, currentBio, profilePrompt, draft.pendingText];
-  return [...messages.map(row => row.text), ...interests, ...fields]
-    .filter(text => text?.trim())
-    .join('\n');
+/** Whether the user has written anything, as opposed to only making choices. */
+export function hasText(draft: Draft): boolean {
+  const { context, profileText, lookingFor, currentBio, profilePrompt, ownMessage } = draft;
+  const fields = [context, profileText, lookingFor, currentBio, profilePrompt, ownMessage];
+  return (
+    draft.messages.some(row => row.text.trim()) ||
+    [...draft.interests, ...fields, draft.pendingText].some(text => text?.trim())
+  );
 }
 
-/** Rows as they are sent: none empty, none over the limit. */
-export function toMessages(rows: readonly Message[]): Message[] {
-  return rows.flatMap(row => splitLongText(row.text).map(text => ({ sender: row.sender, text })));
-}
-
-/** What is still unfinished once a draft is sent: rows typed before switching to a screenshot. */
-export function unsentPartOf({
-  kind,
-  tone,
-  inputMode,
-  messages,
-  pendingText,
-}: Draft): Draft | null {
-  const rest: Draft = { ...blankDraft(kind, tone), inputMode: 'text', messages, pendingText };
-  return inputMode === 'screenshot' && textOf(rest) ? rest : null;
+/** What to store of a form. Without text it keeps no match, who would otherwise get the next chat. */
+export function worthKeeping(draft: Draft, defaultTone: Tone): Draft | null {
+  if (hasText(draft)) return draft;
+  const { kind, tone, goal, openerKind, bioLength, matchId } = draft;
+  const blank = blankDraft(kind, defaultTone);
+  const chosen = { ...blank, tone, openerKind, bioLength, goal: matchId ? null : goal };
+  return JSON.stringify(chosen) === JSON.stringify(blank)
+    ? null
+    : { ...chosen, roundId: draft.roundId };
 }
 
 const tidy = (text: string | null) => text?.trim() || null;
@@ -72,10 +59,36 @@ export function toInput(draft: Draft, screenshots: readonly Screenshot[]): Sessi
     ...draft,
     inputMode: fromScreenshot ? 'screenshot' : draft.kind === 'reply' ? 'text' : null,
     messages: draft.inputMode === 'text' ? toMessages(draft.messages) : [],
+    theirName: fromScreenshot ? null : draft.theirName,
     profileText: fromScreenshot ? null : tidy(draft.profileText),
     context: tidy(draft.context),
     lookingFor: tidy(draft.lookingFor),
     currentBio: tidy(draft.currentBio),
     profilePrompt: tidy(draft.profilePrompt),
+    ownMessage: tidy(draft.ownMessage),
   });
+}
+
+/** What is still unfinished once a draft is sent: rows typed before switching to a screenshot. */
+function unsentPartOf({ kind, tone, inputMode, messages, mySpeaker, pendingText }: Draft) {
+  const rest: Draft = {
+    ...blankDraft(kind, tone),
+    inputMode: 'text',
+    messages,
+    mySpeaker,
+    pendingText,
+  };
+  return inputMode === 'screenshot' && hasText(rest) ? rest : null;
+}
+
+/** Removes what was sent from the stored draft, unless the user has written something else since. */
+export async function retireDraft(
+  { store, feedback }: Services,
+  { input, screenshots }: Submission
+) {
+  const draft = store.state.getState().drafts[input.kind];
+  if (draft?.roundId !== input.roundId) return;
+  const isAsSent = JSON.stringify(toInput(draft, screenshots)) === JSON.stringify(input);
+  if (isAsSent || !hasText(draft))
+    await feedback.saved(store.saveDraft(input.kind, unsentPartOf(draft)));
 }

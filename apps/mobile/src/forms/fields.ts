@@ -5,6 +5,7 @@ import type { Draft } from '../storage';
 /** A form's free-text fields. Text over a limit is kept and pointed out, never cut. */
 export const FIELD_LIMITS = {
   context: LIMITS.contextChars,
+  ownMessage: LIMITS.messageChars,
   profileText: LIMITS.profileTextChars,
   lookingFor: LIMITS.lookingForChars,
   currentBio: LIMITS.currentBioChars,

@@ -2,7 +2,7 @@ import { decodedBytes, LIMITS } from '@wingline/contracts';
 
 import type { Band, PhotoSource } from '../native';
 import type { Screenshot } from '../storage';
-import { IMAGE_TOO_LARGE } from '../calls/failureMessages';
+import { IMAGE_TOO_LARGE } from '../calls';
 
 // Heights in widths. The tallest phone screens stay whole; a scrolling capture is cut.
 const TALLEST_WHOLE = 2.6;

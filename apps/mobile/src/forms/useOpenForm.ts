@@ -1,8 +1,6 @@
-import { CommonActions } from '@react-navigation/native';
-
-import type { Prefill } from './drafts';
+import { replaceFrom, useAppNavigation, type Prefill } from '../routes';
 import { useServices } from '../state';
-import { useAppNavigation } from '../routes';
+import { hasText } from './drafts';
 
 const FORMS = { reply: 'Reply', opener: 'Opener', bio: 'Bio' } as const;
 
@@ -12,28 +10,19 @@ export function useOpenForm(): (prefill: Prefill) => void {
   const { store, feedback, newId } = useServices();
 
   async function open(prefill: Prefill) {
-    const { kind, matchId, continuesChat, messages } = prefill.draft;
-    const push = (params: { prefill?: Prefill }) =>
-      navigation.dispatch(state => {
-        // Two forms of one kind would overwrite each other's draft, so an open one gives way.
-        const open = state.routes.findIndex(route => route.name === FORMS[kind]);
-        const kept = open < 0 ? state.routes : state.routes.slice(0, open);
-        const routes = [...kept, { key: newId(), name: FORMS[kind], params }];
-        return CommonActions.reset({ ...state, routes, index: kept.length });
-      });
-
+    const { kind } = prefill.draft;
     const unfinished = store.state.getState().drafts[kind];
-    if (!unfinished) return push({ prefill });
-
-    const awaitsAnswer = continuesChat && messages.every(row => !row.text);
-    if (awaitsAnswer && unfinished.continuesChat && unfinished.matchId === matchId) return push({});
-
-    const answer = await feedback.ask({
-      title: `Replace your unfinished ${kind}?`,
-      detail: 'The text you started earlier will be discarded.',
-      answers: ['Replace'],
-    });
-    if (answer && (await feedback.saved(store.saveDraft(kind, null)))) push({ prefill });
+    if (unfinished && hasText(unfinished)) {
+      const answer = await feedback.ask({
+        title: `Replace your unfinished ${kind}?`,
+        detail: 'The text you started earlier will be discarded.',
+        answers: ['Replace'],
+      });
+      if (!answer || !(await feedback.saved(store.saveDraft(kind, null)))) return;
+    }
+    const form = { key: newId(), name: FORMS[kind], params: { prefill } };
+    // Two forms of one kind would overwrite each other's draft, so an open one gives way.
+    replaceFrom(navigation, form, [FORMS[kind], 'Results']);
   }
 
   return prefill => void open(prefill);

@@ -1,51 +1,39 @@
 import { LIMITS } from '@wingline/contracts';
 import { useRef, useState } from 'react';
 
-import type { PhotoOrigin, PhotoSource, PickResult } from '../native';
+import type { PhotoOrigin } from '../native';
 import { useServices } from '../state';
 import type { Screenshot } from '../storage';
-import { prepareScreenshots } from './screenshots';
+import { pickScreenshots } from './pickScreenshots';
 
 /** A form's screenshots. They are resized on picking and then live in memory alone. */
-export function useScreenshots(prefilled: readonly Screenshot[] = []) {
-  const { withPhotos, appLock } = useServices();
+export function useScreenshots(prefilled: readonly Screenshot[] = [], wasDenied = false) {
+  const services = useServices();
   const [items, setItems] = useState(prefilled);
   const [preparing, setPreparing] = useState(false);
-  const [denied, setDenied] = useState(false);
+  const [denied, setDenied] = useState(wasDenied);
   const [problem, setProblem] = useState<string | null>(null);
   const choosing = useRef(false);
 
-  async function take(photos: PhotoSource, picked: PickResult) {
-    setDenied(picked.status === 'denied');
-    if (picked.status !== 'picked') return;
-    setPreparing(true);
-    const prepared = await prepareScreenshots(photos, picked.uris, items);
-    setItems(current => [...current, ...prepared.added]);
-    setProblem(prepared.problem);
-  }
-
-  function add(choose: (photos: PhotoSource) => PickResult | Promise<PickResult>) {
+  async function pick(origin: PhotoOrigin) {
     if (choosing.current) return;
     choosing.current = true;
-    setProblem(null);
-    withPhotos(async photos => take(photos, await choose(photos)))
-      .catch(() => setProblem("Couldn't open your photos. Try again."))
-      .finally(() => {
-        choosing.current = false;
-        setPreparing(false);
-      });
+    const onPreparing = () => setPreparing(true);
+    const picked = await pickScreenshots(services, origin, { existing: items, onPreparing });
+    choosing.current = false;
+    setPreparing(false);
+    setItems(current => [...current, ...picked.added]);
+    setProblem(picked.problem);
+    setDenied(Boolean(picked.denied));
   }
 
-  const room = LIMITS.screenshots - items.length;
   return {
     items,
-    room,
+    room: LIMITS.screenshots - items.length,
     preparing,
     denied,
     problem,
-    pick: (origin: PhotoOrigin) =>
-      add(photos => appLock.runErrand(() => photos.pick(origin, room))),
-    addShared: (uris: string[]) => add(() => ({ status: 'picked', uris })),
+    pick: (origin: PhotoOrigin) => void pick(origin),
     clear: () => setItems([]),
     remove(index: number) {
       setItems(items.filter((_, position) => position !== index));

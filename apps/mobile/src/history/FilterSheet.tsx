@@ -2,7 +2,7 @@ import { TONES } from '@wingline/contracts';
 import { Button, ChipGroup, Section } from '@wingline/design';
 
 import { countOf, toneLabel } from '../sessions';
-import type { HistoryFilter } from './index';
+import type { HistoryFilter } from './search';
 import { useStored } from '../state';
 import { Sheet } from '../components/frame/Sheet';
 
@@ -39,7 +39,7 @@ export function FilterSheet({ filter, found, onChange, onClosed }: FilterSheetPr
               />
             </Section>
           )}
-          <Button large label={`Show ${countOf(found, 'session')}`} onPress={close} />
+          <Button large label={`Show ${countOf(found, 'result')}`} onPress={close} />
         </>
       )}
     </Sheet>

@@ -2,21 +2,24 @@ import { layout, space, Text } from '@wingline/design';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { confirmDeleteSession, timeLabel } from './index';
-import { useAppNavigation } from '../routes';
-import { useServices } from '../state';
-import type { Session } from '../storage';
 import { CopyButton } from '../components/suggestions/CopyButton';
+import { useAppNavigation } from '../routes';
+import { timeLabel } from '../sessions';
+import { useServices } from '../state';
+import { wordingOf, type Session } from '../storage';
+import { confirmDeleteSession, saveLineChange } from './sessionActions';
 import { SessionRow } from './SessionRow';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface HistoryItemProps {
   session: Session;
+  query: string;
   showsFavourites: boolean;
 }
 
 export const HistoryItem = memo(function HistoryItem({
   session,
+  query,
   showsFavourites,
 }: HistoryItemProps) {
   const services = useServices();
@@ -31,7 +34,7 @@ export const HistoryItem = memo(function HistoryItem({
           <SessionRow
             session={session}
             when={timeLabel(session.createdAt)}
-            showsLine={!showsFavourites}
+            query={query}
             onPress={() =>
               swiping || navigation.navigate('HistoryDetail', { sessionId: session.id })
             }
@@ -39,8 +42,11 @@ export const HistoryItem = memo(function HistoryItem({
           />
           {favourites.map(line => (
             <View key={line.id} style={styles.favourite}>
-              <Text style={layout.fill}>{line.text}</Text>
-              <CopyButton text={line.text} />
+              <Text style={layout.fill}>{wordingOf(session, line)}</Text>
+              <CopyButton
+                text={wordingOf(session, line)}
+                onCopied={() => void saveLineChange(services, line, { copied: true })}
+              />
             </View>
           ))}
         </>

@@ -1,26 +1,24 @@
-import { Button, Section } from '@wingline/design';
-import { memo } from 'react';
+import { Button, Section, Text } from '@wingline/design';
 
-import { linesOf, toneLabel } from '../sessions';
-import { saveLineChange } from './index';
+import { SuggestionCard } from '../components/suggestions/SuggestionCard';
+import { goalLabel, linesOf, toneLabel } from '../sessions';
 import { useServices } from '../state';
 import type { Batch, Session, Suggestion } from '../storage';
-import { SuggestionCard } from '../components/suggestions/SuggestionCard';
+import { saveLineChange } from './sessionActions';
 
-const SavedLine = memo(function SavedLine({
-  line,
-  sendable,
-}: {
+interface SavedLineProps {
   line: Suggestion;
+  answer: string;
   sendable: boolean;
-}) {
+}
+
+function SavedLine({ line, answer, sendable }: SavedLineProps) {
   const services = useServices();
   return (
     <SuggestionCard
-      position={line.position}
-      text={line.text}
-      line={line}
-      onChange={(_, change) => saveLineChange(services, line, change)}
+      card={line}
+      answer={answer}
+      onChange={change => saveLineChange(services, line, change)}
     >
       {sendable && (
         <Button
@@ -34,13 +32,21 @@ const SavedLine = memo(function SavedLine({
       )}
     </SuggestionCard>
   );
-});
+}
 
 export function SavedBatch({ session, batch }: { session: Session; batch: Batch }) {
+  const { number, tone, goal, intent, check, answer } = batch;
+  const title = [`Set ${number}`, toneLabel(tone), goal && goalLabel(goal)]
+    .filter(Boolean)
+    .join(' · ');
+  const asked = check
+    ? `You wrote “${check.message}” ${check.reason}`
+    : intent && `You wanted to say “${intent}”`;
   return (
-    <Section title={`Batch ${batch.number} · ${toneLabel(batch.tone)}`}>
-      {linesOf(session, batch.number).map(line => (
-        <SavedLine key={line.id} line={line} sendable={session.kind !== 'bio'} />
+    <Section title={title}>
+      {!!asked && <Text color="muted">{asked}</Text>}
+      {linesOf(session, number).map(line => (
+        <SavedLine key={line.id} line={line} answer={answer} sendable={session.kind !== 'bio'} />
       ))}
     </Section>
   );

@@ -2,7 +2,7 @@ import { LIMITS } from '@wingline/contracts';
 import { IconButton } from '@wingline/design';
 import { useState } from 'react';
 
-import { confirmDeleteSession, saveSessionChange } from './index';
+import { confirmDeleteSession, saveSessionChange } from './sessionActions';
 import { useServices } from '../state';
 import type { Session } from '../storage';
 import { TextEditor } from '../components/form/TextEditor';

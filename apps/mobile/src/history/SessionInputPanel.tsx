@@ -1,7 +1,7 @@
 import { Panel, space, Text } from '@wingline/design';
 import { StyleSheet, View } from 'react-native';
 
-import { bioLengthLabel, goalLabel } from '../sessions';
+import { bioLengthLabel } from '../sessions';
 import type { Screenshot, Session } from '../storage';
 import { ChatBubbles } from '../components/chat/ChatBubbles';
 import { ScreenshotStrip } from '../components/form/ScreenshotStrip';
@@ -9,7 +9,6 @@ import { ScreenshotStrip } from '../components/form/ScreenshotStrip';
 function factsOf(session: Session) {
   return Object.entries({
     [session.kind === 'opener' ? 'Situation' : 'What you know about them']: session.context,
-    Goal: session.goal && goalLabel(session.goal),
     'From their profile': session.profileText,
     Interests: session.interests.join(', '),
     'Looking for': session.lookingFor,

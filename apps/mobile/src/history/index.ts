@@ -1,4 +1,4 @@
-export * from './dates';
+export * from './rowText';
 export * from './search';
 export * from './sessionActions';
 export * from './useHistory';

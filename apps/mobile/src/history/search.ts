@@ -1,6 +1,6 @@
 import { foldText, type Kind, type Tone } from '@wingline/contracts';
 
-import type { Match, Session } from '../storage';
+import { wordingOf, type Match, type Session } from '../storage';
 
 export const SHELVES = ['all', 'reply', 'opener', 'bio', 'favourites'] as const;
 export type Shelf = Kind | 'all' | 'favourites';
@@ -23,16 +23,25 @@ export interface HistoryFilter {
 
 export const NO_FILTER: HistoryFilter = { query: '', shelf: 'all', tone: null, matchId: null };
 
+export const wordsOf = (query: string) => foldText(query).split(/\s+/).filter(Boolean);
+
+export function textsOf(session: Session): string[] {
+  const { title, context, profileText, lookingFor, currentBio, profilePrompt } = session;
+  return [
+    ...session.messages.map(message => message.text),
+    ...session.suggestions.map(line => wordingOf(session, line)),
+    ...session.batches.map(batch => batch.check?.message ?? batch.intent),
+    ...[context, profileText, lookingFor, currentBio, profilePrompt, ...session.interests, title],
+  ].filter(text => text !== null);
+}
+
 // Keyed by the record, so that an edited session is folded again and a deleted one forgotten.
 const foldedTexts = new WeakMap<Session, string>();
 
 export function searchableText(session: Session): string {
   let text = foldedTexts.get(session);
   if (text === undefined) {
-    const { title, context, profileText, lookingFor, currentBio, profilePrompt } = session;
-    const lines = [...session.messages, ...session.suggestions].map(line => line.text);
-    const fields = [title, context, profileText, lookingFor, currentBio, profilePrompt];
-    text = foldText([...fields, ...session.interests, ...lines].join('\n'));
+    text = foldText(textsOf(session).join('\n'));
     foldedTexts.set(session, text);
   }
   return text;
@@ -50,7 +59,7 @@ export function filterSessions(
   matches: readonly Match[],
   { query, shelf, tone, matchId }: HistoryFilter
 ): Session[] {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const words = wordsOf(query);
   const names = new Map<string | null, string>(matches.map(({ id, name }) => [id, foldText(name)]));
   return sessions.filter(
     session =>

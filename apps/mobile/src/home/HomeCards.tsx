@@ -7,37 +7,28 @@ import {
   space,
   Text,
   Touchable,
-  useColors,
+  usePaints,
   type IconName,
 } from '@wingline/design';
 import { StyleSheet, View } from 'react-native';
 
+import { QuickButtons } from '../components/QuickButtons';
+import { useQuickReply } from '../forms';
 import { useAppNavigation } from '../routes';
 import { KIND_ICONS } from '../history/SessionRow';
 
 interface SmallCardProps {
   icon: IconName;
   title: string;
-  detail: string;
   onPress: () => void;
 }
 
-function SmallCard({ icon, title, detail, onPress }: SmallCardProps) {
+function SmallCard({ icon, title, onPress }: SmallCardProps) {
   return (
-    <Touchable
-      label={title.replace('\n', ' ')}
-      accessibilityHint={detail}
-      onPress={onPress}
-      style={styles.small}
-    >
+    <Touchable label={title.replace('\n', ' ')} onPress={onPress} style={styles.small}>
       <Panel style={styles.smallPanel}>
         <IconTile name={icon} />
-        <Text variant="label" style={styles.smallTitle}>
-          {title}
-        </Text>
-        <Text variant="meta" color="muted">
-          {detail}
-        </Text>
+        <Text variant="label">{title}</Text>
       </Panel>
     </Touchable>
   );
@@ -45,38 +36,36 @@ function SmallCard({ icon, title, detail, onPress }: SmallCardProps) {
 
 export function HomeCards() {
   const navigation = useAppNavigation();
+  const quick = useQuickReply();
   return (
     <View style={layout.tight}>
-      <Touchable
-        label="Reply to a chat"
-        onPress={() => navigation.navigate('Reply')}
-        style={[styles.main, { backgroundColor: useColors().accent }]}
-      >
-        <View style={styles.mainWords}>
-          <Text variant="heading" color="onAccent">
+      <View style={[styles.main, usePaints().fill.accent]}>
+        <Touchable
+          label="Reply to a chat"
+          onPress={() => navigation.navigate('Reply')}
+          style={layout.row}
+        >
+          <Text variant="heading" color="onAccent" style={layout.fill}>
             Reply to a chat
           </Text>
-          <Text color="onAccent">From a screenshot or pasted text</Text>
-        </View>
-        <Icon name="chatbubbles" color="onAccent" size="xl" />
-      </Touchable>
+          <Icon name="chevron-forward" color="onAccent" />
+        </Touchable>
+        <QuickButtons onAccent onScreenshot={quick.screenshot} onPaste={quick.paste} />
+      </View>
       <View style={styles.row}>
         <SmallCard
           icon={KIND_ICONS.opener}
           title={'Opener /\npickup line'}
-          detail="Break the ice"
           onPress={() => navigation.navigate('Opener')}
         />
         <SmallCard
           icon={KIND_ICONS.bio}
           title="Profile bio"
-          detail="Stand out"
           onPress={() => navigation.navigate('Bio')}
         />
         <SmallCard
           icon="bulb-outline"
           title="Tips"
-          detail="Short reads"
           onPress={() => navigation.navigate('Tabs', { screen: 'Tips' })}
         />
       </View>
@@ -85,15 +74,8 @@ export function HomeCards() {
 }
 
 const styles = StyleSheet.create({
-  main: {
-    ...layout.row,
-    padding: space.gutter,
-    paddingVertical: space.xl,
-    borderRadius: radius.panel,
-  },
-  mainWords: { flex: 1, gap: space.xs },
+  main: { gap: space.sm, padding: space.lg, paddingTop: space.sm, borderRadius: radius.panel },
   row: { ...layout.wrap, alignItems: 'stretch' },
   small: { flexGrow: 1, minWidth: '31%', borderRadius: radius.panel },
   smallPanel: { flexGrow: 1, gap: space.sm, padding: space.md },
-  smallTitle: { flexGrow: 1 },
 });

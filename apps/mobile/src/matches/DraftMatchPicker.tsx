@@ -1,7 +1,5 @@
-import { blankDraft, textOf, type DraftForm, type Screenshots } from '../forms';
-import { switchMatch, useMatch } from './index';
-import { useServices } from '../state';
-import type { Match } from '../storage';
+import { blankDraft, hasText, useDraft, type DraftForm, type Screenshots } from '../forms';
+import { useMatch, useServices } from '../state';
 import { MatchPicker } from './MatchPicker';
 
 interface DraftMatchPickerProps {
@@ -9,27 +7,33 @@ interface DraftMatchPickerProps {
   screenshots: Screenshots;
 }
 
-export function DraftMatchPicker({ form: { draft, update }, screenshots }: DraftMatchPickerProps) {
+export function DraftMatchPicker({ form, screenshots }: DraftMatchPickerProps) {
   const { feedback } = useServices();
-  const previous = useMatch(draft.matchId);
+  const previous = useMatch(useDraft(form, draft => draft.matchId));
+  const theirName = useDraft(form, draft => draft.theirName);
 
-  async function choose(match: Match | null, isNew?: boolean) {
-    update(switchMatch(isNew ? { ...draft, context: null } : draft, match));
-
-    const hasChat =
-      screenshots.items[0] || draft.profileText || textOf({ ...draft, context: null });
-    if (!hasChat || !previous || !match || previous.id === match.id) return;
+  async function choose(matchId: string | null) {
+    form.update({ matchId });
+    const draft = form.state.getState();
+    const holdsChat = screenshots.items.length > 0 || hasText({ ...draft, context: null });
+    if (!holdsChat || !previous || !matchId || previous.id === matchId) return;
     const clears = await feedback.ask({
-      title: `Start afresh for ${match.name}?`,
-      detail: `This form still holds what you added for ${previous.name}.`,
+      title: 'Start afresh?',
+      detail: `This form still holds the chat that you added for ${previous.name}.`,
       answers: ['Clear it'],
       decline: 'Keep it',
     });
     if (!clears) return;
     const { messages, pendingText, profileText } = blankDraft(draft.kind, draft.tone);
-    update({ messages, pendingText, profileText });
+    form.update({ messages, pendingText, profileText, theirName: null, ownMessage: null });
     screenshots.clear();
   }
 
-  return <MatchPicker input={draft} onChange={(match, isNew) => void choose(match, isNew)} />;
+  return (
+    <MatchPicker
+      matchId={previous?.id ?? null}
+      suggestedName={theirName}
+      onChange={matchId => void choose(matchId)}
+    />
+  );
 }

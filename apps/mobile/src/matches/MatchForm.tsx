@@ -2,10 +2,10 @@ import { fitsIn, LIMITS } from '@wingline/contracts';
 import { Button } from '@wingline/design';
 import { useRef, useState } from 'react';
 
-import { useServices } from '../state';
-import type { Match } from '../storage';
 import { LimitedField } from '../components/form/LimitedField';
 import { useSheet, useUnsavedGuard } from '../components/frame/sheetContext';
+import { useServices } from '../state';
+import { BY_USER, type Match } from '../storage';
 
 const FIELDS = [
   {
@@ -13,33 +13,54 @@ const FIELDS = [
     label: 'Name',
     max: LIMITS.matchNameChars,
     placeholder: 'Their name or a nickname',
+    autoCapitalize: 'words',
   },
   {
     name: 'app',
     label: 'App',
     max: LIMITS.matchAppChars,
     placeholder: 'Optional: Hinge, WhatsApp',
+    autoCapitalize: 'words',
   },
   {
     name: 'notes',
     label: 'Notes',
     max: LIMITS.contextChars,
     placeholder: 'Optional: loves hiking',
+    multiline: true,
+  },
+  {
+    name: 'profile',
+    label: 'Their profile',
+    max: LIMITS.profileTextChars,
+    placeholder: 'Optional: paste their bio',
+    multiline: true,
   },
 ] as const;
+
+function withProfile({ profile }: Match, text: string): Match['profile'] {
+  if (text === profile?.text) return profile;
+  return text ? { text, sources: [BY_USER] } : null;
+}
 
 interface MatchFormProps {
   /** Creates a match if absent. */
   match?: Match;
-  suggestedNotes?: string;
-  onSaved?: (match: Match) => void;
+  suggestedName?: string | null;
+  onSaved?: (id: string) => void;
 }
 
 /** The body of a sheet that creates or edits a match. */
-export function MatchForm({ match, suggestedNotes = '', onSaved }: MatchFormProps) {
+export function MatchForm({ match, suggestedName, onSaved }: MatchFormProps) {
   const { store, feedback } = useServices();
   const sheet = useSheet();
-  const [initial] = useState(match ?? { name: '', app: '', notes: suggestedNotes });
+  const [initial] = useState({
+    name: suggestedName ?? '',
+    app: '',
+    notes: '',
+    ...match,
+    profile: match?.profile?.text ?? '',
+  });
   const [values, setValues] = useState(initial);
   const saving = useRef(false);
   useUnsavedGuard(FIELDS.some(({ name }) => values[name] !== initial[name]));
@@ -48,20 +69,24 @@ export function MatchForm({ match, suggestedNotes = '', onSaved }: MatchFormProp
     if (saving.current) return;
     saving.current = true;
     const fields = { name: values.name.trim(), app: values.app.trim(), notes: values.notes.trim() };
-    const write = match ? store.updateMatch(match.id, fields) : store.createMatch(fields);
-    if (await feedback.saved(write.then(saved => saved && onSaved?.(saved)))) sheet?.close();
+    const write = match
+      ? store.updateMatch(match.id, latest => ({
+          ...latest,
+          ...fields,
+          profile: withProfile(latest, values.profile.trim()),
+        }))
+      : store.createMatch(fields);
+    if (await feedback.saved(write.then(saved => saved && onSaved?.(saved.id)))) sheet?.close();
     else saving.current = false;
   }
 
   const valid = values.name.trim() && FIELDS.every(({ name, max }) => fitsIn(values[name], max));
   return (
     <>
-      {FIELDS.map(({ name, ...field }) => (
+      {FIELDS.filter(({ name }) => match || name !== 'profile').map(({ name, ...field }) => (
         <LimitedField
           key={name}
           {...field}
-          multiline={name === 'notes'}
-          autoCapitalize={name === 'notes' ? 'sentences' : 'words'}
           value={values[name]}
           onChangeText={text => setValues({ ...values, [name]: text })}
         />

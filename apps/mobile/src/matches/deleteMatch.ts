@@ -2,19 +2,18 @@ import { countOf, sessionsWith } from '../sessions';
 import type { Services } from '../state';
 import type { Match } from '../storage';
 
-const WITH_SESSIONS = 'Delete match and sessions';
+const WITH_HISTORY = 'Delete everything';
 
 export async function confirmDeleteMatch({ store, feedback }: Services, match: Match) {
   await store.loadHistory();
   const { length } = sessionsWith(store.state.getState().sessions, match.id);
+  const inHistory = ` History also holds ${countOf(length, 'item')} with their messages.`;
   const answer = await feedback.ask({
     title: `Delete ${match.name}?`,
-    detail: length
-      ? `You have ${countOf(length, 'session')} with them. A session you keep will still hold the messages and notes it was made from.`
-      : 'Their notes will be removed from this phone.',
-    answers: length ? [WITH_SESSIONS, 'Delete match only'] : ['Delete'],
+    detail: `Their chat and what you know of them will be removed from this phone.${length ? inHistory : ''}`,
+    answers: length ? [WITH_HISTORY, 'Delete, but keep History'] : ['Delete'],
   });
   if (answer === null) return false;
-  const sessions = answer === WITH_SESSIONS ? 'delete' : 'keep';
+  const sessions = answer === WITH_HISTORY ? 'delete' : 'keep';
   return feedback.saved(store.deleteMatch(match.id, sessions), 'Match deleted');
 }

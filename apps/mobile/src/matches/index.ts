@@ -1,3 +1,4 @@
-export * from './deleteMatch';
-export * from './drafts';
-export * from './useMatch';
+export * from './date/plannedDate';
+export * from './filing';
+export * from './recognise';
+export * from './standing';

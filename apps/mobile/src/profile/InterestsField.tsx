@@ -2,11 +2,13 @@ import { LIMITS } from '@wingline/contracts';
 import { Chip, IconButton, layout, TextField } from '@wingline/design';
 import { View } from 'react-native';
 
-import { addInterests, interestIdeas, interestProblem, listsInterests } from './index';
-import type { DraftForm } from '../forms';
+import { addInterests, interestIdeas, interestProblem, listsInterests } from './interests';
+import { useDraft, type DraftForm } from '../forms';
 
-export function InterestsField({ form: { draft, update } }: { form: DraftForm }) {
-  const { interests, pendingText } = draft;
+export function InterestsField({ form }: { form: DraftForm }) {
+  const { update } = form;
+  const interests = useDraft(form, draft => draft.interests);
+  const pendingText = useDraft(form, draft => draft.pendingText);
   const add = (text: string) => update(addInterests(interests, text));
 
   return (
@@ -18,7 +20,7 @@ export function InterestsField({ form: { draft, update } }: { form: DraftForm })
         placeholder="Type one, or paste a list"
         autoCapitalize="none"
         counter={`${interests.length}/${LIMITS.interests}`}
-        error={interestProblem(draft) ?? undefined}
+        error={interestProblem({ interests, pendingText }) ?? undefined}
         value={pendingText}
         onChangeText={text => (listsInterests(text) ? add(text) : update({ pendingText: text }))}
         trailing={

@@ -1,105 +1,118 @@
-import {
-  Banner,
-  Button,
-  ChipGroup,
-  layout,
-  Panel,
-  Section,
-  space,
-  TextField,
-} from '@wingline/design';
-import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Banner, Button, layout, Panel, TextField } from '@wingline/design';
+import { useState } from 'react';
+import { View } from 'react-native';
 
-import { EMPTY_ROW, type DraftForm } from '../forms';
-import {
-  chooseSpeaker,
-  FIELD_CAPACITY,
-  isBulkPaste,
-  speakerChosen,
-  speakersIn,
-  type ChatRow,
-  type Paste,
-} from './index';
-import { MessageRows, type EditRows } from '../components/chat/MessageRows';
+import { FIELD_CAPACITY } from '../components/chat/MessageRow';
+import { MessageRows } from '../components/chat/MessageRows';
+import { useDraft, type DraftForm } from '../forms';
+import { PasteNotes } from './PasteNotes';
+import { isBulkPaste, splitEdit } from './pasting';
+import type { Pasting } from './usePaste';
+import { endsWithMe } from './validation';
 
 interface TypedChatProps {
   form: DraftForm;
-  paste: Paste;
+  pasting: Pasting;
 }
 
-export function TypedChat({ form: { draft, update }, paste }: TypedChatProps) {
-  const { messages: rows, pendingText } = draft;
-  const [pasting, setPasting] = useState(false);
-  const [newRow, setNewRow] = useState<ChatRow>();
-  const speakers = speakersIn(rows);
-  const editRows = useCallback<EditRows>(
-    edit => update(({ messages }) => ({ messages: edit(messages) })),
-    [update]
-  );
+function PasteBox({
+  form,
+  pasting,
+  open,
+  onDone,
+}: TypedChatProps & { open: boolean; onDone: () => void }) {
+  const pendingText = useDraft(form, draft => draft.pendingText);
+  if (!open && pendingText === '') return null;
 
-  function addRow() {
-    const row = { ...EMPTY_ROW };
-    setNewRow(row);
-    editRows(all => [...all, row]);
-  }
-
-  function addPaste(text: string) {
-    setPasting(false);
-    void (text.trim() ? paste.addFromField(text) : paste.addFromClipboard());
+  function add(text: string) {
+    onDone();
+    form.update({ pendingText: '' });
+    void (text.trim() ? pasting.addFromField(text) : pasting.addFromClipboard());
   }
 
   return (
-    <Panel>
-      {paste.note && <Banner look="info" title={paste.note} />}
-      {speakers.length > 0 && (
-        <Section title="Which one is you?">
-          <ChipGroup
-            label="Which one is you?"
-            options={speakers}
-            titleOf={String}
-            value={speakerChosen(rows) ?? ''}
-            onChange={name => editRows(all => chooseSpeaker(all, name))}
-          />
-        </Section>
-      )}
-      <MessageRows rows={rows} newRow={newRow} editRows={editRows} onPaste={paste.addFromField} />
-      <View style={styles.actions}>
-        <Button look="link" icon="add" label="Add message" onPress={addRow} />
+    <>
+      <TextField
+        multiline
+        autoFocus={open}
+        label="Paste box"
+        maxLength={FIELD_CAPACITY}
+        placeholder="Paste messages from any app, or type one on each line"
+        value={pendingText}
+        onChangeText={text =>
+          isBulkPaste(pendingText, text) ? add(text) : form.update({ pendingText: text })
+        }
+      />
+      <View style={layout.wrap}>
         <Button
-          look="link"
-          icon="clipboard-outline"
-          label={paste.reading ? 'Reading…' : 'Paste a chat'}
-          aria-expanded={pasting}
-          disabled={paste.reading}
-          onPress={() => setPasting(!pasting)}
+          look="soft"
+          label={pendingText.trim() ? 'Add to chat' : 'Paste from clipboard'}
+          onPress={() => add(pendingText)}
+          style={layout.share}
+        />
+        <Button
+          look="secondary"
+          label="Open an export"
+          onPress={() => void pasting.addFromFile().then(onDone)}
+          style={layout.share}
         />
       </View>
-      {(pasting || pendingText !== '') && (
-        <>
-          <TextField
-            multiline
-            autoFocus={pasting}
-            label="Paste box"
-            maxLength={FIELD_CAPACITY}
-            placeholder="Paste messages from any app, or type one on each line"
-            value={pendingText}
-            onChangeText={text =>
-              isBulkPaste(pendingText, text) ? addPaste(text) : update({ pendingText: text })
-            }
-          />
-          <Button
-            look="soft"
-            label={pendingText.trim() ? 'Add to chat' : 'Paste from clipboard'}
-            disabled={paste.reading}
-            onPress={() => addPaste(pendingText)}
-          />
-        </>
-      )}
-    </Panel>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { ...layout.wrap, rowGap: 0, columnGap: space.gutter, marginVertical: -space.xs },
-});
+function Rows({ form, pasting, onPasteBox }: TypedChatProps & { onPasteBox: () => void }) {
+  const { forget, addFromField, reading } = pasting;
+
+  function takePaste(index: number, text: string): boolean {
+    const { messages } = form.state.getState();
+    const row = messages[index];
+    if (!row || !isBulkPaste(row.text, text)) return false;
+    const { inserted, kept } = splitEdit(row.text, text);
+    form.update({
+      messages: messages.map(other => (other === row ? { ...row, text: kept } : other)),
+    });
+    void addFromField(inserted, row.sender);
+    return true;
+  }
+
+  return (
+    <MessageRows
+      rows={useDraft(form, draft => draft.messages)}
+      takePaste={takePaste}
+      editRows={edit => {
+        forget();
+        form.update(({ messages }) => ({ messages: edit(messages) }));
+      }}
+    >
+      <Button
+        look="link"
+        icon="clipboard-outline"
+        label={reading ? 'Reading…' : 'Paste a chat'}
+        disabled={reading}
+        onPress={onPasteBox}
+      />
+    </MessageRows>
+  );
+}
+
+export function TypedChat(props: TypedChatProps) {
+  const [boxOpen, setBoxOpen] = useState(false);
+  const isFollowUp = useDraft(props.form, draft => endsWithMe(draft.messages) && !draft.ownMessage);
+  return (
+    <>
+      <Panel>
+        <PasteNotes {...props} />
+        <Rows {...props} onPasteBox={() => setBoxOpen(open => !open)} />
+        <PasteBox {...props} open={boxOpen} onDone={() => setBoxOpen(false)} />
+      </Panel>
+      {isFollowUp && (
+        <Banner
+          look="warning"
+          title="The last message is yours"
+          detail="You'll get a follow-up to it. If they wrote it, switch it to Them."
+        />
+      )}
+    </>
+  );
+}

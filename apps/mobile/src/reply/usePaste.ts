@@ -1,74 +1,75 @@
-import { LIMITS } from '@wingline/contracts';
-import { useCallback, useState } from 'react';
+import type { Sender } from '@wingline/contracts';
+import { useState } from 'react';
 
-import { countOf } from '../sessions';
-import { type DraftForm } from '../forms';
+import { FIELD_CAPACITY } from '../components/chat/MessageRow';
+import { FILE_PROBLEMS, type DraftForm } from '../forms';
+import { readPaste, readPlainLines, type Paste } from '../paste';
 import { useServices } from '../state';
-import { readPaste } from '../paste';
-import { appendPaste } from './rows';
+import { addPaste, completePaste, type PastedChat } from './pasting';
 
-/** A text field freezes laying out more than this, so a longer paste is read from the clipboard. */
-export const FIELD_CAPACITY = 30_000;
-const COMPARED_CHARS = 200;
+const NEARLY_FULL = FIELD_CAPACITY * 0.95;
 
-function describeLeftOut(count: number): string | null {
-  if (count === 0) return null;
-  const leftOut = countOf(count, 'older message was', 'older messages were');
-  return `${leftOut} left out to fit ${countOf(LIMITS.chatChars, 'character')}`;
-}
-
-/** Completes a full field's text from the paste that filled it. Null if that was other text. */
-export function completePaste(cut: string, clipboard: string): string | null {
-  const [field = '', copied = ''] = [cut, clipboard].map(text => text.replace(/\r\n?/g, '\n'));
-  const start =
-    copied.length > COMPARED_CHARS ? field.indexOf(copied.slice(0, COMPARED_CHARS)) : -1;
-  return start < 0 ? null : field.slice(0, start) + copied;
+/** The latest paste, kept so that it can be read another way. */
+interface LastPaste {
+  text: string;
+  sender?: Sender;
+  before: PastedChat;
+  paste: Paste;
+  /** Older messages that did not fit. */
+  cut: number;
 }
 
 /** Turns pasted text into rows of the form. */
-export function usePaste(update: DraftForm['update']) {
-  const { device } = useServices();
+export function usePaste(form: DraftForm) {
+  const { device, store, appLock, feedback } = useServices();
   const [reading, setReading] = useState(false);
-  const [note, setNote] = useState<string | null>(null);
+  const [last, setLast] = useState<LastPaste | null>(null);
 
-  const add = useCallback(
-    async (text: string) => {
-      setReading(true);
-      const { messages: pasted } = await readPaste(text);
-      setReading(false);
-      if (pasted.length === 0) return setNote('There were no messages to paste');
-      update(draft => {
-        const { messages, leftOut } = appendPaste(draft.messages, pasted);
-        setNote(describeLeftOut(leftOut));
-        return { messages, pendingText: '' };
-      });
-    },
-    [update]
-  );
+  async function read(
+    from: Pick<LastPaste, 'text' | 'sender'> & Partial<LastPaste>,
+    as: Paste | Promise<Paste>
+  ) {
+    setReading(true);
+    const paste = await as;
+    setReading(false);
+    if (paste.messages.length + paste.leftOut.length === 0)
+      return feedback.warn('There were no messages to paste');
+    const draft = form.state.getState();
+    const before = from.before ?? draft;
+    const matchName = store.state.getState().matches.find(({ id }) => id === draft.matchId)?.name;
+    const { chat, cut } = addPaste(before, paste, { matchName, sender: from.sender });
+    form.update(chat);
+    setLast({ ...from, before, paste, cut });
+  }
 
-  const readClipboard = useCallback(() => device.readClipboard().catch(() => ''), [device]);
+  const add = (text: string, sender?: Sender) => read({ text, sender }, readPaste(text));
+  const readClipboard = () => device.readClipboard().catch(() => '');
 
-  const addFromField = useCallback(
-    async (text: string) => {
-      const whole =
-        text.length < FIELD_CAPACITY - COMPARED_CHARS
-          ? text
-          : completePaste(text, await readClipboard());
-      if (whole === null)
-        setNote('That is too long for the field. Copy it, then use Paste from clipboard.');
-      else await add(whole);
-    },
-    [add, readClipboard]
-  );
+  /** A field cuts a very long paste short, so the rest is read from the clipboard. */
+  async function addFromField(text: string, sender?: Sender) {
+    const whole = text.length < NEARLY_FULL ? text : completePaste(text, await readClipboard());
+    if (whole !== null) return add(whole, sender);
+    feedback.warn('That is too long for the field. Copy it, then use Paste from clipboard.');
+  }
 
-  return { add, addFromField, addFromClipboard: () => readClipboard().then(add), reading, note };
+  async function addFromFile() {
+    const file = await appLock.runErrand(() => device.documents.openChat());
+    if (file?.problem) feedback.warn(FILE_PROBLEMS[file.problem]);
+    else if (file) await add(file.text ?? '');
+  }
+
+  return {
+    reading,
+    last,
+    add,
+    addFromField,
+    addFromFile,
+    addFromClipboard: () => readClipboard().then(add),
+    readAsPlainLines: (again: LastPaste) => read(again, readPlainLines(again.text)),
+    readWithoutNames: (again: LastPaste) => read(again, readPaste(again.text, { names: false })),
+    /** Reading it again would undo the user's own edits. */
+    forget: () => setLast(null),
+  };
 }
 
-export type Paste = ReturnType<typeof usePaste>;
-
-/** Whether one edit put several lines, or a very long one, into a field. */
-export function isBulkPaste(before: string, after: string): boolean {
-  const added = after.length - before.length;
-  const countLines = (text: string) => text.trim().split(/[\r\n]+/).length;
-  return added > LIMITS.messageChars || countLines(after) - countLines(before) > (before ? 1 : 0);
-}
+export type Pasting = ReturnType<typeof usePaste>;

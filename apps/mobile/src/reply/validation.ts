@@ -1,23 +1,24 @@
-import { countChatCharacters, LIMITS, type Message } from '@wingline/contracts';
+import { isBlank, type Message } from '@wingline/contracts';
 
-import { countOf } from '../sessions';
-import { toMessages } from '../forms';
+import { overlongChatProblem } from '../sessions';
 import type { Draft } from '../storage';
 
-/** Why these rows can't be sent, or null. `earlier` is the chat that they continue. */
-export function rowsProblem(rows: readonly Message[], earlier: readonly Message[] = []) {
-  const messages = toMessages(rows);
-  if (messages.length + earlier.length === 0) return 'Add at least one message';
-  const excess = countChatCharacters(messages) - LIMITS.chatChars;
-  return excess > 0
-    ? `The chat is ${countOf(excess, 'character')} over the limit. Remove older messages.`
-    : null;
+interface Available {
+  screenshots: number;
+  /** Messages in the match's stored chat. */
+  remembered: number;
 }
 
-export function replyProblem(draft: Draft, screenshots: number, earlier: readonly Message[]) {
-  if (draft.inputMode === 'screenshot') return screenshots ? null : 'Add a screenshot of the chat';
+/** Why this reply can't be sent yet, or null. */
+export function replyProblem(draft: Draft, { screenshots, remembered }: Available): string | null {
+  const checksOwn = Boolean(draft.ownMessage?.trim());
+  if (draft.inputMode === 'screenshot')
+    return screenshots || checksOwn ? null : 'Add a screenshot of the chat';
   if (draft.pendingText.trim()) return 'Add the pasted text to the chat, or clear it';
-  return rowsProblem(draft.messages, earlier);
+  if (draft.mySpeaker === null && draft.messages.some(row => row.speaker))
+    return 'Say which one is you';
+  const isEmpty = !remembered && !checksOwn && draft.messages.every(row => isBlank(row.text));
+  return isEmpty ? 'Add at least one message' : overlongChatProblem(draft.messages);
 }
 
 export function endsWithMe(rows: readonly Message[]): boolean {

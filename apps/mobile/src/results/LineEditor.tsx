@@ -1,34 +1,41 @@
-import { LIMITS, REWRITES, type Rewrite } from '@wingline/contracts';
-import { Banner, Chip, layout } from '@wingline/design';
-import { useState } from 'react';
+import { BLANK, LIMITS, REWRITES, type Rewrite } from '@wingline/contracts';
+import { Banner, Button, Chip, layout } from '@wingline/design';
+import { useState, type Dispatch, type SetStateAction } from 'react';
 import { View } from 'react-native';
 
-import { capitalise } from '../sessions';
-import { describeFailure, useRequest } from '../calls';
-import { type GenerationRun } from './generationRun';
-import { useOnline, useServices } from '../state';
-import type { Suggestion } from '../storage';
+import { useCall, useCanAsk } from '../calls';
+import { FailureNotice } from '../components/FailureNotice';
 import { FooterNotes } from '../components/form/FooterNotes';
 import { TextEditor } from '../components/form/TextEditor';
 import { copyLine } from '../components/suggestions/CopyButton';
+import { capitalise, rewordedTo, type Card, type Choices } from '../sessions';
+import { buildRequest, findMatch } from './askModel';
+import type { ResultsHandle } from './useResults';
 
-interface RewriteToolsProps {
-  run: GenerationRun;
-  text: string;
-  setText: (text: string) => void;
+// A sheet is drawn outside the screen, where the screen's context does not reach.
+interface LineEditorProps {
+  results: ResultsHandle;
+  card: Card;
+  /** With any blank filled. */
+  wording: string;
+  choices: Choices;
 }
 
-function RewriteTools({ run, text, setText }: RewriteToolsProps) {
-  const online = useOnline();
-  const [before, setBefore] = useState('');
-  const replace = (next: string, undoTo: string) => {
-    setBefore(undoTo);
-    setText(next);
-  };
-  const { start, task, status, failure } = useRequest(
-    (change: Rewrite) => run.rewrite(text, change),
-    rewritten => replace(rewritten, text)
-  );
+interface RewriteToolsProps extends Pick<LineEditorProps, 'results' | 'choices'> {
+  text: string;
+  setText: Dispatch<SetStateAction<string>>;
+}
+
+function RewriteTools({ results, choices, text, setText }: RewriteToolsProps) {
+  const [last, setLast] = useState<{ from: string; to: string } | null>(null);
+  const { call, start } = useCall(async (rewrite: { text: string; change: Rewrite }, send) => {
+    const input = results.session() ?? results.submission.input;
+    const request = buildRequest(results, input, findMatch(results, input.matchId), choices);
+    const [to = rewrite.text] = (await send({ ...request, rewrite, avoid: undefined })).suggestions;
+    setLast({ from: rewrite.text, to });
+    setText(current => (current === rewrite.text ? to : current));
+  });
+  const canAsk = useCanAsk(call);
 
   return (
     <>
@@ -38,28 +45,46 @@ function RewriteTools({ run, text, setText }: RewriteToolsProps) {
             key={change}
             label={capitalise(change)}
             icon={
-              status === 'pending' && task === change ? 'hourglass-outline' : 'sparkles-outline'
+              call.status === 'running' && call.ask.change === change
+                ? 'hourglass-outline'
+                : 'sparkles-outline'
             }
-            disabled={status === 'pending' || !online || !text}
-            onPress={() => start(change)}
+            disabled={!canAsk || !text}
+            onPress={() => void start({ text, change })}
           />
         ))}
-        {!!before && (
-          <Chip label="Undo" icon="arrow-undo-outline" onPress={() => replace(before, '')} />
+        {last?.to === text && last.from !== text && (
+          <Chip label="Undo" icon="arrow-undo-outline" onPress={() => setText(last.from)} />
         )}
       </View>
-      {failure && <Banner look="danger" title={describeFailure(failure).title} />}
-      <FooterNotes problem={status === 'pending' ? 'Rewriting…' : null} />
+      {last?.to === text && last.from === text && (
+        <Banner look="info" title="That's as short as it gets" />
+      )}
+      {last && last.to !== text && last.to !== last.from && (
+        <Banner look="info" title="The rewrite" detail={last.to}>
+          <Button
+            label="Use this"
+            onPress={() => {
+              setLast({ from: text, to: last.to });
+              setText(last.to);
+            }}
+          />
+        </Banner>
+      )}
+      <FailureNotice call={call} onRetry={({ change }) => start({ text, change })} />
+      <FooterNotes problem={call.status === 'running' ? 'Rewriting…' : null} />
     </>
   );
 }
 
-export function LineEditor({ run, line }: { run: GenerationRun; line: Suggestion }) {
-  const services = useServices();
-
+export function LineEditor({ results, card, wording, choices }: LineEditorProps) {
   async function saveAndCopy(text: string) {
-    copyLine(services, text);
-    if (text !== line.text) await run.editLine(line.id, { text, edited: true });
+    if (text.includes(BLANK)) {
+      results.services.feedback.warn('Fill in the blank first');
+      return false;
+    }
+    copyLine(results.services, text);
+    await results.changeCard(card, { ...(text !== wording && rewordedTo(text)), copied: true });
     return true;
   }
 
@@ -67,11 +92,13 @@ export function LineEditor({ run, line }: { run: GenerationRun; line: Suggestion
     <TextEditor
       multiline
       label="Your version"
-      initial={line.text}
+      initial={wording}
       max={LIMITS.suggestionChars}
       saveLabel="Save and copy"
       onSave={saveAndCopy}
-      tools={(text, setText) => <RewriteTools run={run} text={text} setText={setText} />}
+      tools={(text, setText) => (
+        <RewriteTools results={results} choices={choices} text={text} setText={setText} />
+      )}
     />
   );
 }

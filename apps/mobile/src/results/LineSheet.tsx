@@ -1,12 +1,11 @@
-import { REPORT_REASONS, type ReportReason } from '@wingline/contracts';
+import { BLANK, REPORT_REASONS, type ReportReason } from '@wingline/contracts';
 import { Row, RowGroup, Text } from '@wingline/design';
 import { useState } from 'react';
 
-import type { Generation } from './useGeneration';
-import { useOnline } from '../state';
-import type { Suggestion } from '../storage';
 import { Sheet } from '../components/frame/Sheet';
+import type { Card, Choices } from '../sessions';
 import { LineEditor } from './LineEditor';
+import { useResults, useShownSession } from './useResults';
 
 const TITLES = { menu: 'This suggestion', edit: 'Make it yours', report: 'Report this suggestion' };
 
@@ -18,19 +17,21 @@ const REASON_LABELS: Record<ReportReason, string> = {
 };
 
 interface LineSheetProps {
-  generation: Generation;
-  line: Suggestion;
+  card: Card;
+  answer: string;
+  choices: Choices;
   onClosed: () => void;
 }
 
-export function LineSheet({ generation, line, onClosed }: LineSheetProps) {
-  const { run, session, busy, start } = generation;
-  const online = useOnline();
+export function LineSheet({ card, answer, choices, onClosed }: LineSheetProps) {
+  const results = useResults();
+  const saved = useShownSession()?.suggestions.find(({ id }) => id === card.id);
+  const wording = card.text.split(BLANK).join(answer.trim() || BLANK);
   const [page, setPage] = useState<keyof typeof TITLES>('menu');
 
   const menu = (close: () => void) => (
     <>
-      <Text color="muted">{line.text}</Text>
+      <Text color="muted">{wording}</Text>
       <RowGroup>
         <Row
           icon="create-outline"
@@ -38,14 +39,15 @@ export function LineSheet({ generation, line, onClosed }: LineSheetProps) {
           detail="Or make it shorter, bolder or softer"
           onPress={() => setPage('edit')}
         />
-        {session?.kind !== 'bio' && (
+        {results.submission.input.kind !== 'bio' && (
           <Row
             icon="paper-plane-outline"
-            label={line.sent ? "I didn't send this" : 'I sent this'}
-            detail={line.sent ? undefined : 'Carry on from here when they answer'}
+            label={card.sent ? "I didn't send this" : 'I sent this'}
+            detail={card.sent ? undefined : 'Carry on from here when they answer'}
             trailing={null}
+            disabled={wording.includes(BLANK)}
             onPress={() => {
-              void run.editLine(line.id, { sent: !line.sent });
+              void results.changeCard(card, { sent: !card.sent });
               close();
             }}
           />
@@ -54,7 +56,7 @@ export function LineSheet({ generation, line, onClosed }: LineSheetProps) {
           destructive
           icon="flag-outline"
           label="Report"
-          disabled={busy || !online}
+          disabled={!saved}
           onPress={() => setPage('report')}
         />
       </RowGroup>
@@ -64,8 +66,8 @@ export function LineSheet({ generation, line, onClosed }: LineSheetProps) {
   const report = (close: () => void) => (
     <>
       <Text color="muted">
-        We'll count the reason and replace the card. Its text isn't sent.
-        {(line.favourite || line.sent) && ' It will no longer be starred or marked as sent.'}
+        The card goes for good, and we'll write another. Only the reason is sent.
+        {(card.favourite || card.sent) && ' It will no longer be starred or marked as sent.'}
       </Text>
       <RowGroup>
         {REPORT_REASONS.map(reason => (
@@ -74,7 +76,7 @@ export function LineSheet({ generation, line, onClosed }: LineSheetProps) {
             label={REASON_LABELS[reason]}
             trailing={null}
             onPress={() => {
-              start({ reported: line, reason });
+              if (saved) void results.report(saved, reason);
               close();
             }}
           />
@@ -85,7 +87,7 @@ export function LineSheet({ generation, line, onClosed }: LineSheetProps) {
 
   return (
     <Sheet title={TITLES[page]} onClosed={onClosed}>
-      {{ menu, report, edit: <LineEditor run={run} line={line} /> }[page]}
+      {{ menu, report, edit: <LineEditor {...{ results, card, wording, choices }} /> }[page]}
     </Sheet>
   );
 }

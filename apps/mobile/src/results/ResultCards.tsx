@@ -1,56 +1,64 @@
-import { Appear, Button, space } from '@wingline/design';
+import { LIMITS } from '@wingline/contracts';
+import { Appear, Button, Text } from '@wingline/design';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Generation } from './useGeneration';
-import type { Suggestion } from '../storage';
-import { LineSheet } from './LineSheet';
 import { SkeletonCard } from '../components/suggestions/SkeletonCard';
 import { SuggestionCard } from '../components/suggestions/SuggestionCard';
-
-// Below this width the icon would push "More like this" onto a third line.
-const ROOM_FOR_ICON = 375;
+import type { Card } from '../sessions';
+import { LineSheet } from './LineSheet';
+import type { ResultsView } from './resultsView';
+import { useResults } from './useResults';
 
 interface ResultCardsProps {
-  generation: Generation;
-  canGenerate: boolean;
-  onMoreLike: (text: string) => void;
+  view: ResultsView;
+  canAsk: boolean;
 }
 
-export function ResultCards({ generation, canGenerate, onMoreLike }: ResultCardsProps) {
-  const [opened, setOpened] = useState<Suggestion | null>(null);
-  const { width } = useWindowDimensions();
+export function ResultCards({ view: { cards, batch, choices }, canAsk }: ResultCardsProps) {
+  const { changeCard, start } = useResults();
+  const [opened, setOpened] = useState<Card | null>(null);
+  const answer = batch?.answer ?? '';
+
   return (
-    <View style={styles.cards}>
-      {generation.cards.map((card, position) =>
+    <>
+      {cards.map((card, at) =>
         card ? (
-          <Appear key={position}>
+          <Appear key={at}>
             <SuggestionCard
-              {...card}
-              position={position}
-              onChange={(line, change) => generation.run.editLine(line.id, change)}
-              onMenu={setOpened}
+              card={card}
+              answer={answer}
+              prominent={at === 0 && batch?.check?.call !== 'hold'}
+              awaitsMeaning={!!batch?.translation && !card.edited}
+              onChange={change => changeCard(card, change)}
+              onMenu={() => setOpened(card)}
             >
               <Button
                 look="quiet"
                 label="More like this"
-                icon={width >= ROOM_FOR_ICON ? 'sparkles-outline' : undefined}
-                disabled={!canGenerate}
-                onPress={() => onMoreLike(card.text)}
+                disabled={!canAsk}
+                onPress={() =>
+                  void start({ choices: { ...choices, ownMessage: null }, likeThis: card.text })
+                }
               />
             </SuggestionCard>
           </Appear>
         ) : (
-          <SkeletonCard key={position} />
+          <SkeletonCard key={at} />
         )
       )}
-      {opened && (
-        <LineSheet generation={generation} line={opened} onClosed={() => setOpened(null)} />
+      {cards.length < LIMITS.suggestions && (
+        <Text variant="detail" color="muted" centered>
+          {`Only ${cards.length} of ${LIMITS.suggestions} here. Regenerate for a full set.`}
+        </Text>
       )}
-    </View>
+      {opened && (
+        <LineSheet
+          card={cards.find(card => card?.position === opened.position) ?? opened}
+          answer={answer}
+          choices={choices}
+          onClosed={() => setOpened(null)}
+        />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  cards: { gap: space.md },
-});

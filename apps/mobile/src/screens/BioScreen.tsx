@@ -1,19 +1,20 @@
 import { BIO_LENGTHS, LIMITS } from '@wingline/contracts';
-import { Disclosure, Section, SegmentedControl } from '@wingline/design';
+import { Disclosure, IconTile, Row, RowGroup, Section, SegmentedControl } from '@wingline/design';
 
-import { addInterests, bioProblem } from '../profile';
+import { addInterests, bioProblem } from '../profile/interests';
 import { FormFrame } from '../components/form/FormFrame';
 import { InterestsField } from '../profile/InterestsField';
 import { DraftField } from '../components/form/LimitedField';
 import { bioLengthLabel } from '../sessions';
-import { useDraft } from '../forms';
+import { useDraft, useDraftForm } from '../forms';
 import type { ScreenProps } from '../routes';
 
-export function BioScreen({ route }: ScreenProps<'Bio'>) {
-  const form = useDraft('bio', route.params?.prefill?.draft);
-  const { draft, update } = form;
-  const length = draft.bioLength ?? 'short';
-  const hasStartingPoint = Boolean(draft.currentBio || draft.profilePrompt);
+export function BioScreen({ route, navigation }: ScreenProps<'Bio'>) {
+  const form = useDraftForm('bio', route.params?.prefill?.draft);
+  const length = useDraft(form, draft => draft.bioLength ?? 'short');
+  const hasStartingPoint = useDraft(form, draft =>
+    Boolean(draft.currentBio || draft.profilePrompt)
+  );
 
   const extras = (
     <Disclosure
@@ -41,10 +42,18 @@ export function BioScreen({ route }: ScreenProps<'Bio'>) {
     <FormFrame
       title="Profile bio"
       form={form}
-      problem={bioProblem(draft)}
+      problemWith={bioProblem}
       finish={({ interests, pendingText }) => addInterests(interests, pendingText)}
       extras={extras}
     >
+      <RowGroup>
+        <Row
+          label="My profile"
+          detail="Keep your whole profile here, and get a review"
+          leading={<IconTile name="person-circle-outline" />}
+          onPress={() => navigation.navigate('MyProfile')}
+        />
+      </RowGroup>
       <InterestsField form={form} />
       <DraftField
         form={form}
@@ -59,7 +68,7 @@ export function BioScreen({ route }: ScreenProps<'Bio'>) {
           titleOf={bioLengthLabel}
           iconOf={option => (option === 'short' ? 'reorder-two-outline' : 'reorder-four-outline')}
           value={length}
-          onChange={bioLength => update({ bioLength })}
+          onChange={bioLength => form.update({ bioLength })}
         />
       </Section>
     </FormFrame>

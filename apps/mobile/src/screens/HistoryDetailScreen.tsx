@@ -1,31 +1,39 @@
 import { Button, layout, Text } from '@wingline/design';
 import { View } from 'react-native';
 
+import { Leave } from '../components/frame/Leave';
 import { Screen } from '../components/frame/Screen';
+import { useOpenForm, useQuickReply } from '../forms';
+import { prefillForReuse, saveSessionChange, shownTitle, useKeptScreenshots } from '../history';
 import { SavedBatch } from '../history/SavedBatch';
 import { SessionActions } from '../history/SessionActions';
 import { SessionInputPanel } from '../history/SessionInputPanel';
-import { ContinueButton } from '../matches/ContinueButton';
+import { AgeMark } from '../matches/AgeMark';
 import { MatchPicker } from '../matches/MatchPicker';
-import { CautionBanner } from '../results/Advice';
-import { kindLabel, toneLabel } from '../sessions';
-import { fullDateLabel, prefillForReuse, saveSessionChange, useKeptScreenshots } from '../history';
-import { assignSession } from '../matches';
-import { Leave } from '../components/frame/Leave';
+import { Warning } from '../results/Warnings';
 import type { ScreenProps } from '../routes';
-import { useOpenForm } from '../forms/useOpenForm';
-import { useServices, useStored } from '../state';
+import { fullDateLabel, kindLabel, toneLabel } from '../sessions';
+import { useMatch, useServices, useSession } from '../state';
 import type { Session } from '../storage';
 
 function SessionPage({ session }: { session: Session }) {
   const services = useServices();
   const openForm = useOpenForm();
+  const quick = useQuickReply(session.matchId);
+  const match = useMatch(session.matchId);
   const screenshots = useKeptScreenshots(session);
-  const caution = session.batches.at(-1)?.caution;
+  const batches = [...session.batches].reverse();
+  const [newest] = batches;
 
   const footer = (
     <>
-      <ContinueButton session={session} />
+      {session.suggestions.some(line => line.sent) && (
+        <Button
+          icon="chatbubbles-outline"
+          label="Continue this chat"
+          onPress={() => quick.carryOn(session)}
+        />
+      )}
       <Button
         look="secondary"
         icon="repeat"
@@ -43,7 +51,7 @@ function SessionPage({ session }: { session: Session }) {
     >
       <View style={layout.tight}>
         <Text role="heading" variant="heading">
-          {session.title}
+          {shownTitle(session)}
         </Text>
         <Text variant="meta" color="muted">
           {`${toneLabel(session.tone)} · ${fullDateLabel(session.createdAt)}`}
@@ -52,23 +60,22 @@ function SessionPage({ session }: { session: Session }) {
       <SessionInputPanel session={session} screenshots={screenshots} />
       {session.kind !== 'bio' && (
         <MatchPicker
-          input={session}
-          onChange={match =>
-            void saveSessionChange(services, session, assignSession(session, match))
-          }
+          matchId={session.matchId}
+          suggestedName={session.theirName}
+          onChange={matchId => void saveSessionChange(services, session, { matchId })}
         />
       )}
-      {caution && <CautionBanner caution={caution} />}
-      {[...session.batches].reverse().map(batch => (
-        <SavedBatch key={batch.number} session={session} batch={batch} />
-      ))}
+      {newest?.caution && <Warning caution={newest.caution} reason={newest.reason} />}
+      {match?.underage ? (
+        <AgeMark match={match} />
+      ) : (
+        batches.map(batch => <SavedBatch key={batch.number} session={session} batch={batch} />)
+      )}
     </Screen>
   );
 }
 
 export function HistoryDetailScreen({ route }: ScreenProps<'HistoryDetail'>) {
-  const session = useStored(state =>
-    state.sessions.find(({ id }) => id === route.params.sessionId)
-  );
+  const session = useSession(route.params.sessionId);
   return session ? <SessionPage session={session} /> : <Leave />;
 }

@@ -1,24 +1,16 @@
-import {
-  Button,
-  ChipGroup,
-  EmptyState,
-  IconButton,
-  layout,
-  space,
-  Text,
-  TextField,
-} from '@wingline/design';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { Button, ChipGroup, EmptyState, IconButton, layout, TextField } from '@wingline/design';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
-import { TitleBar } from '../components/frame/Header';
+import { TabTitle } from '../components/frame/Header';
 import { Page } from '../components/frame/Screen';
 import { FilterSheet } from '../history/FilterSheet';
 import { HistoryList } from '../history/HistoryList';
 import { StorageNotices } from '../history/StorageNotices';
 import { NO_FILTER, shelfLabel, SHELVES, useHistory } from '../history';
-import { useAppNavigation } from '../routes';
-import { useSessionsOnScreen } from '../history/useSessionsOnScreen';
+import { useAppNavigation, type TabRoutes } from '../routes';
+import { useStoredOnScreen } from '../components/frame/useStoredOnScreen';
 import { useStored } from '../state';
 
 function NothingToShow({ isEmpty, onClear }: { isEmpty: boolean; onClear: () => void }) {
@@ -36,36 +28,23 @@ function NothingToShow({ isEmpty, onClear }: { isEmpty: boolean; onClear: () => 
   );
 }
 
-export function HistoryScreen() {
-  const navigation = useAppNavigation();
-  const { filter, narrow, found, applied, isEmpty } = useHistory(useSessionsOnScreen());
+function HistoryPage() {
+  const { filter, narrow, found, applied, isEmpty } = useHistory(useStoredOnScreen('sessions'));
   const [filtering, setFiltering] = useState(false);
   const narrowed = Boolean(filter.tone ?? filter.matchId);
 
   const actions = (
-    <>
-      <IconButton
-        label="Matches"
-        icon="people-outline"
-        onPress={() => navigation.navigate('Matches')}
-      />
-      <IconButton
-        label={narrowed ? 'Filters, on' : 'Filters'}
-        icon={narrowed ? 'funnel' : 'options-outline'}
-        color={narrowed ? 'accent' : 'muted'}
-        onPress={() => setFiltering(true)}
-      />
-    </>
+    <IconButton
+      label={narrowed ? 'Filters, on' : 'Filters'}
+      icon={narrowed ? 'funnel' : 'options-outline'}
+      color={narrowed ? 'accent' : 'muted'}
+      onPress={() => setFiltering(true)}
+    />
   );
 
   return (
     <Page>
-      <View style={styles.controls}>
-        <TitleBar actions={actions}>
-          <Text role="heading" variant="title" style={layout.fill}>
-            History
-          </Text>
-        </TitleBar>
+      <TabTitle title="History" actions={actions}>
         <TextField
           icon="search"
           role="searchbox"
@@ -95,7 +74,7 @@ export function HistoryScreen() {
           onChange={chosen => narrow({ shelf: chosen })}
         />
         <StorageNotices />
-      </View>
+      </TabTitle>
       {found.length > 0 ? (
         <HistoryList sessions={found} filter={applied} />
       ) : (
@@ -113,6 +92,6 @@ export function HistoryScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  controls: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
-});
+export function HistoryScreen({ route }: BottomTabScreenProps<TabRoutes, 'History'>) {
+  return <HistoryPage key={route.params?.visit} />;
+}

@@ -7,12 +7,16 @@ import { TabScreen } from '../components/frame/Screen';
 import { SessionGroup } from '../history/SessionGroup';
 import { HomeCards } from '../home/HomeCards';
 import { useAppNavigation } from '../routes';
-import { useSessionsOnScreen } from '../history/useSessionsOnScreen';
+import { useStoredOnScreen } from '../components/frame/useStoredOnScreen';
+import { Today } from '../home/Today';
+import { FooterNotes } from '../components/form/FooterNotes';
+import { useServices } from '../state';
 import { RECENT_SESSIONS } from '../storage';
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
-  const recent = useSessionsOnScreen(RECENT_SESSIONS);
+  const recent = useStoredOnScreen('sessions').slice(0, RECENT_SESSIONS);
+  const { newId } = useServices();
 
   const actions = (
     <IconButton
@@ -32,8 +36,12 @@ export function HomeScreen() {
           What do you want to&nbsp;say?
         </Text>
       </View>
-      <HomeCards />
+      <FooterNotes />
       <View>
+        <View style={layout.tight}>
+          <HomeCards />
+          <Today />
+        </View>
         <TitleBar>
           <Text role="heading" variant="heading" style={layout.fill}>
             Recent
@@ -42,7 +50,9 @@ export function HomeScreen() {
             <Button
               look="link"
               label="See all"
-              onPress={() => navigation.navigate('Tabs', { screen: 'History' })}
+              onPress={() =>
+                navigation.navigate('Tabs', { screen: 'History', params: { visit: newId() } })
+              }
             />
           )}
         </TitleBar>
@@ -51,7 +61,8 @@ export function HomeScreen() {
         ) : (
           <Panel>
             <Text color="muted">
-              Add a chat, pick a tone and copy the reply you like. Your last three will wait here.
+              Pick a screenshot of a chat and copy the reply you like. Your last three will wait
+              here.
             </Text>
           </Panel>
         )}

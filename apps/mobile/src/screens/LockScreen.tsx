@@ -4,6 +4,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAndroidBack } from '../components/frame/useAndroidBack';
+import { UNLOCK_FAILED } from '../settings';
 import { useServices } from '../state';
 
 const leaveApp = () => BackHandler.exitApp();
@@ -35,7 +36,7 @@ export function LockScreen() {
       <EmptyState
         icon="lock-closed"
         title={locked ? 'Wingline is locked' : 'Wingline'}
-        detail={denied ? "Couldn't confirm that it's you." : undefined}
+        detail={denied ? UNLOCK_FAILED : undefined}
       >
         {locked && <Button large label="Unlock" onPress={unlock} />}
       </EmptyState>

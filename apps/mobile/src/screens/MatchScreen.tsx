@@ -1,101 +1,113 @@
-import { Button, IconButton, layout, Panel, Section, Text } from '@wingline/design';
+import { Button, IconButton, layout, Section, Text } from '@wingline/design';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ChatBubbles } from '../components/chat/ChatBubbles';
-import { Screen } from '../components/frame/Screen';
-import { Sheet } from '../components/frame/Sheet';
-import { SessionGroup } from '../history/SessionGroup';
-import { Avatar } from '../components/Avatar';
-import { MatchForm } from '../matches/MatchForm';
-import { countOf } from '../sessions';
-import { confirmDeleteMatch, continueWithMatch, useChatSoFar, useMatch } from '../matches';
 import { Leave } from '../components/frame/Leave';
+import { Screen } from '../components/frame/Screen';
+import { QuickButtons } from '../components/QuickButtons';
+import { useQuickReply } from '../forms';
+import { SessionGroup } from '../history/SessionGroup';
+import { awaitsDateNews, daysUntil, describeMatch } from '../matches';
+import { AgeMark } from '../matches/AgeMark';
+import { DateCard, HowDidItGo } from '../matches/date/DateCards';
+import { Facts } from '../matches/Facts';
+import { LongWait } from '../matches/LongWait';
+import { MatchSheet, type MatchPage } from '../matches/MatchSheet';
+import { SentCheck } from '../matches/SentCheck';
 import type { ScreenProps } from '../routes';
-import { useOpenForm } from '../forms/useOpenForm';
-import { useServices, useStored } from '../state';
-import type { Match } from '../storage';
+import { sessionsWith } from '../sessions';
+import { useMatch, useNow, useStoredList } from '../state';
 
-const SESSIONS_PER_PAGE = 10;
+const SESSIONS_AT_FIRST = 3;
+const SESSIONS_PER_TAP = 20;
 
-function MatchPage({ match }: { match: Match }) {
-  const services = useServices();
-  const openForm = useOpenForm();
-  const defaultTone = useStored(state => state.settings.defaultTone);
-  const { sessions, thread } = useChatSoFar(match.id);
-  const [editing, setEditing] = useState(false);
-  const [shown, setShown] = useState(SESSIONS_PER_PAGE);
+export function MatchScreen({ route, navigation }: ScreenProps<'Match'>) {
+  const { matchId } = route.params;
+  const match = useMatch(matchId);
+  const sessions = useStoredList(state => sessionsWith(state.sessions, matchId));
+  const quick = useQuickReply(matchId);
+  const now = useNow();
+  const [page, setPage] = useState<MatchPage | null>(null);
+  const [shown, setShown] = useState(SESSIONS_AT_FIRST);
+  if (!match) return <Leave />;
 
-  const actions = (
-    <>
-      <IconButton icon="create-outline" label="Edit match" onPress={() => setEditing(true)} />
-      <IconButton
-        icon="trash-outline"
-        label="Delete match"
-        onPress={() => void confirmDeleteMatch(services, match)}
+  const { date, chat, underage } = match;
+  const plans =
+    date && daysUntil(date, now) >= 0 ? (
+      <DateCard
+        match={match}
+        date={date}
+        onEdit={() => setPage('date')}
+        onQuestions={() => setPage('questions')}
       />
-    </>
-  );
-  const footer = (
-    <Button
-      large
-      icon="chatbubbles"
-      label={thread.length > 0 ? 'Continue this chat' : 'Reply to a chat'}
-      onPress={() => openForm(continueWithMatch(match, sessions.at(-1)?.tone ?? defaultTone))}
-    />
-  );
+    ) : (
+      <View style={layout.wrap}>
+        <Button
+          look="secondary"
+          icon="calendar-outline"
+          label="Plan a date"
+          onPress={() => setPage('date')}
+          style={layout.share}
+        />
+        <Button
+          look="secondary"
+          icon="cafe-outline"
+          label="Date ideas"
+          onPress={() => setPage('ideas')}
+          style={layout.share}
+        />
+      </View>
+    );
 
   return (
-    <Screen title="Match" actions={actions} footer={footer}>
-      <View style={layout.row}>
-        <Avatar name={match.name} />
-        <View style={layout.fill}>
-          <Text role="heading" variant="heading">
-            {match.name}
-          </Text>
-          {!!match.app && (
-            <Text variant="meta" color="muted">
-              {match.app}
-            </Text>
-          )}
-        </View>
-      </View>
-      <Section title="Notes">
-        <Panel>
-          <Text color={match.notes ? 'text' : 'muted'}>
-            {match.notes || 'Nothing yet. Notes fill in what you know each time you write to them.'}
-          </Text>
-        </Panel>
+    <Screen
+      title={match.name}
+      person={{ detail: match.archived ? 'Archived' : describeMatch(match) }}
+      actions={
+        <IconButton
+          label="More options"
+          icon="ellipsis-horizontal"
+          onPress={() => setPage('menu')}
+        />
+      }
+      footer={!underage && <QuickButtons onScreenshot={quick.screenshot} onPaste={quick.paste} />}
+    >
+      {!underage && <SentCheck matchId={matchId} />}
+      {awaitsDateNews(match, now) && <HowDidItGo match={match} />}
+      <LongWait match={match} sessions={sessions} />
+      {underage ? <AgeMark match={match} /> : plans}
+      <Facts match={match} onEditDetails={() => setPage('details')} />
+      <Section
+        title="The chat so far"
+        action={
+          <Button
+            look="link"
+            label="Edit the chat"
+            title="Edit"
+            onPress={() => navigation.navigate('EditChat', { matchId })}
+          />
+        }
+      >
+        {chat.length > 0 ? (
+          <ChatBubbles messages={chat} shownAtFirst={6} />
+        ) : (
+          <Text color="muted">Nothing yet.</Text>
+        )}
       </Section>
-      {thread.length > 0 && (
-        <Section title="The chat so far">
-          <Panel>
-            <ChatBubbles messages={thread} />
-          </Panel>
-        </Section>
-      )}
       {sessions.length > 0 && (
-        <Section title={countOf(sessions.length, 'session')}>
-          <SessionGroup sessions={sessions.slice(-shown).reverse()} />
+        <Section title="In History">
+          <SessionGroup sessions={sessions.slice(0, shown)} />
           {sessions.length > shown && (
             <Button
               look="link"
               label="Show older"
-              onPress={() => setShown(shown + SESSIONS_PER_PAGE)}
+              onPress={() => setShown(shown + SESSIONS_PER_TAP)}
             />
           )}
         </Section>
       )}
-      {editing && (
-        <Sheet title="Edit match" onClosed={() => setEditing(false)}>
-          <MatchForm match={match} />
-        </Sheet>
-      )}
+      {page && <MatchSheet match={match} opensAt={page} onClosed={() => setPage(null)} />}
     </Screen>
   );
-}
-
-export function MatchScreen({ route }: ScreenProps<'Match'>) {
-  const match = useMatch(route.params.matchId);
-  return match ? <MatchPage match={match} /> : <Leave />;
 }

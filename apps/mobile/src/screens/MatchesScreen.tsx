@@ -1,46 +1,42 @@
-import { Button, EmptyState, Row, RowGroup } from '@wingline/design';
+import { EmptyState, IconButton } from '@wingline/design';
 import { useState } from 'react';
 
-import { Screen } from '../components/frame/Screen';
+import { TabTitle } from '../components/frame/Header';
+import { Page } from '../components/frame/Screen';
 import { Sheet } from '../components/frame/Sheet';
-import { Avatar } from '../components/Avatar';
+import { useStoredOnScreen } from '../components/frame/useStoredOnScreen';
+import { QuickButtons } from '../components/QuickButtons';
+import { useQuickReply } from '../forms';
 import { MatchForm } from '../matches/MatchForm';
-import type { ScreenProps } from '../routes';
-import { useStored } from '../state';
+import { MatchList } from '../matches/MatchList';
 
-export function MatchesScreen({ navigation }: ScreenProps<'Matches'>) {
-  const matches = useStored(state => state.matches);
+export function MatchesScreen() {
+  const matches = useStoredOnScreen('matches');
+  const quick = useQuickReply();
   const [adding, setAdding] = useState(false);
 
   return (
-    <Screen
-      title="Matches"
-      footer={<Button large icon="add" label="New match" onPress={() => setAdding(true)} />}
-    >
-      {matches.length === 0 ? (
+    <Page>
+      <TabTitle
+        title="Matches"
+        actions={<IconButton label="New match" icon="add" onPress={() => setAdding(true)} />}
+      />
+      {matches.length > 0 ? (
+        <MatchList matches={matches} />
+      ) : (
         <EmptyState
           icon="people-outline"
           title="No matches yet"
-          detail="Add someone you're talking to, and their notes and chat stay in one place."
-        />
-      ) : (
-        <RowGroup>
-          {matches.map(match => (
-            <Row
-              key={match.id}
-              label={match.name}
-              detail={match.app}
-              leading={<Avatar name={match.name} />}
-              onPress={() => navigation.navigate('Match', { matchId: match.id })}
-            />
-          ))}
-        </RowGroup>
+          detail="Reply to a screenshot, and the person in it appears here with their chat."
+        >
+          <QuickButtons onScreenshot={quick.screenshot} onPaste={quick.paste} />
+        </EmptyState>
       )}
       {adding && (
         <Sheet title="New match" onClosed={() => setAdding(false)}>
           <MatchForm />
         </Sheet>
       )}
-    </Screen>
+    </Page>
   );
 }

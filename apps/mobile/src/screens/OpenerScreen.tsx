@@ -6,27 +6,25 @@ import { DraftField } from '../components/form/LimitedField';
 import { ScreenshotPicker } from '../components/form/ScreenshotPicker';
 import { DraftMatchPicker } from '../matches/DraftMatchPicker';
 import { openerKindLabel } from '../sessions';
-import { useDraft, useScreenshots } from '../forms';
+import { useDraft, useDraftForm, useScreenshots } from '../forms';
 import type { ScreenProps } from '../routes';
 
 export function OpenerScreen({ route }: ScreenProps<'Opener'>) {
   const prefill = route.params?.prefill;
-  const form = useDraft('opener', prefill?.draft);
+  const form = useDraftForm('opener', prefill?.draft);
+  const chosen = useDraft(form, draft => draft.openerKind ?? 'opener');
+  const hasProfileText = useDraft(form, draft => draft.profileText !== null);
   const screenshots = useScreenshots(prefill?.screenshots);
 
   return (
-    <FormFrame
-      title="Opener / pickup line"
-      form={form}
-      screenshots={screenshots}
-      extras={<DraftMatchPicker form={form} screenshots={screenshots} />}
-    >
+    <FormFrame title="Opener / pickup line" form={form} screenshots={screenshots}>
+      <DraftMatchPicker form={form} screenshots={screenshots} />
       <SegmentedControl
         label="Kind"
         options={OPENER_KINDS}
         titleOf={openerKindLabel}
         iconOf={kind => (kind === 'pickup' ? 'flash-outline' : 'chatbubble-outline')}
-        value={form.draft.openerKind ?? 'opener'}
+        value={chosen}
         onChange={openerKind => form.update({ openerKind })}
       />
       <DraftField
@@ -35,7 +33,7 @@ export function OpenerScreen({ route }: ScreenProps<'Opener'>) {
         label="Situation"
         placeholder="Optional: she likes hiking"
       />
-      {form.draft.profileText !== null && screenshots.items.length === 0 && (
+      {hasProfileText && screenshots.items.length === 0 && (
         <DraftField form={form} field="profileText" label="From their profile" />
       )}
       <Section title="Screenshot of their profile (optional)">

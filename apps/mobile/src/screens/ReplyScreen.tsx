@@ -1,89 +1,81 @@
-import { GOALS } from '@wingline/contracts';
-import { Banner, ChipGroup, Disclosure, SegmentedControl } from '@wingline/design';
+import { Banner, SegmentedControl } from '@wingline/design';
 import { useEffect, useEffectEvent } from 'react';
 
-import { ChatSoFar } from '../reply/ChatSoFar';
-import { TypedChat } from '../reply/TypedChat';
+import { NO_CONVERSATION, UNREAD_SCRIPT } from '../calls';
+import { ChatBubbles } from '../components/chat/ChatBubbles';
 import { FormFrame } from '../components/form/FormFrame';
 import { DraftField } from '../components/form/LimitedField';
 import { ScreenshotPicker } from '../components/form/ScreenshotPicker';
+import { hasText, useDraft, useDraftForm, useScreenshots } from '../forms';
 import { DraftMatchPicker } from '../matches/DraftMatchPicker';
-import { goalLabel } from '../sessions';
-import { NO_CONVERSATION } from '../calls';
-import { useDraft, useScreenshots } from '../forms';
-import { useChatSoFar } from '../matches';
+import { ReplyExtras } from '../reply/ReplyExtras';
+import { TypedChat } from '../reply/TypedChat';
+import { usePaste } from '../reply/usePaste';
+import { replyProblem } from '../reply/validation';
 import type { ScreenProps } from '../routes';
-import { endsWithMe, replyProblem, usePaste } from '../reply';
+import { useMatch } from '../state';
 
 export function ReplyScreen({ route, navigation }: ScreenProps<'Reply'>) {
-  const { prefill, noConversation } = route.params ?? {};
-  const form = useDraft('reply', prefill?.draft);
-  const { draft, update } = form;
-  const screenshots = useScreenshots(prefill?.screenshots);
-  const paste = usePaste(update);
-  const { thread } = useChatSoFar(draft.matchId);
-  const earlier = draft.continuesChat ? thread : [];
-  const typed = draft.inputMode === 'text';
-  const goal = draft.goal ?? 'keepGoing';
+  const { prefill, setback, matchId } = route.params ?? {};
+  const form = useDraftForm('reply', prefill?.draft);
+  const screenshots = useScreenshots(prefill?.screenshots, setback === 'denied');
+  const pasting = usePaste(form);
+  const mode = useDraft(form, draft => draft.inputMode);
+  const chat = useMatch(useDraft(form, draft => draft.matchId))?.chat;
+  const typed = mode === 'text';
+  const foundNoChat = setback === 'noConversation' || setback === 'unreadScript';
 
-  const takeShare = useEffectEvent(() => {
-    if (prefill?.sharedImages) screenshots.addShared(prefill.sharedImages);
-    if (prefill?.sharedText) void paste.add(prefill.sharedText);
+  const takePaste = useEffectEvent(() => prefill?.pastedText && pasting.add(prefill.pastedText));
+  useEffect(() => void takePaste(), []);
+
+  const recover = useEffectEvent(() => {
+    screenshots.clear();
+    form.update(draft => ({
+      inputMode: foundNoChat ? 'text' : 'screenshot',
+      matchId: hasText(draft) ? draft.matchId : (matchId ?? null),
+    }));
   });
-  useEffect(() => takeShare(), []);
-
   useEffect(() => {
-    if (noConversation) update({ inputMode: 'text' });
-    return navigation.addListener('blur', () => navigation.setParams({ noConversation: false }));
-  }, [navigation, noConversation, update]);
+    if (!setback) return;
+    recover();
+    return navigation.addListener('blur', () => navigation.setParams({ setback: undefined }));
+  }, [navigation, setback]);
 
-  const extras = (
-    <>
-      <DraftMatchPicker form={form} screenshots={screenshots} />
-      <Disclosure icon="flag-outline" label="Goal" value={goalLabel(goal)}>
-        <ChipGroup
-          label="Goal"
-          options={GOALS}
-          titleOf={goalLabel}
-          value={goal}
-          onChange={chosen => update({ goal: chosen })}
-        />
-      </Disclosure>
-    </>
+  const notice = typed && foundNoChat && (
+    <Banner
+      look="warning"
+      title={NO_CONVERSATION}
+      detail={setback === 'unreadScript' ? UNREAD_SCRIPT : undefined}
+    />
   );
+  const available = { screenshots: screenshots.items.length, remembered: chat?.length ?? 0 };
 
   return (
     <FormFrame
       title="Reply to a chat"
       form={form}
       screenshots={typed ? undefined : screenshots}
-      problem={replyProblem(draft, screenshots.items.length, earlier)}
-      notice={typed && noConversation && <Banner look="warning" title={NO_CONVERSATION} />}
-      extras={extras}
+      problemWith={draft => replyProblem(draft, available)}
+      notice={notice}
+      extras={<ReplyExtras form={form} />}
     >
-      {thread.length > 0 && <ChatSoFar form={form} thread={thread} />}
+      <DraftMatchPicker form={form} screenshots={screenshots} />
+      {!!chat?.length && <ChatBubbles messages={chat} shownAtFirst={2} />}
       <SegmentedControl
         label="How to add the chat"
         options={['screenshot', 'text'] as const}
-        titleOf={mode => (mode === 'text' ? 'Type' : 'Screenshot')}
-        iconOf={mode => (mode === 'text' ? 'create-outline' : 'image-outline')}
-        value={draft.inputMode}
-        onChange={inputMode => update({ inputMode })}
+        titleOf={option => (option === 'text' ? 'Type' : 'Screenshot')}
+        iconOf={option => (option === 'text' ? 'create-outline' : 'image-outline')}
+        value={mode}
+        onChange={inputMode => form.update({ inputMode })}
       />
       {typed ? (
-        <TypedChat form={form} paste={paste} />
+        <TypedChat form={form} pasting={pasting} />
       ) : (
         <ScreenshotPicker
           screenshots={screenshots}
           invitation="Choose a screenshot"
-          onTypeInstead={() => update({ inputMode: 'text' })}
-        />
-      )}
-      {typed && endsWithMe(draft.messages) && (
-        <Banner
-          look="warning"
-          title="The last message is yours"
-          detail="You'll get a follow-up to it. If they wrote it, switch it to Them."
+          onTypeInstead={() => form.update({ inputMode: 'text' })}
         />
       )}
       <DraftField

@@ -1,100 +1,98 @@
-import { Banner, Button, useAnnouncement } from '@wingline/design';
+import { useAnnouncement } from '@wingline/design';
 import { useEffect } from 'react';
 
+import { useCanAsk } from '../calls';
 import { FooterNotes } from '../components/form/FooterNotes';
-import { TonePicker } from '../components/form/TonePicker';
 import { Screen } from '../components/frame/Screen';
-import { ContinueButton } from '../matches/ContinueButton';
-import { CautionBanner, CoachNote } from '../results/Advice';
-import { FailureNotice } from '../components/FailureNotice';
-import { ResultCards } from '../results/ResultCards';
-import { TopicButton } from '../results/TopicButton';
-import { WhatIRead } from '../results/WhatIRead';
-import { kindLabel } from '../sessions';
-import { useGeneration } from '../results';
+import { AgeMark } from '../matches/AgeMark';
+import { Conversation } from '../results/Conversation';
+import { describeChat } from '../results/heading';
+import { NextButton } from '../results/NextButton';
+import { ResultsFooter } from '../results/ResultsFooter';
+import { viewOf } from '../results/resultsView';
+import { ResultsFailure, UnsavedNotice } from '../results/Setbacks';
+import {
+  ResultsContext,
+  useNewResults,
+  useResultsState,
+  useShownSession,
+} from '../results/useResults';
+import { correctionProblem, WhatIRead } from '../results/WhatIRead';
 import type { ScreenProps } from '../routes';
-import { useCorrections } from '../results';
-import { useOnline } from '../state';
+import { kindLabel } from '../sessions';
+import { useMatch, useNow, useOnline } from '../state';
+import { Leave } from '../components/frame/Leave';
 
-export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
+function ResultsPage({ route, navigation }: ScreenProps<'Results'>) {
   const { input } = route.params;
-  const generation = useGeneration(route.params);
-  const { session, busy, failure, wait, coach, caution, saveFailed, choices, start } = generation;
-  const corrections = useCorrections(generation);
+  const state = useResultsState(all => all);
+  const { call, refused, corrections } = state;
+  const session = useShownSession();
+  const match = useMatch((session ?? input).matchId);
+  const now = useNow();
   const online = useOnline();
-  const canGenerate = online && !busy && !wait && !corrections.problem;
-  const isReply = input.kind === 'reply';
-  const title = isReply ? 'Your replies' : `Your ${kindLabel(input).toLowerCase()}s`;
+  const view = viewOf(state, input, session);
+  const problem = corrections && correctionProblem(corrections.now);
+  const canAsk = useCanAsk(call) && !problem;
 
-  const noConversation = failure?.reason === 'noConversation' && !session;
+  const failure = call.status === 'failed' ? call.failure : null;
   useEffect(() => {
-    if (noConversation) navigation.popTo('Reply', { noConversation }, { merge: true });
-  }, [navigation, noConversation]);
-  useAnnouncement(busy || failure ? undefined : `${title} are ready`);
+    if (failure?.reason !== 'noConversation') return;
+    const setback = failure.details.response?.unreadScript ? 'unreadScript' : 'noConversation';
+    navigation.popTo('Reply', { setback, matchId: input.matchId }, { merge: true });
+  }, [navigation, failure, input.matchId]);
 
-  const notice = failure && !noConversation && (
-    <FailureNotice
-      failure={failure}
-      besideCards={session !== null}
-      wait={wait}
-      onRetry={generation.retry}
-    />
-  );
-  if (failure && !session) {
-    return (
-      <Screen title={title} footer={!online && <FooterNotes problem={null} />}>
-        {notice}
-      </Screen>
+  const title = input.kind === 'reply' ? 'Your replies' : `Your ${kindLabel(input).toLowerCase()}s`;
+  useAnnouncement(call.status === 'idle' ? `${title} are ready` : undefined);
+  if (call.status === 'idle' && !session) return <Leave />;
+
+  const name = match?.name ?? view.theirName;
+  const onPress = match && (() => navigation.navigate('Match', { matchId: match.id }));
+  const hasNoCards = !!failure && (refused || !session);
+  const footer =
+    failure && !session ? (
+      !online && <FooterNotes />
+    ) : (
+      <>
+        <UnsavedNotice />
+        <ResultsFooter
+          choices={view.choices}
+          pendingText={session?.pendingText ?? ''}
+          offersTones={!view.batch?.caution && !hasNoCards}
+          problem={problem}
+          canAsk={canAsk}
+        />
+      </>
     );
-  }
-
-  const unsaved = saveFailed && (
-    <Banner look="danger" title="Couldn't save to History" detail="You can still copy from here.">
-      <Button label="Save again" onPress={() => void generation.run.saveAgain()} />
-    </Banner>
-  );
-  const footer = (
-    <>
-      <FooterNotes problem={corrections.problem} />
-      <TonePicker scrolls value={choices.tone} onChange={tone => generation.choose({ tone })} />
-      <Button
-        large
-        look="secondary"
-        icon="refresh"
-        label="Regenerate"
-        disabled={!canGenerate}
-        onPress={() => start(choices)}
-      />
-    </>
-  );
 
   return (
     <Screen
-      title={title}
-      notice={
-        (notice || unsaved) && (
-          <>
-            {unsaved}
-            {notice}
-          </>
-        )
-      }
+      chat
+      title={name ?? title}
+      person={name ? { detail: describeChat(view, match, now), onPress } : undefined}
+      actions={input.kind !== 'bio' && <NextButton session={session} />}
+      notice={failure && !hasNoCards && <ResultsFailure alone={false} />}
       footer={footer}
+      scrolls={{ to: 'top', when: session && view.number === undefined }}
     >
-      {session?.inputMode === 'screenshot' && (
-        <WhatIRead session={session} corrections={corrections} />
-      )}
-      {caution && <CautionBanner caution={caution} />}
-      <ResultCards
-        generation={generation}
-        canGenerate={canGenerate}
-        onMoreLike={likeThis => start({ ...choices, likeThis })}
-      />
-      {session && !saveFailed && <ContinueButton session={session} />}
-      {coach && <CoachNote coach={coach} />}
-      {isReply && !busy && !caution && (
-        <TopicButton generation={generation} disabled={!canGenerate} />
+      {hasNoCards ? (
+        <>
+          {corrections && <WhatIRead read={session} last={undefined} />}
+          <ResultsFailure alone />
+        </>
+      ) : match?.underage ? (
+        <AgeMark match={match} />
+      ) : (
+        <Conversation view={view} session={session} match={match} canAsk={canAsk} />
       )}
     </Screen>
+  );
+}
+
+export function ResultsScreen(props: ScreenProps<'Results'>) {
+  return (
+    <ResultsContext value={useNewResults(props.route.params)}>
+      <ResultsPage {...props} />
+    </ResultsContext>
   );
 }

@@ -4,7 +4,7 @@ import { TonePicker } from '../components/form/TonePicker';
 import { Screen } from '../components/frame/Screen';
 import { AboutMeRow } from '../settings/AboutMeRow';
 import { PrivacySettings } from '../settings/PrivacySettings';
-import { capitalise } from '../sessions';
+import { capitalise, languageName } from '../sessions';
 import type { ScreenProps } from '../routes';
 import { AI_NOTICE, saveSettings } from '../settings';
 import { useServices, useStored } from '../state';
@@ -23,6 +23,18 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen title="Settings">
       <RowGroup>
         <AboutMeRow />
+        <Row
+          icon="language-outline"
+          label="Languages"
+          value={languageName(settings.language ?? services.device.language())}
+          onPress={() => navigation.navigate('Languages')}
+        />
+        <Row
+          icon="flash-outline"
+          label="Quick ways in"
+          detail="Get replies straight from a chat"
+          onPress={() => navigation.navigate('Shortcuts')}
+        />
       </RowGroup>
       <Section title="Default tone">
         <TonePicker

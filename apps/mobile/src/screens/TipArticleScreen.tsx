@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { Leave } from '../components/frame/Leave';
 import { Screen } from '../components/frame/Screen';
-import { blankDraft } from '../forms';
-import { useOpenForm } from '../forms/useOpenForm';
+import { blankDraft, useOpenForm } from '../forms';
 import type { ScreenProps } from '../routes';
 import { useStored } from '../state';
 import { findArticle, readingMinutes, TIP_CATEGORIES, type TipArticle } from '../tips';
@@ -19,9 +18,10 @@ function TryIt({ label, ...choices }: NonNullable<TipArticle['action']>) {
   return <Button large icon="sparkles" label={label} onPress={() => openForm({ draft })} />;
 }
 
-export function TipArticleScreen({ route }: ScreenProps<'TipArticle'>) {
+export function TipArticleScreen({ route, navigation }: ScreenProps<'TipArticle'>) {
   const article = findArticle(route.params.articleId);
   if (!article) return <Leave />;
+  const { scene } = article;
   return (
     <Screen title={TIP_CATEGORIES.find(({ id }) => id === article.category)?.title ?? 'Tips'}>
       <View style={layout.tight}>
@@ -36,6 +36,15 @@ export function TipArticleScreen({ route }: ScreenProps<'TipArticle'>) {
       <ArticleBody markdown={article.bodyMd} />
       {article.helplines && <Helplines helplines={article.helplines} />}
       {article.action && <TryIt {...article.action} />}
+      {scene && (
+        <Button
+          large
+          look="soft"
+          icon="barbell-outline"
+          label="Practise this"
+          onPress={() => navigation.navigate('Practice', { scene })}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { IconTile, layout, Panel, Row, Text, type IconName } from '@wingline/design';
+import { IconTile, layout, Panel, Row, Text, usePaints, type IconName } from '@wingline/design';
 import { View } from 'react-native';
 
 import { TitleBar } from '../components/frame/Header';
@@ -27,13 +27,21 @@ export function TipsScreen() {
         <Text color="muted">Short reads with examples. They work offline.</Text>
       </View>
       <View style={layout.tight}>
+        <Panel flush style={usePaints().edge.accent}>
+          <Row
+            label="Practice"
+            detail="Try a hard moment on an AI first"
+            leading={<IconTile name="barbell-outline" large />}
+            onPress={() => navigation.navigate('Scenes')}
+          />
+        </Panel>
         {TIP_CATEGORIES.map(category => (
           <Panel key={category.id} flush>
             <Row
               label={category.title}
               detail={category.summary}
               leading={<IconTile name={ICONS[category.id]} large />}
-              onPress={() => navigation.navigate('TipCategory', { category })}
+              onPress={() => navigation.navigate('TipCategory', { categoryId: category.id })}
             />
           </Panel>
         ))}

@@ -1,9 +1,10 @@
-import { Button } from '@wingline/design';
+import { Button, Text } from '@wingline/design';
 
 import { Brand } from '../components/frame/Brand';
 import { TitleBar } from '../components/frame/Header';
 import { Screen } from '../components/frame/Screen';
 import { NoticePoints } from '../settings/NoticePoints';
+import { WorkedExample } from '../settings/WorkedExample';
 import { AI_NOTICE, noticePoints, saveSettings } from '../settings';
 import { useServices } from '../state';
 
@@ -15,7 +16,11 @@ export function WelcomeScreen() {
       <TitleBar>
         <Brand />
       </TitleBar>
-      <NoticePoints title={AI_NOTICE} points={noticePoints(services.providerName)} />
+      <Text role="heading" variant="title">
+        Show it a chat. Get replies that sound like you.
+      </Text>
+      <WorkedExample />
+      <NoticePoints compact title={AI_NOTICE} points={noticePoints(services.providerName)} />
     </Screen>
   );
 }

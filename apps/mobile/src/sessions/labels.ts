@@ -1,4 +1,10 @@
-import type { BioLength, Goal, OpenerKind, Tone } from '@wingline/contracts';
+import {
+  takeCharacters,
+  type BioLength,
+  type Goal,
+  type OpenerKind,
+  type Tone,
+} from '@wingline/contracts';
 
 import type { SessionInput } from '../storage';
 
@@ -20,10 +26,19 @@ const GOAL_LABELS: Record<Goal, string> = {
 };
 export const goalLabel = (goal: Goal) => GOAL_LABELS[goal];
 
-export function kindLabel({ kind, openerKind }: SessionInput): string {
+export function kindLabel({ kind, openerKind }: Pick<SessionInput, 'kind' | 'openerKind'>): string {
   return openerKind ? openerKindLabel(openerKind) : capitalise(kind);
 }
 
 export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  return `${count < 1000 ? count : count.toLocaleString('en')} ${count === 1 ? one : many}`;
+}
+
+/** The start of a text on one line, cut between words where there are any. */
+export function excerpt(text: string, max: number): string {
+  const line = text.replace(/\s+/g, ' ').trim();
+  const start = takeCharacters(line, max);
+  if (start === line) return line;
+  const end = line.lastIndexOf(' ', start.length);
+  return `${end > 0 ? line.slice(0, end) : start}…`;
 }

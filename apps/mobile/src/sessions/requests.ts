@@ -1,34 +1,44 @@
-import { fitChat, LIMITS, type GenerationRequest } from '@wingline/contracts';
+import { fitChat, LIMITS, type GenerationRequest, type Message } from '@wingline/contracts';
 
-import type { Screenshot, Session, SessionInput, StoredState } from '../storage';
-import { chatFor } from './thread';
+import { chatUpTo, factsOf, type Match, type Screenshot, type SessionInput } from '../storage';
+
+// Between them, these name every stored field that leaves the phone.
 
 const unlessEmpty = <Item>(items: Item[]) => (items.length > 0 ? items : undefined);
 
-/** Names every stored field that leaves the phone. A match's name and app are not among them. */
-export function buildRequest(
-  { settings, sessions }: Pick<StoredState, 'settings' | 'sessions'>,
-  input: SessionInput | Session,
-  screenshots: readonly Screenshot[] = []
-): GenerationRequest {
-  const [imageBase64, ...moreImages] = screenshots.flat();
-  const shown = 'suggestions' in input ? input.suggestions.map(line => line.text) : [];
+export const toSentChat = (chat: readonly Message[]) =>
+  unlessEmpty(fitChat(chat).messages.map(({ sender, text }) => ({ sender, text })));
+
+/** What is remembered of one match. Their name, their app and the date are not part of it. */
+export function memoryOf(match: Match | undefined): Partial<GenerationRequest> {
+  if (!match) return {};
   return {
-    installId: settings.installId,
+    notes: match.notes || undefined,
+    facts: unlessEmpty(factsOf(match).slice(-LIMITS.facts)),
+    profileText: match.profile?.text,
+  };
+}
+
+export function imagesOf(screenshots: readonly Screenshot[]): Partial<GenerationRequest> {
+  const [imageBase64, ...more] = screenshots.flat();
+  return { imageBase64, moreImagesBase64: unlessEmpty(more) };
+}
+
+export function requestFor(input: SessionInput, match: Match | undefined, aboutMe: string) {
+  const memory = memoryOf(match);
+  const isContinued = match && input.kind === 'reply';
+  return {
+    ...memory,
     kind: input.kind,
-    tone: input.tone,
-    messages: unlessEmpty(fitChat(chatFor(sessions, input)).messages),
+    messages: toSentChat(isContinued ? chatUpTo(match, input) : input.messages),
     context: input.context ?? undefined,
     openerKind: input.openerKind ?? undefined,
-    profileText: input.profileText ?? undefined,
+    profileText: input.profileText ?? memory.profileText,
     interests: unlessEmpty(input.interests),
     lookingFor: input.lookingFor ?? undefined,
     bioLength: input.bioLength ?? undefined,
     currentBio: input.currentBio ?? undefined,
     profilePrompt: input.profilePrompt ?? undefined,
-    aboutMe: settings.aboutMe || undefined,
-    avoid: unlessEmpty(shown.slice(-LIMITS.avoidedLines)),
-    imageBase64,
-    moreImagesBase64: unlessEmpty(moreImages),
-  };
+    aboutMe: aboutMe || undefined,
+  } satisfies Partial<GenerationRequest>;
 }

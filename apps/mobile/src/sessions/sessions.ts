@@ -1,106 +1,64 @@
-import {
-  LIMITS,
-  takeCharacters,
-  toTranscript,
-  type GenerationResponse,
-  type Message,
-  type Tone,
-} from '@wingline/contracts';
+import { LIMITS, takeCharacters, toTranscript } from '@wingline/contracts';
 import { format } from 'date-fns/format';
 
-import type { Session, SessionInput, Suggestion } from '../storage';
-import { inputOf } from '../forms/drafts';
+import { inputSchema, type Session, type SessionInput } from '../storage';
 import { kindLabel } from './labels';
 
-export function titleFor(input: SessionInput, createdAt: Date): string {
+/** The input alone, out of a draft or a session. */
+export const inputOf = (source: SessionInput): SessionInput => inputSchema.parse(source);
+
+/** The text whose start is the title, on one line. */
+export function titleSource(input: SessionInput): string {
   const source =
     input.kind === 'opener'
       ? input.context
       : input.messages.findLast(message => message.sender === 'them')?.text;
-  const title = takeCharacters(source?.replace(/\s+/g, ' ').trim() ?? '', LIMITS.titleChars);
+  return source?.replace(/\s+/g, ' ').trim() ?? '';
+}
+
+function titleFor(input: SessionInput, createdAt: Date): string {
+  const title = takeCharacters(titleSource(input), LIMITS.titleChars);
   return title.trimEnd() || `${kindLabel(input)} · ${format(createdAt, 'd MMM')}`;
 }
 
+const transcriptOf = ({ inputMode, profileText, messages }: SessionInput) =>
+  inputMode === 'screenshot' ? (profileText ?? toTranscript(messages)) : null;
+
 /** A session with no batch yet. */
 export function startSession(input: SessionInput, id: string, now: Date): Session {
-  const read = input.profileText ?? toTranscript(input.messages);
   return {
     ...inputOf(input),
     id,
     title: titleFor(input, now),
     imageUri: null,
     imageFiles: [],
-    transcript: input.inputMode === 'screenshot' ? read : null,
+    transcript: transcriptOf(input),
     batches: [],
     suggestions: [],
+    sourceHash: '',
+    facts: [],
+    reported: [],
+    dismissedCaution: null,
+    pendingText: '',
+    copiedLineId: null,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   };
 }
 
-/** Replaces what was read from a screenshot. A title that the user chose stays. */
-export function correctMessages(session: Session, messages: Message[]): Session {
-  const createdAt = new Date(session.createdAt);
-  const corrected = { ...session, messages, transcript: toTranscript(messages) };
-  const renamed = session.title !== titleFor(session, createdAt);
-  return renamed ? corrected : { ...corrected, title: titleFor(corrected, createdAt) };
+/** What a screenshot held. */
+export type WhatWasRead = Pick<SessionInput, 'messages' | 'profileText'>;
+
+export const isRenamed = (session: Session) =>
+  session.title !== titleFor(session, new Date(session.createdAt));
+
+/** A title that the user chose stays. */
+export function withReading(session: Session, { messages, profileText }: WhatWasRead): Session {
+  const read = { ...session, messages, profileText };
+  const title = isRenamed(session) ? session.title : titleFor(read, new Date(session.createdAt));
+  return { ...read, title, transcript: transcriptOf(read) };
 }
 
-const isProtected = (line: Suggestion) => line.favourite || line.edited || line.sent;
-
-export const linesOf = (session: Session, batch: number | undefined): Suggestion[] =>
-  session.suggestions.filter(line => line.batch === batch);
-
-function oldestDroppableBatch(session: Session): number | undefined {
-  return session.batches.find(({ number }) => !linesOf(session, number).some(isProtected))?.number;
-}
-
-export function hasRoomForBatch(session: Session): boolean {
-  return session.batches.length < LIMITS.batches || oldestDroppableBatch(session) !== undefined;
-}
-
-export interface NewBatch extends Pick<GenerationResponse, 'requestId' | 'coach' | 'caution'> {
-  tone: Tone;
-  lines: Pick<Suggestion, 'id' | 'text'>[];
-  createdAt: string;
-}
-
-export function addBatch(session: Session, batch: NewBatch): Session {
-  const { tone, lines, requestId, coach = null, caution = null, createdAt } = batch;
-  const number = (session.batches.at(-1)?.number ?? 0) + 1;
-  const isFull = session.batches.length >= LIMITS.batches;
-  const dropped = isFull ? oldestDroppableBatch(session) : undefined;
-  return {
-    ...session,
-    tone,
-    batches: [
-      ...session.batches.filter(kept => kept.number !== dropped),
-      { number, tone, coach, caution, createdAt },
-    ],
-    suggestions: [
-      ...session.suggestions.filter(kept => kept.batch !== dropped),
-      ...lines.map((line, position) => ({
-        ...line,
-        ...UNTOUCHED,
-        sessionId: session.id,
-        batch: number,
-        position,
-        requestId,
-        createdAt,
-      })),
-    ],
-  };
-}
-
-export const UNTOUCHED = { favourite: false, edited: false, sent: false };
-
-export type LineChange = Partial<Pick<Suggestion, 'text' | 'requestId' | keyof typeof UNTOUCHED>>;
-
-/** A session has one sent line, so marking another moves the mark. */
-export function changeLine(session: Session, id: string, change: LineChange): Session {
-  const suggestions = session.suggestions.map(line => {
-    if (line.id === id) return { ...line, ...change };
-    return change.sent && line.sent ? { ...line, sent: false } : line;
-  });
-  return { ...session, suggestions };
-}
+/** Newest first. */
+export const sessionsWith = (sessions: readonly Session[], matchId: string): Session[] =>
+  sessions.filter(session => session.matchId === matchId);

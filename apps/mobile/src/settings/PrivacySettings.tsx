@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import {
   AUTO_DELETE_CHOICES,
+  AUTO_DELETE_NOTE,
   autoDeleteLabel,
   confirmClearAll,
   exportHistory,
@@ -18,11 +19,15 @@ export function PrivacySettings() {
   const services = useServices();
   const settings = useStored(state => state.settings);
   const [transfer, setTransfer] = useState<'export' | 'import' | null>(null);
+  const [percent, setPercent] = useState(0);
 
   function start(direction: 'export' | 'import') {
     setTransfer(direction);
+    setPercent(0);
     const run = direction === 'export' ? exportHistory : importHistory;
-    void run(services).then(() => setTransfer(null));
+    void run(services, share => setPercent(Math.floor(share * 20) * 5)).then(() =>
+      setTransfer(null)
+    );
   }
 
   return (
@@ -45,16 +50,16 @@ export function PrivacySettings() {
           />
         </RowGroup>
       </Section>
-      <Section title="Auto-delete sessions after">
+      <Section title="Auto-delete after">
         <ChipGroup
-          label="Auto-delete sessions after"
+          label="Auto-delete after"
           options={AUTO_DELETE_CHOICES}
           titleOf={autoDeleteLabel}
           value={settings.autoDeleteDays}
           onChange={days => void setAutoDelete(services, days)}
         />
         <Text variant="detail" color="muted">
-          Sessions with a favourite always stay.
+          {AUTO_DELETE_NOTE}
         </Text>
       </Section>
       <Section title="Your history">
@@ -62,14 +67,20 @@ export function PrivacySettings() {
           <Row
             icon="share-outline"
             label="Export history"
-            detail={transfer === 'export' ? 'Exporting…' : 'Sessions and matches, in one file'}
+            detail={
+              transfer === 'export'
+                ? `Exporting… ${percent}%`
+                : 'Chats, matches, drafts and preferences'
+            }
             disabled={transfer !== null}
             onPress={() => start('export')}
           />
           <Row
             icon="download-outline"
             label="Import history"
-            detail={transfer === 'import' ? 'Importing…' : 'Adds to what is already here'}
+            detail={
+              transfer === 'import' ? `Importing… ${percent}%` : 'Merges with what is already here'
+            }
             disabled={transfer !== null}
             onPress={() => start('import')}
           />

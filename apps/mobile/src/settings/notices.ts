@@ -12,7 +12,8 @@ export const noticePoints = (provider: string): NoticePoint[] => [
   {
     icon: 'paper-plane-outline',
     title: 'What is sent',
-    detail: 'The chat, screenshots and details you enter, only when you ask for suggestions.',
+    detail:
+      'The chat, your details and what is remembered of that match, when you ask for help. Picking or sharing a screenshot sends it at once, in your default tone.',
   },
   {
     icon: 'sparkles-outline',
@@ -36,7 +37,7 @@ export const privacyPoints = (provider: string): NoticePoint[] => [
     icon: 'paper-plane-outline',
     title: 'What is sent',
     detail:
-      "When you ask for suggestions: what is on the form, your About me, the lines you have already been shown and a random install ID. Continuing a chat adds that one match's earlier messages. The name and app you saved for a match are never sent.",
+      "Only when you ask for help: what you entered or picked, your About me and languages, the lines you've been shown and a random install ID. For a match, their chat, profile, notes and facts go too, and nothing of any other match. The name, app and date you saved for them are never sent, though a screenshot can show a name. A practice sends only its own chat.",
   },
   {
     icon: 'sparkles-outline',
@@ -53,7 +54,13 @@ export const privacyPoints = (provider: string): NoticePoint[] => [
     icon: 'phone-portrait-outline',
     title: 'What this phone keeps',
     detail:
-      'Sessions, matches, unfinished text and settings. Screenshots are kept only if you switch that on. None of it goes into cloud backups, so export it before you change phones. Anyone who has an exported file can read it.',
+      'History, unfinished text, practices, your own profile and settings. For each match: their name, chat, profile, facts, any date, and a mark if they seemed to be under 18. Screenshots are kept only if you switch that on. Deleting something from History removes its messages and facts from the match too.',
+  },
+  {
+    icon: 'share-outline',
+    title: 'Backups',
+    detail:
+      'Nothing goes into cloud backups, so export before you change phones. An export holds all of the above except the install ID and the app lock. Anyone who has the file can read it.',
   },
   {
     icon: 'eye-off-outline',

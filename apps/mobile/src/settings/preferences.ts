@@ -4,6 +4,9 @@ import type { Settings } from '../storage';
 
 export const AUTO_DELETE_CHOICES = [null, 7, 30] as const;
 
+export const AUTO_DELETE_NOTE =
+  'Covers chats, drafts, practices and the matches that Wingline made. Anything with a favourite stays.';
+
 export const autoDeleteLabel = (days: Settings['autoDeleteDays']) =>
   days ? countOf(days, 'day') : 'Never';
 
@@ -27,12 +30,16 @@ export async function setKeepScreenshots(services: Services, keepScreenshots: bo
   if (answer) await feedback.saved(store.deleteScreenshots(), 'Screenshots deleted');
 }
 
+export const UNLOCK_FAILED = "Couldn't confirm that it's you.";
+
 /** Asks the phone first either way, so that only its owner changes the lock. */
 export async function setAppLock(services: Services, appLock: boolean) {
   const result = await services.appLock.unlock();
   if (result === 'unavailable' && appLock) {
     services.feedback.warn('Set a passcode or fingerprint on this phone first.');
-  } else if (result === 'unlocked' || result === 'unavailable') {
+  } else if (result === 'failed') {
+    services.feedback.warn(UNLOCK_FAILED);
+  } else if (result !== 'cancelled') {
     await saveSettings(services, { appLock });
   }
 }
@@ -43,8 +50,8 @@ export async function setAutoDelete(services: Services, days: Settings['autoDele
   const agreed =
     (days ?? Infinity) >= current ||
     (await feedback.ask({
-      title: `Delete sessions after ${autoDeleteLabel(days)}?`,
-      detail: 'Any that are older go now. Sessions with a favourite always stay.',
+      title: `Delete history after ${autoDeleteLabel(days)}?`,
+      detail: `Anything older goes now. ${AUTO_DELETE_NOTE}`,
       answers: ['Turn on auto-delete'],
     }));
   if (agreed && (await saveSettings(services, { autoDeleteDays: days }))) {

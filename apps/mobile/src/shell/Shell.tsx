@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { layout, ThemeProvider, useScheme } from '@wingline/design';
-import { StatusBar, View } from 'react-native';
+import { layout, ThemeProvider } from '@wingline/design';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DialogHost } from '../components/frame/DialogHost';
@@ -9,12 +10,8 @@ import { RootNavigator } from './RootNavigator';
 import { LockScreen } from '../screens/LockScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useServices, useStored } from '../state';
-import { ErrorBoundary } from './ErrorBoundary';
+import { TroubleScreen } from '../screens/TroubleScreen';
 import { useLifeCycle } from './useLifeCycle';
-
-function ThemedStatusBar() {
-  return <StatusBar barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'} />;
-}
 
 /** The layers of the app, back to front: screens, sheets, dialogs or the lock, then toasts. */
 export function Shell() {
@@ -26,10 +23,14 @@ export function Shell() {
 
   return (
     <ThemeProvider appearance={appearance}>
-      <ThemedStatusBar />
       {/* A view that could collapse would detach its children each time aria-hidden changed. */}
       <View collapsable={false} aria-hidden={covered} style={layout.fill}>
-        <ErrorBoundary>
+        <ErrorBoundary
+          onError={feedback.report}
+          fallbackRender={({ resetErrorBoundary }) => (
+            <TroubleScreen title="Something went wrong" onRetry={resetErrorBoundary} />
+          )}
+        >
           <BottomSheetModalProvider>
             <View collapsable={false} aria-hidden={underSheet} style={layout.fill}>
               {acceptedNotice ? <RootNavigator /> : <WelcomeScreen />}

@@ -5,7 +5,7 @@ import { createGenerateClient } from '../api';
 import { Page } from '../components/frame/Screen';
 import type { Device } from '../native';
 import { TroubleScreen } from '../screens/TroubleScreen';
-import { createServices, ServicesContext, type Services } from '../state';
+import { createServices, ServicesContext, withoutText, type Services } from '../state';
 import { Shell } from './Shell';
 
 export interface AppProps {
@@ -25,7 +25,10 @@ export function Startup({ device, apiUrl, providerName }: AppProps) {
     const generate = createGenerateClient(apiUrl);
     createServices({ device, generate, providerName, newId, now: () => new Date() }).then(
       setServices,
-      () => setServices('failed')
+      (error: unknown) => {
+        device.reportError(withoutText(error));
+        setServices('failed');
+      }
     );
   }, [apiUrl, device, opening, providerName]);
 

@@ -7,13 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { MatchesScreen } from '../screens/MatchesScreen';
 import { TipsScreen } from '../screens/TipsScreen';
 import type { TabRoutes } from '../routes';
 import { useIncomingShares } from './useIncomingShares';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const withIcon = (name: 'home' | 'bulb' | 'time'): BottomTabNavigationOptions => ({
+const withIcon = (name: 'home' | 'people' | 'bulb' | 'time'): BottomTabNavigationOptions => ({
   tabBarIcon: ({ focused }) => (
     <Icon name={focused ? name : `${name}-outline`} color={focused ? 'accent' : 'muted'} />
   ),
@@ -35,6 +36,7 @@ export function Tabs() {
       }}
     >
       <Tab.Screen name="Home" component={HomeScreen} options={withIcon('home')} />
+      <Tab.Screen name="Matches" component={MatchesScreen} options={withIcon('people')} />
       <Tab.Screen name="Tips" component={TipsScreen} options={withIcon('bulb')} />
       <Tab.Screen name="History" component={HistoryScreen} options={withIcon('time')} />
     </Tab.Navigator>

@@ -1,17 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
 
-import type { SharedContent } from '../native';
-import { prefillForShare } from '../reply';
+import { useQuickReply } from '../forms';
 import { useServices } from '../state';
-import { useOpenForm } from '../forms/useOpenForm';
 
-/** Opens Reply for whatever another app shares to Wingline. */
+/** Takes what other apps share. A screenshot is sent at once, so shares wait for the lock. */
 export function useIncomingShares(): void {
-  const { device, store } = useServices();
-  const openForm = useOpenForm();
-  const open = useEffectEvent((shared: SharedContent) => {
-    const prefill = prefillForShare(shared, store.state.getState().settings.defaultTone);
-    if (prefill) openForm(prefill);
-  });
-  useEffect(() => device.shareInbox.subscribe(shared => open(shared)), [device]);
+  const { device, appLock } = useServices();
+  const covered = useStore(appLock.state, state => state.locked || state.away);
+  const receive = useEffectEvent(useQuickReply().receive);
+  useEffect(() => {
+    if (!covered) return device.shareInbox.subscribe(shared => receive(shared));
+  }, [covered, device]);
 }

@@ -4,9 +4,11 @@ import { AppState } from 'react-native';
 
 import { useServices, useStored } from '../state';
 
+const MINUTE_MS = 60_000;
+
 /** The work that follows launch, and each return to the app. */
 export function useLifeCycle(): void {
-  const { device, store, connection, appLock, feedback, sweepPhotos } = useServices();
+  const { device, store, connection, appLock, feedback, sweepPhotos, clock, now } = useServices();
   const { appLock: lockIsOn, appearance } = useStored(state => state.settings);
 
   useEffect(() => {
@@ -27,10 +29,17 @@ export function useLifeCycle(): void {
   useEffect(() => device.setAppearance(appearance), [device, appearance]);
 
   useEffect(() => {
+    const tick = () => clock.setState({ now: now() });
+    const timer = setInterval(tick, MINUTE_MS);
     const subscription = AppState.addEventListener('change', status => {
       appLock.onAppState(status);
-      if (status === 'active') void feedback.saved(store.deleteExpired());
+      if (status !== 'active') return;
+      tick();
+      void feedback.saved(store.deleteExpired());
     });
-    return () => subscription.remove();
-  }, [appLock, feedback, store]);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [appLock, clock, feedback, now, store]);
 }

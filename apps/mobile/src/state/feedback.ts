@@ -1,11 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface Toast {
+import type { Device } from '../native';
+import { withoutText } from './withoutText';
+
+interface Toast {
   message: string;
   failed: boolean;
 }
 
-export interface Question<Answer extends string = string> {
+interface Question<Answer extends string = string> {
   title: string;
   detail?: string;
   /** Each answer is its button's label. */
@@ -23,7 +26,7 @@ interface FeedbackState {
 }
 
 /** Toasts and confirmations, which any layer may raise and one host draws. */
-export function createFeedback() {
+export function createFeedback(device: Pick<Device, 'isDiskFull' | 'reportError'>) {
   const state = createStore<FeedbackState>(() => ({ toast: null, question: null, openSheets: 0 }));
 
   const toast = (message: string) => state.setState({ toast: { message, failed: false } });
@@ -41,14 +44,22 @@ export function createFeedback() {
     });
   }
 
+  const report = (error: unknown) => device.reportError(withoutText(error));
+
+  /** Logs a failed write, and says what the user can do about it. */
+  function adviseOn(error: unknown): string {
+    report(error);
+    return device.isDiskFull(error) ? 'Free up some space and try again.' : 'Try again.';
+  }
+
   /** Waits for a write, so that a failed one is always shown. */
   async function saved(write: Promise<unknown>, done?: string): Promise<boolean> {
     try {
       await write;
       if (done) toast(done);
       return true;
-    } catch {
-      warn("Couldn't save that change. Free up some space and try again.");
+    } catch (error) {
+      warn(`Couldn't save that change. ${adviseOn(error)}`);
       return false;
     }
   }
@@ -63,5 +74,5 @@ export function createFeedback() {
     return () => count(-1);
   }
 
-  return { state, toast, warn, ask, saved, coverScreen };
+  return { state, toast, warn, ask, report, adviseOn, saved, coverScreen };
 }

@@ -1,3 +1,3 @@
-export type { Toast } from './feedback';
 export * from './services';
 export * from './servicesContext';
+export * from './withoutText';

@@ -36,9 +36,9 @@ export async function createServices(options: ServicesOptions) {
     store,
     withPhotos,
     sweepPhotos: () => withPhotos(() => Promise.resolve()),
-    feedback: createFeedback(),
-    /** Forms whose input was refused, and so must not be stored as a draft. */
-    refusedRounds: new Set<string | null>(),
+    feedback: createFeedback(device),
+    /** The time to the minute, for what is drawn from it. */
+    clock: createStore(() => ({ now: now() })),
     connection: createStore<Connection>(() => ({ online: true, allowance: null })),
     appLock: createAppLock({
       lock: device.lock,

@@ -25,3 +25,11 @@ export function useStoredList<Item>(select: (state: StoredState) => Item[]): Ite
 export function useOnline(): boolean {
   return useStore(useServices().connection, connection => connection.online);
 }
+
+export const useNow = (): Date => useStore(useServices().clock, clock => clock.now);
+
+export const useMatch = (id: string | null | undefined) =>
+  useStored(state => (id ? state.matches.find(match => match.id === id) : undefined));
+
+export const useSession = (id: string | null) =>
+  useStored(state => (id ? state.sessions.find(session => session.id === id) : undefined));

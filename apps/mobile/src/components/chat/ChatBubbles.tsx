@@ -1,9 +1,36 @@
 import { senderLabel, type Message } from '@wingline/contracts';
 import { space, Text } from '@wingline/design';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { Bubble } from './Bubble';
 import { LatestMessages } from './LatestMessages';
+
+interface MessageBubbleProps extends ViewProps {
+  message: Message;
+  mostLines?: number;
+}
+
+export function MessageBubble({
+  message: { sender, text },
+  mostLines,
+  style,
+  children,
+}: MessageBubbleProps) {
+  return (
+    <Bubble
+      accessible={!children}
+      role="group"
+      aria-label={`${senderLabel(sender)}: ${text}`}
+      sender={sender}
+      style={[styles.bubble, style]}
+    >
+      <Text selectable numberOfLines={mostLines}>
+        {text}
+      </Text>
+      {children}
+    </Bubble>
+  );
+}
 
 interface ChatBubblesProps {
   messages: readonly Message[];
@@ -13,20 +40,11 @@ interface ChatBubblesProps {
 export function ChatBubbles({ messages, shownAtFirst }: ChatBubblesProps) {
   return (
     <LatestMessages
-      rows={messages}
+      count={messages.length}
       shownAtFirst={shownAtFirst}
-      renderRow={({ sender, text }, index) => (
-        <Bubble
-          key={index}
-          accessible
-          role="group"
-          aria-label={`${senderLabel(sender)}: ${text}`}
-          sender={sender}
-          style={styles.bubble}
-        >
-          <Text selectable>{text}</Text>
-        </Bubble>
-      )}
+      renderRow={index =>
+        messages[index] && <MessageBubble key={index} message={messages[index]} />
+      }
     />
   );
 }

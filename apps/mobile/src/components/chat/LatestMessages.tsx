@@ -6,20 +6,16 @@ import { countOf } from '../../sessions';
 
 const REVEALED_PER_TAP = 30;
 
-interface LatestMessagesProps<Row> {
-  rows: readonly Row[];
+interface LatestMessagesProps {
+  count: number;
   shownAtFirst?: number;
-  renderRow: (row: Row, index: number) => ReactNode;
+  renderRow: (index: number) => ReactNode;
 }
 
 /** The end of a chat, with the rest a tap away, so that a long one stays quick to draw. */
-export function LatestMessages<Row>({
-  rows,
-  shownAtFirst = 12,
-  renderRow,
-}: LatestMessagesProps<Row>) {
+export function LatestMessages({ count, shownAtFirst = 12, renderRow }: LatestMessagesProps) {
   const [shown, setShown] = useState(shownAtFirst);
-  const hidden = Math.max(0, rows.length - shown);
+  const hidden = Math.max(0, count - shown);
   return (
     <View style={layout.tight}>
       {hidden > 0 && (
@@ -30,7 +26,7 @@ export function LatestMessages<Row>({
           onPress={() => setShown(shown + REVEALED_PER_TAP)}
         />
       )}
-      {rows.slice(hidden).map((row, offset) => renderRow(row, hidden + offset))}
+      {Array.from({ length: count - hidden }, (_, offset) => renderRow(hidden + offset))}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useAllowanceNote } from '../../calls';
 import { useOnline } from '../../state';
 
 /** What stands between the user and generating, shown right above the button. */
-export function FooterNotes({ problem }: { problem: string | null }) {
+export function FooterNotes({ problem }: { problem?: string | null }) {
   const online = useOnline();
   const allowance = useAllowanceNote();
   const note = problem ?? allowance;

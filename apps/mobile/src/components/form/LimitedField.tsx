@@ -2,7 +2,7 @@ import { countCharacters } from '@wingline/contracts';
 import { TextField, type TextFieldProps } from '@wingline/design';
 
 import { countOf } from '../../sessions';
-import { FIELD_LIMITS, type DraftForm, type DraftTextField } from '../../forms';
+import { FIELD_LIMITS, useDraft, type DraftForm, type DraftTextField } from '../../forms';
 import { useServices } from '../../state';
 import { useSheet } from '../frame/sheetContext';
 
@@ -38,7 +38,7 @@ export function DraftField({ form, field, ...rest }: DraftFieldProps) {
       {...rest}
       multiline
       max={FIELD_LIMITS[field]}
-      value={form.draft[field] ?? ''}
+      value={useDraft(form, draft => draft[field] ?? '')}
       onChangeText={text => form.update({ [field]: text })}
     />
   );

@@ -2,7 +2,7 @@ import { LIMITS } from '@wingline/contracts';
 import { Banner, Button, IconTile, layout, Panel, space, Text, useColors } from '@wingline/design';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 
-import type { Screenshots } from '../../forms';
+import { PHOTOS_DENIED, type Screenshots } from '../../forms';
 import { ScreenshotStrip } from './ScreenshotStrip';
 
 interface ScreenshotPickerProps {
@@ -23,11 +23,7 @@ export function ScreenshotPicker({
   return (
     <>
       {denied && (
-        <Banner
-          look="warning"
-          title="Wingline can't open your photos"
-          detail="To allow it, open your phone's Settings, choose Wingline and turn on Photos."
-        >
+        <Banner look="warning" title="Wingline can't open your photos" detail={PHOTOS_DENIED}>
           <Button label="Open Settings" onPress={() => void Linking.openSettings()} />
           {onTypeInstead && (
             <Button label="Use Type mode" look="secondary" onPress={onTypeInstead} />
@@ -44,7 +40,7 @@ export function ScreenshotPicker({
               {invitation}
             </Text>
             <Text variant="detail" color="muted" centered>
-              {`Up to ${LIMITS.screenshots} of one chat, oldest first.`}
+              {`Up to ${LIMITS.screenshots} of one chat.`}
             </Text>
           </View>
         )}

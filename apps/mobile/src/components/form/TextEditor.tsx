@@ -1,6 +1,6 @@
 import { fitsIn } from '@wingline/contracts';
 import { Button, type TextFieldProps } from '@wingline/design';
-import { useState, type ReactNode } from 'react';
+import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 
 import { useSheet, useUnsavedGuard } from '../frame/sheetContext';
 import { LimitedField } from './LimitedField';
@@ -12,7 +12,7 @@ interface TextEditorProps extends Pick<TextFieldProps, 'label' | 'placeholder' |
   saveLabel?: string;
   /** Resolves to false if the text was not saved, which keeps the sheet open. */
   onSave: (text: string) => Promise<boolean>;
-  tools?: (text: string, setText: (text: string) => void) => ReactNode;
+  tools?: (text: string, setText: Dispatch<SetStateAction<string>>) => ReactNode;
 }
 
 /** The body of a sheet that edits one piece of text. */

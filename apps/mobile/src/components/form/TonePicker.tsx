@@ -7,6 +7,7 @@ interface TonePickerProps {
   value: Tone;
   onChange: (tone: Tone) => void;
   scrolls?: boolean;
+  disabled?: boolean;
 }
 
 export function TonePicker(props: TonePickerProps) {

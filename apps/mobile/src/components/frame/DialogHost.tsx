@@ -1,4 +1,15 @@
-import { Appear, Button, layout, Panel, size, space, Text, useColors } from '@wingline/design';
+import {
+  Appear,
+  Button,
+  duration,
+  layout,
+  Panel,
+  size,
+  space,
+  Text,
+  useColors,
+} from '@wingline/design';
+import { useEffect, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,7 +18,16 @@ import { useServices } from '../../state';
 export function DialogHost() {
   const question = useStore(useServices().feedback.state, state => state.question);
   const colors = useColors();
-  if (!question) return null;
+  const [shields, setShields] = useState(false);
+  if (question && !shields) setShields(true);
+  useEffect(() => {
+    if (question) return;
+    const timer = setTimeout(() => setShields(false), duration.slow);
+    return () => clearTimeout(timer);
+  }, [question]);
+
+  // It stays for a moment, unseen, so that the second tap of a double tap lands on nothing.
+  if (!question) return shields && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 
   const { title, detail, answers, decline = 'Cancel', settle } = question;
   return (

@@ -1,24 +1,61 @@
-import { IconButton, layout, size, space, Text } from '@wingline/design';
+import { IconButton, layout, size, space, Text, Touchable } from '@wingline/design';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../routes';
+import { Avatar } from '../Avatar';
 
-export function Header({ title, actions }: { title: string; actions?: ReactNode }) {
+export interface HeaderProps {
+  title: string;
+  /** Makes it a person's header, with their avatar. */
+  person?: { detail: string; onPress?: () => void };
+  actions?: ReactNode;
+}
+
+function Person({ name, detail, onPress }: { name: string } & NonNullable<HeaderProps['person']>) {
+  const words = (
+    <>
+      <Avatar name={name} />
+      <View style={layout.fill}>
+        <Text role="heading" variant="subheading" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="detail" color="muted" numberOfLines={2}>
+          {detail}
+        </Text>
+      </View>
+    </>
+  );
+  if (!onPress) return <View style={styles.person}>{words}</View>;
+  return (
+    <Touchable label={`${name}, ${detail}`} onPress={onPress} style={styles.person}>
+      {words}
+    </Touchable>
+  );
+}
+
+export function Header({ title, person, actions }: HeaderProps) {
   const navigation = useAppNavigation();
-  const side = [styles.side, { flexBasis: size.touch * (actions ? 2 : 1) }];
+  const side = [styles.side, !person && { flexGrow: 1, flexBasis: size.touch * (actions ? 2 : 1) }];
   return (
     <View style={[styles.bar, styles.inset]}>
       <View style={side}>
         <IconButton label="Back" icon="chevron-back" color="text" onPress={navigation.goBack} />
       </View>
-      <Text role="heading" variant="subheading" centered style={layout.shrink}>
-        {title}
-      </Text>
+      {person ? (
+        <Person name={title} {...person} />
+      ) : (
+        <Text role="heading" variant="subheading" centered style={layout.shrink}>
+          {title}
+        </Text>
+      )}
       <View style={[side, styles.end]}>{actions}</View>
     </View>
   );
 }
+
+/** Lines a labelled button in the header up with the gutter. */
+export const headerButton = { marginEnd: space.md };
 
 /** A heading inside the gutter, with any icon buttons lined up on its edge. */
 export function TitleBar({ actions, children }: { actions?: ReactNode; children: ReactNode }) {
@@ -30,10 +67,30 @@ export function TitleBar({ actions, children }: { actions?: ReactNode; children:
   );
 }
 
+/** The top of a tab whose list scrolls beneath it. */
+export function TabTitle({
+  title,
+  actions,
+  children,
+}: Omit<HeaderProps, 'person'> & { children?: ReactNode }) {
+  return (
+    <View style={styles.tab}>
+      <TitleBar actions={actions}>
+        <Text role="heading" variant="title" style={layout.fill}>
+          {title}
+        </Text>
+      </TitleBar>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.header },
+  tab: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
   inset: { paddingHorizontal: space.sm },
-  side: { flexDirection: 'row', flexGrow: 1 },
+  side: { flexDirection: 'row' },
+  person: { ...layout.row, ...layout.fill, marginEnd: space.sm },
   end: { justifyContent: 'flex-end' },
   hanging: { flexDirection: 'row', marginEnd: -space.md },
 });

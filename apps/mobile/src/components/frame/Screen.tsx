@@ -1,10 +1,14 @@
 import { layout, size, space, useColors } from '@wingline/design';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Header } from './Header';
+import { Header, type HeaderProps } from './Header';
 
 /** The ground of every screen, clear of the status bar and any notch. */
 export function Page({ children }: { children: ReactNode }) {
@@ -25,10 +29,12 @@ export function TabScreen({ children }: { children: ReactNode }) {
   );
 }
 
-interface ScreenProps {
-  /** Without a title there is no header and no way back. */
-  title?: string;
-  actions?: ReactNode;
+/** Without a title there is no header and no way back. */
+interface ScreenProps extends Partial<HeaderProps> {
+  /** Spaces its children as the lines of a chat. */
+  chat?: boolean;
+  /** The screen scrolls to this end each time `when` changes. */
+  scrolls?: { to: 'top' | 'end'; when: unknown };
   /** Stays pinned under the header, so that it is seen however far the screen is scrolled. */
   notice?: ReactNode;
   /** Stays pinned at the bottom, above the keyboard. */
@@ -36,23 +42,37 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ title, actions, notice, footer, children }: ScreenProps) {
+export function Screen(props: ScreenProps) {
+  const { title, person, actions, chat, scrolls, notice, footer, children } = props;
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const { to, when } = scrolls ?? {};
+  useEffect(() => {
+    if (to === 'end') scroller.current?.scrollToEnd();
+    if (to === 'top' && when) scroller.current?.scrollTo({ y: 0 });
+  }, [to, when]);
 
   return (
     <Page>
-      {title !== undefined && <Header title={title} actions={actions} />}
+      {title !== undefined && <Header title={title} person={person} actions={actions} />}
       {!!notice && <View style={styles.notice}>{notice}</View>}
       <KeyboardAwareScrollView
+        ref={scroller}
         tabIndex={0}
         bottomOffset={footerHeight + space.lg}
         keyboardShouldPersistTaps="handled"
         style={layout.fill}
         contentContainerStyle={styles.scrolled}
       >
-        <View style={[styles.content, !footer && { paddingBottom: bottom + space.xl }]}>
+        <View
+          style={[
+            styles.content,
+            chat && layout.tight,
+            !footer && { paddingBottom: bottom + space.xl },
+          ]}
+        >
           {children}
         </View>
       </KeyboardAwareScrollView>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from './useAndroidBack';
 import { useServices } from '../../state';
-import { SheetContext } from './sheetContext';
+import { SheetContext, useSheet } from './sheetContext';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
 const MOTION = { duration: duration.base };
@@ -17,6 +17,11 @@ interface SheetProps {
   onClosed: () => void;
   /** Keep text state in these children. State held above the sheet drops keystrokes. */
   children: ReactNode | ((close: () => void) => ReactNode);
+}
+
+function Contents({ children }: Pick<SheetProps, 'children'>) {
+  const sheet = useSheet();
+  return typeof children === 'function' ? children(() => sheet?.close()) : children;
 }
 
 export function Sheet({ title, onClosed, children }: SheetProps) {
@@ -81,7 +86,7 @@ export function Sheet({ title, onClosed, children }: SheetProps) {
             <IconButton label="Close" icon="close" onPress={leave} style={styles.close} />
           </View>
           <SheetContext value={controls}>
-            {typeof children === 'function' ? children(controls.close) : children}
+            <Contents>{children}</Contents>
           </SheetContext>
         </View>
       </BottomSheetScrollView>

@@ -1,3 +1,4 @@
+import { BLANK } from '@wingline/contracts';
 import { Button, duration } from '@wingline/design';
 import { useEffect, useState } from 'react';
 
@@ -9,7 +10,14 @@ export function copyLine({ device, feedback }: Services, text: string): void {
   feedback.toast('Copied to clipboard');
 }
 
-export function CopyButton({ text }: { text: string }) {
+interface CopyButtonProps {
+  text: string;
+  /** It belongs to the first choice. */
+  prominent?: boolean;
+  onCopied?: () => void;
+}
+
+export function CopyButton({ text, prominent, onCopied }: CopyButtonProps) {
   const services = useServices();
   const [copiedText, setCopiedText] = useState<string | null>(null);
   const copied = copiedText === text;
@@ -20,14 +28,27 @@ export function CopyButton({ text }: { text: string }) {
     return () => clearTimeout(timer);
   }, [copiedText]);
 
+  if (text.includes(BLANK)) {
+    return (
+      <Button
+        disabled
+        look="secondary"
+        label="Fill in the blank to copy"
+        title="Fill in"
+        icon="create-outline"
+      />
+    );
+  }
   return (
     <Button
       label={copied ? 'Copied' : 'Copy'}
+      title="Copy"
       icon={copied ? 'checkmark' : 'copy-outline'}
-      look={copied ? 'primary' : 'soft'}
+      look={copied || prominent ? 'primary' : 'soft'}
       onPress={() => {
         copyLine(services, text);
         setCopiedText(text);
+        onCopied?.();
       }}
     />
   );

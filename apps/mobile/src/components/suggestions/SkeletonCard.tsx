@@ -1,4 +1,4 @@
-import { duration, layout, Panel, radius, size, space, useColors } from '@wingline/design';
+import { duration, layout, radius, size, space, useColors } from '@wingline/design';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useServices } from '../../state';
+import { CardFrame } from './CardFrame';
 
 export function SkeletonCard() {
   const { Gradient } = useServices().device;
@@ -24,14 +25,14 @@ export function SkeletonCard() {
   );
 
   return (
-    <Panel accessible role="progressbar" aria-label="Writing a suggestion">
+    <CardFrame accessible role="progressbar" aria-label="Writing a suggestion">
       <View style={[styles.line, { backgroundColor }]} />
       <View style={[styles.line, styles.short, { backgroundColor }]} />
       <View style={[styles.button, { backgroundColor }]} />
       <Animated.View style={[StyleSheet.absoluteFill, motion]}>
         <Gradient colors={[shimmerEdge, shimmer, shimmerEdge]} style={layout.fill} />
       </Animated.View>
-    </Panel>
+    </CardFrame>
   );
 }
 

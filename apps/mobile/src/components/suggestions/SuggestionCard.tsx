@@ -1,72 +1,94 @@
-import { IconButton, layout, Panel, space, Text } from '@wingline/design';
+import { BLANK } from '@wingline/contracts';
+import { IconButton, layout, Reserved, space, Text } from '@wingline/design';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LineChange } from '../../sessions';
+import type { Card, LineChange } from '../../sessions';
 import { useServices } from '../../state';
-import type { Suggestion } from '../../storage';
+import { CardFrame } from './CardFrame';
 import { CopyButton } from './CopyButton';
 
+// A translation can run longer than its original.
+const SPARE_ROOM = ' and some more';
+
 interface SuggestionCardProps {
-  position: number;
-  text: string;
-  /** Absent while the batch is still arriving: the text can be copied but not yet starred. */
-  line?: Suggestion;
-  onChange: (line: Suggestion, change: LineChange) => unknown;
-  onMenu?: (line: Suggestion) => void;
+  card: Card;
+  /** Fills the card's blank. */
+  answer: string;
+  prominent?: boolean;
+  /** Keeps room for a meaning that has yet to arrive. */
+  awaitsMeaning?: boolean;
+  onChange: (change: LineChange) => unknown;
+  onMenu?: () => void;
   /** The action beside Copy. */
   children?: ReactNode;
 }
 
 export function SuggestionCard(props: SuggestionCardProps) {
-  const { position, text, line, onChange, onMenu, children } = props;
+  const { card, prominent, awaitsMeaning, onChange, onMenu, children } = props;
   const { device } = useServices();
-  const marks = [line?.sent && 'Sent', line?.edited && 'Edited'].filter(Boolean).join(' · ');
+  const marks = [card.sent && 'Sent', card.edited && 'Edited'].filter(Boolean).join(' · ');
+  const [before = '', ...rest] = card.text.split(BLANK);
+  const filling = rest.length > 0 ? props.answer.trim() || BLANK : '';
+  const after = rest.join(filling);
 
-  function toggleFavourite() {
-    device.hapticTap();
-    if (line) onChange(line, { favourite: !line.favourite });
-  }
+  const meaning = (
+    <Text variant="detail" color="muted" testID="meaning">
+      {card.meaning}
+    </Text>
+  );
 
   return (
-    <Panel role="article" aria-label={`Suggestion ${position + 1}`}>
-      {!!marks && (
-        <Text variant="meta" color="accent" style={styles.marks}>
-          {marks}
-        </Text>
-      )}
-      <Text selectable variant="suggestion" testID="suggestion-text">
-        {text}
+    <CardFrame prominent={prominent} role="article" aria-label={`Suggestion ${card.position + 1}`}>
+      <Text selectable={filling !== BLANK} variant="suggestion" testID="suggestion-text">
+        {before}
+        {!!filling && (
+          <Text variant="suggestion" color="accent" style={filling !== BLANK && styles.filling}>
+            {filling}
+          </Text>
+        )}
+        {after}
       </Text>
+      {awaitsMeaning ? (
+        <Reserved like={<Text variant="detail">{card.text + SPARE_ROOM}</Text>}>{meaning}</Reserved>
+      ) : (
+        !!card.meaning && meaning
+      )}
       <View style={styles.actions}>
-        <CopyButton text={text} />
+        <CopyButton
+          text={before + filling + after}
+          prominent={prominent}
+          onCopied={() => onChange({ copied: true })}
+        />
         <View style={styles.secondary}>{children}</View>
         <View style={styles.icons}>
           <IconButton
             role="checkbox"
             label="Favourite"
-            aria-checked={!!line?.favourite}
-            icon={line?.favourite ? 'star' : 'star-outline'}
-            color={line?.favourite ? 'favourite' : 'muted'}
-            disabled={!line}
-            onPress={toggleFavourite}
+            aria-checked={card.favourite}
+            icon={card.favourite ? 'star' : 'star-outline'}
+            color={card.favourite ? 'favourite' : 'muted'}
+            onPress={() => {
+              device.hapticTap();
+              onChange({ favourite: !card.favourite });
+            }}
           />
           {onMenu && (
-            <IconButton
-              label="More options"
-              icon="ellipsis-horizontal"
-              disabled={!line}
-              onPress={() => line && onMenu(line)}
-            />
+            <IconButton label="More options" icon="ellipsis-horizontal" onPress={onMenu} />
           )}
         </View>
       </View>
-    </Panel>
+      {!!marks && (
+        <Text variant="meta" color="accent">
+          {marks}
+        </Text>
+      )}
+    </CardFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  marks: { marginBottom: -space.sm },
+  filling: { textDecorationLine: 'underline' },
   actions: { ...layout.wrap, columnGap: 0, marginEnd: -space.sm },
   secondary: { flexGrow: 1, flexBasis: '25%', alignItems: 'flex-start', paddingStart: space.md },
   icons: { flexDirection: 'row', marginStart: 'auto' },

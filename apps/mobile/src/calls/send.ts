@@ -1,0 +1,65 @@
+import {
+  showsMinor,
+  STATED_AGE_REASON,
+  type GenerationRequest,
+  type GenerationResponse,
+} from '@wingline/contracts';
+
+import { GenerationFailure, type FailureReason } from '../api';
+import type { Services } from '../state';
+import type { Arrived } from './call';
+
+/** A refusal saves nothing, so `forget` removes any stored draft of what was sent. */
+export type Send = (
+  request: Omit<GenerationRequest, 'installId'>,
+  forget?: () => Promise<unknown>
+) => Promise<GenerationResponse>;
+
+const WITHDRAWS_CARDS: FailureReason[] = ['refused', 'noConversation', 'noProfile'];
+
+export const refusalForAge = (reason: string) =>
+  new GenerationFailure('refused', { response: { underage: true, reason } });
+
+/** The way every request leaves the phone. Cards that came before a failure count as its answer. */
+export function createSend(
+  { store, device, generate, connection, now }: Services,
+  signal: AbortSignal,
+  onArrived: (arrived: Arrived) => void
+): Send {
+  const ask: Send = async fields => {
+    if (showsMinor({ messages: fields.messages })) throw refusalForAge(STATED_AGE_REASON);
+    const { installId, language, spokenLanguages } = store.state.getState().settings;
+    const request = {
+      ...fields,
+      installId,
+      language: language ?? device.language(),
+      spokenLanguages: spokenLanguages.length > 0 ? spokenLanguages : undefined,
+    };
+
+    let arrived: Arrived | undefined;
+    try {
+      const response = await generate(request, {
+        signal,
+        onLines(lines) {
+          if (!lines[0] || lines.length <= (arrived?.suggestions.length ?? 0)) return;
+          const { suggestion, ...lead } = lines[0];
+          arrived = { ...lead, suggestions: lines.map(line => line.suggestion) };
+          onArrived(arrived);
+        },
+      });
+      const { remaining } = response;
+      connection.setState({ allowance: remaining === undefined ? null : { remaining, at: now() } });
+      return response;
+    } catch (error) {
+      const stands = error instanceof GenerationFailure && !WITHDRAWS_CARDS.includes(error.reason);
+      if (arrived && stands) return { ...arrived, transcript: null, requestId: '' };
+      throw error;
+    }
+  };
+
+  return (fields, forget) =>
+    ask(fields).catch(async (error: unknown) => {
+      if (error instanceof GenerationFailure && error.reason === 'refused') await forget?.();
+      throw error;
+    });
+}

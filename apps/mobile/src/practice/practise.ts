@@ -1,0 +1,81 @@
+import {
+  SCENE_TIPS,
+  type GenerationResponse,
+  type PracticeStep,
+  type Scene,
+} from '@wingline/contracts';
+
+import { GenerationFailure } from '../api';
+import type { Send } from '../calls';
+import { toSentChat } from '../sessions';
+import type { Services } from '../state';
+import type { Practice } from '../storage';
+import { SCENE_SETUPS } from './scenes';
+
+export interface PracticeAsk {
+  step: PracticeStep;
+  /** What the user says, on a turn. */
+  text?: string;
+}
+
+export const turnsTaken = ({ turns }: Practice) =>
+  turns.filter(({ sender }) => sender === 'me').length;
+
+function withAnswer(
+  practice: Practice,
+  { step, text = '' }: PracticeAsk,
+  response: GenerationResponse
+): Practice {
+  const { suggestions, coach } = response;
+  const [line = ''] = suggestions;
+  if (step === 'ideas') return { ...practice, ideas: suggestions };
+  if (step === 'feedback') {
+    const tipId = SCENE_TIPS[practice.scene];
+    return {
+      ...practice,
+      ideas: [],
+      feedback: { worked: coach?.note ?? '', tryNext: coach?.next ?? '', example: line, tipId },
+    };
+  }
+  const hint = coach && { note: coach.note, praise: coach.interest === 'keen' };
+  return {
+    ...practice,
+    turns: [...practice.turns, { sender: 'me', text }, { sender: 'them', text: line, hint }],
+    ideas: [],
+    pendingText: practice.pendingText.trim() === text ? '' : practice.pendingText,
+  };
+}
+
+/** One step of a scene. Only the scene's own chat is sent: no match, and nothing about the user. */
+export async function practise(
+  { store, feedback }: Services,
+  scene: Scene,
+  ask: PracticeAsk,
+  send: Send
+) {
+  const { practices, settings } = store.state.getState();
+  const practice = practices[scene];
+  if (!practice) return;
+  const { opening, profile } = SCENE_SETUPS[scene];
+  const said = ask.text ? [{ sender: 'me' as const, text: ask.text }] : [];
+
+  const response = await send(
+    {
+      kind: 'practice',
+      practice: { scene, step: ask.step },
+      tone: settings.defaultTone,
+      profileText: profile,
+      messages: toSentChat([...opening, ...practice.turns, ...said]),
+      avoid: ask.step === 'ideas' ? practice.ideas : undefined,
+    },
+    () => store.updatePractice(scene, latest => ({ ...latest, pendingText: '' }))
+  );
+  if (ask.step === 'feedback' && !response.coach) throw new GenerationFailure('server');
+  if (
+    !(await feedback.saved(
+      store.updatePractice(scene, latest => withAnswer(latest, ask, response))
+    ))
+  ) {
+    throw new GenerationFailure('server');
+  }
+}

@@ -1,4 +1,0 @@
-export * from './rows';
-export * from './prefillForShare';
-export * from './usePaste';
-export * from './validation';

@@ -1,0 +1,96 @@
+import { fitsIn, LIMITS } from '@wingline/contracts';
+import { Button, RoundButton } from '@wingline/design';
+import { Keyboard } from 'react-native';
+
+import { FooterNotes } from '../components/form/FooterNotes';
+import { MessageBox } from '../components/form/MessageBox';
+import { TonePicker } from '../components/form/TonePicker';
+import { useKeptText } from '../forms';
+import type { Choices } from '../sessions';
+import { useResults } from './useResults';
+
+interface ResultsFooterProps {
+  choices: Choices;
+  pendingText: string;
+  /** Under a warning, the replies are plain whatever the tone. */
+  offersTones: boolean;
+  problem: string | null;
+  canAsk: boolean;
+}
+
+export function ResultsFooter({
+  choices,
+  pendingText,
+  offersTones,
+  problem,
+  canAsk,
+}: ResultsFooterProps) {
+  const { start, change, submission } = useResults();
+  const { text, type, submit } = useKeptText(pendingText, typed =>
+    change(session => ({ ...session, pendingText: typed }))
+  );
+  const isReply = submission.input.kind === 'reply';
+  const hasText = text.trim() !== '';
+  const fitsIntent = fitsIn(text, LIMITS.intentChars);
+  const max = isReply ? LIMITS.messageChars : LIMITS.intentChars;
+  const onlyChecks = isReply && !fitsIntent && fitsIn(text, max);
+
+  function send(as: 'intent' | 'ownMessage') {
+    Keyboard.dismiss();
+    void submit(words =>
+      start({ choices: { ...choices, intent: null, ownMessage: null, [as]: words } })
+    );
+  }
+
+  return (
+    <>
+      <FooterNotes
+        problem={
+          onlyChecks ? `Shorten it to ${LIMITS.intentChars} characters to have it worded` : problem
+        }
+      />
+      {hasText && isReply ? (
+        <Button
+          look="soft"
+          icon="checkmark-done-outline"
+          label="Check my message"
+          disabled={!canAsk || !fitsIn(text, max)}
+          onPress={() => send('ownMessage')}
+        />
+      ) : (
+        offersTones && (
+          <TonePicker
+            scrolls
+            disabled={!canAsk}
+            value={choices.tone}
+            onChange={tone => void start({ choices: { ...choices, tone } })}
+          />
+        )
+      )}
+      <MessageBox
+        label="What you want to say"
+        placeholder="Say it your way, I'll word it"
+        max={max}
+        value={text}
+        onChangeText={type}
+      >
+        {hasText ? (
+          <RoundButton
+            label="Word it for me"
+            icon="arrow-up"
+            disabled={!canAsk || !fitsIntent}
+            onPress={() => send('intent')}
+          />
+        ) : (
+          <RoundButton
+            quiet
+            label="Regenerate"
+            icon="refresh"
+            disabled={!canAsk}
+            onPress={() => void start({ choices })}
+          />
+        )}
+      </MessageBox>
+    </>
+  );
+}

@@ -1,3 +1,0 @@
-export * from './generationRun';
-export * from './useCorrections';
-export * from './useGeneration';
