@@ -98,6 +98,7 @@ test.each([
   [[round(['tuesday?'], null, SAME_FORM), round(['thursday?'], 's', SAME_FORM)], ['thursday?', '>s']],
   [[round(['a'], 's', SAME_FORM), round(['b'], null, SAME_FORM)], ['a', '>s', 'b']],
   [[shot(['a']), shot(['b'])], ['a', 'b']],
+  [[round(['a', 'ok'], 's', SAME_FORM), round(['ok'], null, { ...SAME_FORM, continuesChat: true })], ['a', 'ok', '>s', 'ok']],
 ])('a match has the chat that 1.0 showed, case %#', async (rounds, expected) => {
   const match = buildMatch();
   const sessions = rounds.map(session => inFormat1({ ...session, matchId: match.id }));

@@ -80,9 +80,12 @@ export function fileMessages(chat: OpenChat, input: Input, wasCopiedFrom: (id: s
 
   let anchor: { line: Placed; index: number } | undefined;
   const [[firstAt, first] = []] = repeats;
-  // One short line that two different inputs share does not show where they meet.
+  // One short line that two different inputs share does not show where they meet. And once a form
+  // has been answered, anything less than its whole input is the next round.
+  const isNextRound = baseId !== basedOn && base.some(isSent) && repeats.size < baseMessages.length;
   const isMostlyRepeated = 2 * repeats.size > Math.min(baseMessages.length, messages.length);
-  if (first && (baseId === id || isMostlyRepeated || baseMessages.indexOf(first) === firstAt)) {
+  const isRepeat = !isNextRound && (isMostlyRepeated || first === baseMessages[firstAt ?? 0]);
+  if (first && (baseId === id || isRepeat)) {
     anchor = { line: first.line, index: wanted.findIndex(([at]) => at === firstAt) };
   }
   const isCorrection = baseId === id && baseMessages.length > 0;
