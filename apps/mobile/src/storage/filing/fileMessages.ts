@@ -81,8 +81,9 @@ export function fileMessages(chat: OpenChat, input: Input, wasCopiedFrom: (id: s
   let anchor: { line: Placed; index: number } | undefined;
   const [[firstAt, first] = []] = repeats;
   // One short line that two different inputs share does not show where they meet. And once a form
-  // has been answered, anything less than its whole input is the next round.
-  const isNextRound = baseId !== basedOn && base.some(isSent) && repeats.size < baseMessages.length;
+  // has been answered, an input that does not start with all of the last is the next round.
+  const startsWithBase = firstAt === 0 && repeats.size === baseMessages.length;
+  const isNextRound = baseId !== basedOn && base.some(isSent) && !startsWithBase;
   const isMostlyRepeated = 2 * repeats.size > Math.min(baseMessages.length, messages.length);
   const isRepeat = !isNextRound && (isMostlyRepeated || first === baseMessages[firstAt ?? 0]);
   if (first && (baseId === id || isRepeat)) {
