@@ -104,7 +104,7 @@ export const TOURS = {
     await stop('new-match');
     await app.answer('Close');
     await app.createMatch('Maximiliana Wolfeschlegelstein', 'Climbs on Tuesdays');
-    await app.tap(/^Who is this/);
+    await app.tap(/^For Maxi/);
     await stop('pick-match');
     await app.answer('Close');
     await app.generate();

@@ -73,6 +73,7 @@ export function ChipGroup<Value>(
     <ScrollView
       ref={scroller}
       horizontal
+      tabIndex={disabled ? 0 : undefined}
       onContentSizeChange={reveal}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

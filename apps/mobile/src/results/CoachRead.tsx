@@ -8,12 +8,12 @@ import { TipLink } from '../tips/TipLink';
 const BARS: Record<InterestLevel, number> = { cooling: 1, unclear: 2, keen: 3 };
 const BAR_HEIGHTS = [space.sm, space.md, space.lg];
 
-export function CoachRead({ coach, linksTip }: { coach: Coach; linksTip: boolean }) {
+export function CoachRead({ coach, underWarning }: { coach: Coach; underWarning: boolean }) {
   const { fill } = usePaints();
   const { interest, note, next, tipId } = coach;
   return (
     <Appear role="note" aria-label="Coach's read" style={styles.read}>
-      {interest && (
+      {interest && !underWarning && (
         <View style={layout.row}>
           <View style={styles.bars}>
             {BAR_HEIGHTS.map((height, at) => (
@@ -28,7 +28,7 @@ export function CoachRead({ coach, linksTip }: { coach: Coach; linksTip: boolean
       )}
       <Text color="muted">{note}</Text>
       {!!next && <Text>{next}</Text>}
-      {linksTip && <TipLink articleId={tipId} />}
+      {!underWarning && <TipLink articleId={tipId} />}
     </Appear>
   );
 }

@@ -1,3 +1,8 @@
+import type { Goal } from '@wingline/contracts';
+import { Button, layout, space } from '@wingline/design';
+import { StyleSheet, View } from 'react-native';
+
+import { goalLabel } from '../sessions';
 import { useStored } from '../state';
 import { chatUpTo, type Match, type Session } from '../storage';
 import { CoachRead } from './CoachRead';
@@ -6,7 +11,7 @@ import { LastLines, OwnWords } from './LastLines';
 import { Question } from './Question';
 import { ResultCards } from './ResultCards';
 import type { ResultsView } from './resultsView';
-import { GoalChips, SetPager } from './Steering';
+import { GoalPicker, SetPager, Unfolder } from './Steering';
 import { useResults, useResultsState } from './useResults';
 import { CheckResult, Warning } from './Warnings';
 import { WhatIRead } from './WhatIRead';
@@ -20,7 +25,7 @@ interface ConversationProps {
 
 /** Top to bottom in the order that things arrive, so that nothing moves under a finger. */
 export function Conversation({ session, match, canAsk, ...props }: ConversationProps) {
-  const { submission, start, change } = useResults();
+  const { submission, start, change, dispatch } = useResults();
   const { input } = submission;
   const showsReading = useResultsState(state => state.showsReading);
   const chatCameLate = useResultsState(state => state.chatCameLate);
@@ -41,10 +46,30 @@ export function Conversation({ session, match, canAsk, ...props }: ConversationP
     again();
   }
 
+  const isReply = input.kind === 'reply';
+  const goal = choices.goal ?? 'keepGoing';
+  const aimFor = (chosen: Goal) =>
+    void start({ choices: { ...choices, goal: chosen, intent: null, ownMessage: null } });
+  const isNamed = Boolean(match ?? view.theirName ?? input.matchId);
+  const filing = session && input.kind !== 'bio' && (
+    <Filing session={session} canAsk={canAsk} onRedo={again} />
+  );
+
   return (
     <>
+      <View style={styles.controls}>
+        {isReply && <GoalPicker goal={goal} disabled={!canAsk} onChoose={aimFor} />}
+        {fromScreenshot && (
+          <Unfolder
+            label="What I read"
+            aria-expanded={showsReading}
+            disabled={!isWhole}
+            onPress={() => dispatch({ type: 'toggledReading' })}
+          />
+        )}
+      </View>
       {fromScreenshot && <WhatIRead read={isWhole ? session : undefined} last={messages.at(-1)} />}
-      {input.kind === 'reply' && !showsReading && (
+      {isReply && !showsReading && (
         <LastLines
           messages={
             match && !fromScreenshot && !messages[0] ? chatUpTo(match, session ?? input) : messages
@@ -78,19 +103,35 @@ export function Conversation({ session, match, canAsk, ...props }: ConversationP
       {isWhole && (
         <>
           {session.batches.length > 1 && <SetPager batches={session.batches} shown={number} />}
-          {batch?.coach && <CoachRead coach={batch.coach} linksTip={!batch.caution} />}
-          {input.kind === 'reply' && !batch?.caution && (
-            <GoalChips
-              goal={choices.goal ?? 'keepGoing'}
-              disabled={!canAsk}
-              onChoose={goal =>
-                void start({ choices: { ...choices, goal, intent: null, ownMessage: null } })
-              }
-            />
-          )}
-          {input.kind !== 'bio' && <Filing session={session} canAsk={canAsk} onRedo={again} />}
+          {isNamed && filing}
+          {batch?.coach && <CoachRead coach={batch.coach} underWarning={!!batch.caution} />}
+          {isReply &&
+            goal === 'keepGoing' &&
+            !batch?.caution &&
+            !batch?.check &&
+            !batch?.intent && (
+              <Button
+                look="secondary"
+                icon="shuffle"
+                label={goalLabel('newTopic')}
+                disabled={!canAsk}
+                onPress={() => aimFor('newTopic')}
+              />
+            )}
+          {!isNamed && filing}
         </>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: {
+    ...layout.wrap,
+    rowGap: 0,
+    columnGap: space.xl,
+    justifyContent: 'center',
+    marginTop: -space.xs,
+    marginBottom: -space.sm,
+  },
+});

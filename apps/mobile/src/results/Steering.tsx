@@ -1,5 +1,15 @@
 import { GOALS, type Goal } from '@wingline/contracts';
-import { Chip, Icon, IconButton, layout, Row, RowGroup, Text } from '@wingline/design';
+import {
+  Icon,
+  IconButton,
+  layout,
+  Row,
+  RowGroup,
+  space,
+  Text,
+  Touchable,
+  type TouchableProps,
+} from '@wingline/design';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +17,18 @@ import { Sheet } from '../components/frame/Sheet';
 import { goalLabel } from '../sessions';
 import type { Batch } from '../storage';
 import { useResults } from './useResults';
+
+/** A quiet control above the chat that opens something. */
+export function Unfolder(props: TouchableProps) {
+  return (
+    <Touchable {...props} style={styles.unfolder}>
+      <Text variant="detail" color="muted" style={layout.shrink}>
+        {props.label}
+      </Text>
+      <Icon name={props['aria-expanded'] ? 'chevron-up' : 'chevron-down'} size="xs" />
+    </Touchable>
+  );
+}
 
 /** Leafs through the sets that have been written. */
 export function SetPager({ batches, shown }: { batches: readonly Batch[]; shown: number }) {
@@ -29,31 +51,21 @@ export function SetPager({ batches, shown }: { batches: readonly Batch[]; shown:
   );
 }
 
-interface GoalChipsProps {
+interface GoalPickerProps {
   goal: Goal;
   disabled: boolean;
   onChoose: (goal: Goal) => void;
 }
 
-export function GoalChips({ goal, disabled, onChoose }: GoalChipsProps) {
+export function GoalPicker({ goal, disabled, onChoose }: GoalPickerProps) {
   const [choosing, setChoosing] = useState(false);
   return (
-    <View style={layout.wrap}>
-      <Chip
-        label={`Goal, ${goalLabel(goal)}`}
-        title={goalLabel(goal)}
-        icon="flag-outline"
-        trailingIcon="chevron-down"
+    <>
+      <Unfolder
+        label={`Goal: ${goalLabel(goal)}`}
         disabled={disabled}
         onPress={() => setChoosing(true)}
       />
-      {goal === 'keepGoing' && (
-        <Chip
-          label={goalLabel('newTopic')}
-          disabled={disabled}
-          onPress={() => onChoose('newTopic')}
-        />
-      )}
       {choosing && (
         <Sheet title="What's the goal?" onClosed={() => setChoosing(false)}>
           {close => (
@@ -73,10 +85,11 @@ export function GoalChips({ goal, disabled, onChoose }: GoalChipsProps) {
           )}
         </Sheet>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  unfolder: { ...layout.row, gap: space.xs, maxWidth: '100%' },
   pager: { ...layout.row, justifyContent: 'center' },
 });

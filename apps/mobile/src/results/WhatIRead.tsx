@@ -1,6 +1,5 @@
 import { fitsIn, LIMITS, type ReadMessage } from '@wingline/contracts';
-import { Banner, Button, Icon, layout, Panel, space, Text, Touchable } from '@wingline/design';
-import { StyleSheet } from 'react-native';
+import { Banner, Button, Panel, Text } from '@wingline/design';
 
 import { UNREAD_SCRIPT } from '../calls';
 import { MessageRows } from '../components/chat/MessageRows';
@@ -72,7 +71,6 @@ interface WhatIReadProps {
 }
 
 export function WhatIRead({ read, last }: WhatIReadProps) {
-  const { dispatch } = useResults();
   const open = useResultsState(state => state.showsReading);
   const unreadScript = useResultsState(
     ({ call, unreadScript }) =>
@@ -80,18 +78,6 @@ export function WhatIRead({ read, last }: WhatIReadProps) {
   );
   return (
     <>
-      <Touchable
-        label="What I read"
-        aria-expanded={open}
-        disabled={!read}
-        onPress={() => dispatch({ type: 'toggledReading' })}
-        style={styles.toggle}
-      >
-        <Text variant="detail" color="muted">
-          What I read
-        </Text>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} size="xs" />
-      </Touchable>
       {unreadScript && <Banner look="warning" title={UNREAD_SCRIPT} />}
       {open && read && <Corrections read={read} />}
       {!open && last?.doubtful && (
@@ -100,13 +86,3 @@ export function WhatIRead({ read, last }: WhatIReadProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  toggle: {
-    ...layout.row,
-    gap: space.xs,
-    alignSelf: 'center',
-    marginTop: -space.xs,
-    marginBottom: -space.sm,
-  },
-});

@@ -25,10 +25,10 @@ export function PracticeScreen({ route }: ScreenProps<'Practice'>) {
     practise(services, scene, step, send)
   );
   const canAsk = useCanAsk(call);
-  const { partner, title } = SCENE_SETUPS[scene];
+  const { partner } = SCENE_SETUPS[scene];
   const header = {
     title: partner,
-    person: { detail: `Practice with an AI · ${title.toLowerCase()}` },
+    person: { detail: 'Practice with an AI' },
   };
 
   const startButton = (label: string) => (

@@ -1,4 +1,10 @@
-import { fitChat, LIMITS, type GenerationRequest, type Message } from '@wingline/contracts';
+import {
+  fitChat,
+  LIMITS,
+  takeCharacters,
+  type GenerationRequest,
+  type Message,
+} from '@wingline/contracts';
 
 import { chatUpTo, factsOf, type Match, type Screenshot, type SessionInput } from '../storage';
 
@@ -13,7 +19,7 @@ export const toSentChat = (chat: readonly Message[]) =>
 export function memoryOf(match: Match | undefined): Partial<GenerationRequest> {
   if (!match) return {};
   return {
-    notes: match.notes || undefined,
+    notes: takeCharacters(match.notes, LIMITS.contextChars) || undefined,
     facts: unlessEmpty(factsOf(match).slice(-LIMITS.facts)),
     profileText: match.profile?.text,
   };
