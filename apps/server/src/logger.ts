@@ -1,22 +1,8 @@
 import { pino, type DestinationStream, type Logger } from 'pino';
 
+import { traceError } from './error-trace';
+
 export type { Logger };
-
-const STACK_FRAME = /^ {4}at .+:\d+:\d+\)?$/gm;
-
-// An error's message can quote a user's text or an upstream reply, so it is left out.
-function describeError(error: unknown) {
-  if (!(error instanceof Error)) return { type: typeof error };
-  const { code } = error as NodeJS.ErrnoException;
-  return {
-    type: error.constructor.name,
-    code: /^[A-Z\d_]{1,40}$/.test(String(code)) ? code : undefined,
-    frames: error.stack
-      ?.replace(error.message, '')
-      .match(STACK_FRAME)
-      ?.map(frame => frame.trim()),
-  };
-}
 
 /** Log an error under `cause`: pino would copy the message of an `err` into the line. */
 export function createLogger(level: string, destination?: DestinationStream): Logger {
@@ -25,7 +11,7 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
       level,
       timestamp: pino.stdTimeFunctions.isoTime,
       formatters: { level: label => ({ level: label }) },
-      serializers: { cause: describeError },
+      serializers: { cause: (cause: unknown) => traceError(cause) },
     },
     destination
   );
