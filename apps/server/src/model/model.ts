@@ -26,7 +26,7 @@ export class ModelRefusal extends Error {
 
 /** A failure that a second try may not meet, such as a dropped connection. */
 export class TransientModelError extends ServiceError {
-  constructor(hint: string) {
-    super('model_failed', 'The model failed to answer.', { hint });
+  constructor(hint: string, cause?: unknown) {
+    super('model_failed', 'The model failed to answer.', { hint, cause });
   }
 }

@@ -1,103 +1,100 @@
-import OpenAI from 'openai';
+import type { Logger } from '../logger';
+import { toServiceError } from '../service-error';
+import { createChatClient, type CallOptions } from './chat-client';
+import { readCompletion, ThinkingOverran } from './completion';
+import { guessDialects, openChoices, toRequestBody, type Dialect, type Overrides } from './dialect';
+import { joinImages } from './join-images';
+import { learnOnce } from './learn-once';
+import { TransientModelError, type LanguageModel, type Prompt } from './model';
+import { probeDialect, probeImageCap } from './probe';
+import { RequestRejected, translateUpstreamError } from './upstream-error';
 
-import { ModelRefusal, TransientModelError, type LanguageModel, type Prompt } from './model';
-import { translateUpstreamError } from './upstream-error';
-
-export interface OpenAiModelOptions {
+export interface OpenAiModelOptions extends Overrides {
   baseUrl: string;
   name: string;
   apiKey?: string;
-  /** Null leaves it out, for models that accept none. */
-  temperature?: number | null;
-  maxTokensField?: 'max_tokens' | 'max_completion_tokens' | 'none';
-  /** Added to every request, such as a switch that turns thinking off. Null removes a field. */
-  extraBody?: Record<string, unknown>;
 }
 
-const DEFAULT_TEMPERATURE = 0.8;
-
-function toMessages(prompt: Prompt): OpenAI.ChatCompletionMessageParam[] {
-  const images = prompt.images.map(image => ({
-    type: 'image_url' as const,
-    image_url: { url: `data:image/jpeg;base64,${image.toString('base64')}` },
-  }));
-  return [
-    { role: 'system', content: prompt.instructions },
-    {
-      role: 'user',
-      content: images.length ? [...images, { type: 'text', text: prompt.input }] : prompt.input,
-    },
-  ];
+/** `stream` learns what it needs by itself. These start that early, and are safe to leave alone. */
+export interface ProbedModel extends LanguageModel {
+  learnDialect(): Promise<Dialect>;
+  learnImageCap(): Promise<number>;
 }
 
-/** A model behind any server that speaks OpenAI's chat completions API. */
-export function createOpenAiModel({
-  baseUrl,
-  name,
-  apiKey,
-  temperature = DEFAULT_TEMPERATURE,
-  maxTokensField = 'max_tokens',
-  extraBody,
-}: OpenAiModelOptions): LanguageModel {
-  // The client would take an empty address to mean OpenAI's own.
-  if (!baseUrl) throw new Error('A model needs a base URL.');
+/** The longest that a probe holds up a user. A dialect can be guessed; a cap on images cannot. */
+const PATIENCE_MS = { dialect: 2000, imageCap: 15_000 };
 
-  // Every option is given, or the client would fill it from OPENAI_* variables.
-  const client = new OpenAI({
-    baseURL: baseUrl,
-    // It insists on a key; the null header keeps this one from being sent.
-    apiKey: apiKey || 'unused',
-    defaultHeaders: apiKey ? {} : { Authorization: null },
-    adminAPIKey: null,
-    organization: null,
-    project: null,
-    webhookSecret: null,
-    maxRetries: 0,
-    // Its log quotes prompts and answers.
-    logLevel: 'off',
-  });
+/** A model behind any server that speaks the chat completions API. */
+export function createOpenAiModel(
+  { baseUrl, name, apiKey, ...overrides }: OpenAiModelOptions,
+  logger?: Logger
+): ProbedModel {
+  const post = createChatClient(baseUrl, apiKey);
+  const choices = openChoices(overrides);
 
-  const overrides = Object.fromEntries(
-    Object.entries(extraBody ?? {}).map(([field, value]) => [field, value ?? undefined])
+  async function* ask(prompt: Prompt, dialect: Dialect, options: CallOptions) {
+    try {
+      const body = { model: name, ...toRequestBody(prompt, dialect, overrides) };
+      yield* readCompletion(await post(body, options));
+    } catch (error) {
+      options.signal.throwIfAborted();
+      throw translateUpstreamError(error, { prompt, fields: dialect.fields });
+    }
+  }
+
+  async function probeAndLog(): Promise<Dialect> {
+    try {
+      const { fields, thinks } = await probeDialect(ask, choices);
+      logger?.info({ fields: fields.map(field => field.label), thinks }, 'probed the model');
+      return { fields, thinks };
+    } catch (cause) {
+      const { hint } = toServiceError(cause).details;
+      logger?.warn({ hint, cause }, 'could not probe the model');
+      throw cause;
+    }
+  }
+
+  const learned = learnOnce(probeAndLog, PATIENCE_MS.dialect);
+  const imageCap = learnOnce(
+    () => probeImageCap(ask, learned.known()?.fields ?? []),
+    PATIENCE_MS.imageCap
   );
-  const toBody = (prompt: Prompt): OpenAI.ChatCompletionCreateParamsStreaming => ({
-    model: name,
-    store: false,
-    response_format: {
-      type: 'json_schema',
-      json_schema: { name: 'answer', strict: true, schema: prompt.schema },
-    },
-    ...(temperature !== null && { temperature }),
-    ...(maxTokensField !== 'none' && { [maxTokensField]: prompt.maxTokens }),
-    ...overrides,
-    messages: toMessages(prompt),
-    stream: true,
-  });
+
+  /** Tries the dialects in turn. A refit holds for this prompt alone: only probes are remembered. */
+  async function* answer(
+    whole: Prompt,
+    dialects: Dialect[],
+    signal: AbortSignal
+  ): AsyncGenerator<string> {
+    const [dialect, ...others] = dialects as [Dialect, ...Dialect[]];
+    const prompt = await joinImages(whole, imageCap.known() ?? Infinity, signal);
+    let hasWritten = false;
+    try {
+      for await (const { text } of ask(prompt, dialect, { signal })) {
+        hasWritten ||= text !== '';
+        if (text) yield text;
+      }
+    } catch (error) {
+      if (error instanceof ThinkingOverran && !dialect.thinks) {
+        return yield* answer(whole, [{ ...dialect, thinks: true }], signal);
+      }
+      if (!(error instanceof RequestRejected)) throw error;
+      if (hasWritten)
+        throw new TransientModelError('The model server broke off its answer.', error);
+
+      const sent = prompt.images.length;
+      const sentTooMany = sent > 1 && sent > ((await imageCap.soon(signal)) ?? Infinity);
+      if (!sentTooMany && others.length === 0) throw error;
+      yield* answer(whole, sentTooMany ? dialects : others, signal);
+    }
+  }
 
   return {
+    learnDialect: learned.learn,
+    learnImageCap: imageCap.learn,
     async *stream(prompt, signal) {
-      let ending: string | undefined;
-      try {
-        const chunks = await client.chat.completions.create(toBody(prompt), { signal });
-        for await (const chunk of chunks) {
-          // Compatible servers leave these out of usage and closing chunks.
-          const choice = chunk.choices?.[0];
-          if (choice?.delta?.refusal || choice?.finish_reason === 'content_filter') {
-            ending = 'refusal';
-            break;
-          }
-          if (choice?.delta?.content) yield choice.delta.content;
-          ending = choice?.finish_reason ?? ending;
-        }
-      } catch (error) {
-        signal.throwIfAborted();
-        throw translateUpstreamError(error, prompt.images.length > 0);
-      }
-      if (ending === 'refusal') throw new ModelRefusal();
-      if (ending) return;
-      // The client ends an aborted or cut stream as if it were whole.
-      signal.throwIfAborted();
-      throw new TransientModelError('The model server ended its stream without finishing.');
+      const dialect = await learned.soon(signal);
+      yield* answer(prompt, dialect ? [dialect] : guessDialects(choices), signal);
     },
   };
 }
