@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { HttpBindings } from '@hono/node-server';
 import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import {
@@ -11,10 +9,15 @@ import {
 } from '@wingline/contracts';
 import type { Context } from 'hono';
 import { accepts } from 'hono/accepts';
+import type { RequestIdVariables } from 'hono/request-id';
 
 import type { ServiceError } from '../service-error';
 
-export type NodeContext = Context<{ Bindings: HttpBindings }>;
+export interface NodeEnvironment {
+  Bindings: HttpBindings;
+  Variables: RequestIdVariables;
+}
+export type NodeContext = Context<NodeEnvironment>;
 
 const JSON_TYPE = 'application/json';
 
@@ -24,19 +27,14 @@ const JSON_TYPE = 'application/json';
  */
 export function openAnswer(context: NodeContext) {
   const { outgoing } = context.env;
-  const requestId = randomUUID();
-  const headers = {
-    'Cache-Control': 'no-store, no-transform',
-    'X-Content-Type-Options': 'nosniff',
-    'X-Request-Id': requestId,
-  };
+  const requestId = context.get('requestId');
   const supports = [JSON_TYPE, NDJSON];
   const streams = accepts(context, { header: 'Accept', supports, default: JSON_TYPE }) === NDJSON;
 
   function writeLine(line: SuggestionLine | GenerationResponse | ErrorResponse) {
     if (!outgoing.headersSent) {
       // Without the last header, nginx holds the lines back.
-      outgoing.writeHead(200, { ...headers, 'Content-Type': NDJSON, 'X-Accel-Buffering': 'no' });
+      outgoing.writeHead(200, { 'Content-Type': NDJSON, 'X-Accel-Buffering': 'no' });
     }
     if (!outgoing.writableEnded) outgoing.write(`${JSON.stringify(line)}\n`);
   }
@@ -48,21 +46,20 @@ export function openAnswer(context: NodeContext) {
   }
 
   return {
-    requestId,
     streams,
     hasStarted: () => outgoing.headersSent,
     suggest: (line: SuggestionLine) => writeLine(line),
 
     succeed(result: Omit<GenerationResponse, 'requestId'>): Response {
       const body = { ...result, requestId };
-      return streams ? endWith(body) : context.json(body, 200, headers);
+      return streams ? endWith(body) : context.json(body);
     },
 
-    fail({ code, message, details: { retryAfter } }: ServiceError): Response {
-      const body = { error: { code, message }, requestId, retryAfter };
+    fail({ code, message, details: { retryAfter, limit } }: ServiceError): Response {
+      const body = { error: { code, message }, requestId, retryAfter, limit };
       if (outgoing.headersSent) return endWith(body);
       if (retryAfter) context.header('Retry-After', String(retryAfter));
-      return context.json(body, ERROR_STATUS[code], headers);
+      return context.json(body, ERROR_STATUS[code]);
     },
   };
 }

@@ -1,15 +1,34 @@
-import type { HttpBindings } from '@hono/node-server';
+import helmet from 'helmet';
 import { Hono } from 'hono';
+import { requestId } from 'hono/request-id';
 
 import type { Metrics } from '../metrics';
-import { ServiceError } from '../service-error';
-import { openAnswer } from './answer';
-import { createGenerateRoute, toServiceError, type Services } from './generate-route';
+import { ServiceError, toServiceError } from '../service-error';
+import { openAnswer, type NodeEnvironment } from './answer';
+import { createGenerateRoute, type Services } from './generate-route';
 
-export type App = Hono<{ Bindings: HttpBindings }>;
+export type App = Hono<NodeEnvironment>;
+
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
+  // The operator's other hosts are not ours to speak for.
+  strictTransportSecurity: { includeSubDomains: false },
+});
 
 export function createApp(services: Services): App {
   const app: App = new Hono();
+
+  // With a header name, it would take an ID from the client, and so put a client's text in the log.
+  app.use(requestId({ headerName: '' }));
+
+  // Set on Node's response, since a streamed answer sends its headers before the handler returns.
+  app.use((context, next) => {
+    const { incoming, outgoing } = context.env;
+    setSecurityHeaders(incoming, outgoing, () => {});
+    outgoing.setHeader('Cache-Control', 'no-store, no-transform');
+    outgoing.setHeader('X-Request-Id', context.get('requestId'));
+    return next();
+  });
 
   app.post('/generate', createGenerateRoute(services));
 
@@ -23,7 +42,7 @@ export function createApp(services: Services): App {
   );
 
   app.onError((cause, context) => {
-    if (!(cause instanceof ServiceError)) services.logger.error({ cause }, 'request failed');
+    services.logger.error({ requestId: context.get('requestId'), cause }, 'request failed');
     return openAnswer(context).fail(toServiceError(cause));
   });
 

@@ -1,12 +1,13 @@
-import { ERROR_STATUS, type SuggestionLine } from '@wingline/contracts';
+import { ERROR_STATUS, type LimitName, type SuggestionLine } from '@wingline/contracts';
 
 import type { Settings } from '../config';
-import type { Generate } from '../generation/generator';
+import type { Generate } from '../generation';
 import { createCapacity, type CapacitySettings, type Share } from '../limits/capacity';
-import type { Limiter, LimitName } from '../limits/limiter';
+import type { Limiter } from '../limits/limiter';
 import type { Logger } from '../logger';
 import type { Metrics } from '../metrics';
-import { ServiceError } from '../service-error';
+import { ModelUnreachable } from '../model/upstream-error';
+import { ServiceError, toServiceError } from '../service-error';
 import { openAnswer, type Answer, type NodeContext } from './answer';
 import { clientAddress } from './client-address';
 import { parseRequest } from './parse-request';
@@ -27,9 +28,6 @@ const OVER_LIMIT: Record<LimitName, string> = {
   total: 'The service has used its generations for the hour.',
 };
 
-export const toServiceError = (error: unknown) =>
-  error instanceof ServiceError ? error : new ServiceError('internal', 'Something went wrong.');
-
 // Its own function, so that the raw body can be collected while the model writes.
 async function receive({ env }: NodeContext, share: Share) {
   const body = await readBody(env.incoming, share.holdBytes);
@@ -39,6 +37,7 @@ async function receive({ env }: NodeContext, share: Share) {
 
 export function createGenerateRoute({ generate, limiter, logger, metrics, settings }: Services) {
   const openShare = createCapacity(settings, metrics);
+  let modelAnswers = 0;
 
   async function takeGeneration({ env, req }: NodeContext, installId: string) {
     const address = clientAddress({
@@ -46,37 +45,55 @@ export function createGenerateRoute({ generate, limiter, logger, metrics, settin
       forwardedFor: req.header('X-Forwarded-For'),
       trustedProxies: settings.TRUST_PROXY,
     });
-    const verdict = await limiter.take({ installId, address });
-    if (verdict.granted) return verdict;
-    const { limit, retryAfter } = verdict;
+    const taken = await limiter.take({ installId, address });
+    if (taken.granted) return taken;
+    const { limit, retryAfter } = taken;
     metrics.limited.inc({ limit });
-    throw new ServiceError('rate_limited', OVER_LIMIT[limit], { retryAfter });
+    throw new ServiceError('rate_limited', OVER_LIMIT[limit], { limit, retryAfter });
   }
 
   async function serve(context: NodeContext, share: Share, answer: Answer, record: RequestRecord) {
     const { signal } = context.req.raw;
-    const job = await receive(context, share);
-    record.understood(job);
-    const { remaining, refund } = await takeGeneration(context, job.request.installId);
+    const { request, images } = await receive(context, share);
+    record.understood({ request, images });
+    const { remaining, refundCaller, refundTotal } = await takeGeneration(
+      context,
+      request.installId
+    );
 
     function sendEarly(line: SuggestionLine) {
       if (!answer.hasStarted()) record.sentFirstSuggestion();
       answer.suggest(line);
     }
 
+    const answersBefore = modelAnswers;
+    let modelCalls = 0;
     try {
-      const onSuggestion = answer.streams ? sendEarly : undefined;
-      return { ...(await generate({ ...job, signal, onSuggestion })), remaining };
+      const outcome = await generate({
+        request,
+        images,
+        signal,
+        spentMs: record.elapsedMs(),
+        onModelCall: () => (modelCalls += 1),
+        onSuggestion: answer.streams ? sendEarly : undefined,
+      });
+      if (modelCalls) modelAnswers += 1;
+      return { ...outcome, remaining };
     } catch (error) {
+      if (error instanceof ModelUnreachable) modelCalls -= 1;
       const isOurFailure = !signal.aborted && ERROR_STATUS[toServiceError(error).code] >= 500;
-      if (isOurFailure) await refund();
+      // In an outage, the model answers nobody else in the meantime either.
+      if (isOurFailure) await refundCaller({ isOutage: modelAnswers === answersBefore });
       throw error;
+    } finally {
+      // The total caps the bill, so it keeps whatever reached the model, however that ended.
+      if (!modelCalls) await refundTotal();
     }
   }
 
   return async (context: NodeContext): Promise<Response> => {
     const answer = openAnswer(context);
-    const record = startRecord(answer.requestId, logger, metrics);
+    const record = startRecord(context.get('requestId'), logger, metrics);
     const share = openShare();
     try {
       const result = await serve(context, share, answer, record);
@@ -85,7 +102,7 @@ export function createGenerateRoute({ generate, limiter, logger, metrics, settin
     } catch (error) {
       const failure = toServiceError(error);
       if (context.req.raw.signal.aborted) record.clientLeft();
-      else record.failed(failure, failure === error ? undefined : error);
+      else record.failed(failure);
       return answer.fail(failure);
     } finally {
       share.release();

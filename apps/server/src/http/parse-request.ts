@@ -1,14 +1,14 @@
 import { generationRequestSchema } from '@wingline/contracts';
 
-import type { GenerationJob } from '../generation/generator';
+import type { GenerationJob } from '../generation';
 import { decodeImages } from '../screenshots';
 import { ServiceError } from '../service-error';
 
 // The largest valid request has about 30,000, counting those inside its text.
 const MAX_STRUCTURE_MARKS = 50_000;
 
-const invalid = (field: string, problem: string) =>
-  new ServiceError('invalid_request', `${field}: ${problem}`);
+const invalid = (field: string, problem: string, cause?: unknown) =>
+  new ServiceError('invalid_request', `${field}: ${problem}`, { cause });
 
 // JSON.parse turns megabytes of "[[[[" or "{},{}," into hundreds of megabytes of objects.
 function hasTooManyValues(body: Buffer): boolean {
@@ -28,9 +28,8 @@ function parseJson(body: Buffer): unknown {
   }
   try {
     return JSON.parse(body.toString());
-  } catch {
-    // The parser's own message quotes the body.
-    throw invalid('body', 'must be valid JSON');
+  } catch (cause) {
+    throw invalid('body', 'must be valid JSON', cause);
   }
 }
 

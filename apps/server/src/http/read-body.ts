@@ -7,6 +7,8 @@ import { ServiceError } from '../service-error';
 
 // A poor connection keeps this pace; one that only holds a place does not.
 const PACE = { bytes: 8 * 1024, everyMs: 5000 };
+// The app must hear of a slow upload before it gives up by itself.
+const LONGEST_UPLOAD_MS = LIMITS.clientTimeoutMs - PACE.everyMs;
 
 function checkSize(bytes: number) {
   if (bytes <= LIMITS.requestBytes) return;
@@ -55,7 +57,7 @@ export async function readBody(
 
     function checkPace() {
       waitedMs += PACE.everyMs;
-      if (size - sizeAtLastCheck < PACE.bytes || waitedMs >= LIMITS.clientTimeoutMs) {
+      if (size - sizeAtLastCheck < PACE.bytes || waitedMs >= LONGEST_UPLOAD_MS) {
         settle(new ServiceError('request_timeout', 'body: arrived too slowly'));
       }
       sizeAtLastCheck = size;
@@ -70,8 +72,8 @@ export async function readBody(
     }
 
     const timer = setInterval(checkPace, PACE.everyMs);
-    const stopWatching = finished(incoming, error =>
-      settle(error && new ServiceError('invalid_request', 'body: was cut short'))
+    const stopWatching = finished(incoming, cause =>
+      settle(cause && new ServiceError('invalid_request', 'body: was cut short', { cause }))
     );
     incoming.on('data', append);
   });

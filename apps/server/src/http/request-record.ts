@@ -1,6 +1,6 @@
 import { ERROR_STATUS, type RequestKind } from '@wingline/contracts';
 
-import type { GenerationJob, GenerationOutcome } from '../generation/generator';
+import type { GenerationJob, GenerationOutcome } from '../generation';
 import type { Logger } from '../logger';
 import type { Metrics } from '../metrics';
 import type { ServiceError } from '../service-error';
@@ -9,16 +9,18 @@ import type { ServiceError } from '../service-error';
 export function startRecord(requestId: string, logger: Logger, metrics: Metrics) {
   const startedAt = performance.now();
   const seconds = () => (performance.now() - startedAt) / 1000;
+  const elapsedMs = () => Math.round(seconds() * 1000);
   let kind: RequestKind | 'unknown' = 'unknown';
   let input: 'text' | 'image' | undefined;
 
   function finish(outcome: string, level: 'info' | 'error' = 'info', details?: object) {
     metrics.requests.inc({ kind, outcome });
-    const ms = Math.round(seconds() * 1000);
-    logger[level]({ requestId, kind, input, outcome, ms, ...details }, 'generate');
+    logger[level]({ requestId, kind, input, outcome, ms: elapsedMs(), ...details }, 'generate');
   }
 
   return {
+    elapsedMs,
+
     understood({ request, images }: Pick<GenerationJob, 'request' | 'images'>) {
       kind = request.kind;
       input = images.length ? 'image' : 'text';
@@ -35,7 +37,7 @@ export function startRecord(requestId: string, logger: Logger, metrics: Metrics)
       finish('suggestions');
     },
 
-    failed({ code, message, details }: ServiceError, cause?: unknown) {
+    failed({ code, message, details, cause }: ServiceError) {
       const level = ERROR_STATUS[code] >= 500 ? 'error' : 'info';
       finish(code, level, { problem: message, hint: details.hint, cause });
     },

@@ -1,71 +1,56 @@
 import { createHmac, randomBytes } from 'node:crypto';
 
-import { LIMITS } from '@wingline/contracts';
-import type { RateLimiterAbstract } from 'rate-limiter-flexible';
+import { LIMIT_NAMES, LIMITS, type LimitName } from '@wingline/contracts';
 
 import type { Settings } from '../config';
 import type { Logger } from '../logger';
 import { ServiceError } from '../service-error';
+import { createHourlyCount, type Charge, type CreateCounter } from './hourly-count';
 
-export interface Caller {
+interface Caller {
   installId: string;
   address: string;
 }
 
-export type LimitName = 'address' | 'install' | 'total';
+/** Neither refund rejects. */
+interface Grant {
+  granted: true;
+  /** What the install has left. */
+  remaining: number;
+  /** Gives the generation back to the install and its address. */
+  refundCaller(failure: { isOutage: boolean }): Promise<void>;
+  refundTotal(): Promise<void>;
+}
 
-export type Verdict =
-  /** `remaining` is the install's. `refund` never rejects. */
-  | { granted: true; remaining: number; refund(): Promise<void> }
-  | { granted: false; limit: LimitName; retryAfter: number };
+interface Denial {
+  granted: false;
+  limit: LimitName;
+  retryAfter: number;
+}
 
 /** Both methods reject with `unavailable` when the counts cannot be reached. */
 export interface Limiter {
   /** Takes one generation from every limit, or from none. */
-  take(caller: Caller): Promise<Verdict>;
+  take(caller: Caller): Promise<Grant | Denial>;
   check(): Promise<void>;
 }
 
-export type LimitSettings = Pick<
+type LimitSettings = Pick<
   Settings,
   'ADDRESS_HASH_KEY' | 'ADDRESS_LIMIT_PER_HOUR' | 'TOTAL_LIMIT_PER_HOUR'
 >;
+type Keys = Record<LimitName, string>;
 
-export type CreateCounter = (options: {
-  keyPrefix: string;
-  points: number;
-  duration: number;
-}) => RateLimiterAbstract;
-
-const HOUR_SECONDS = 3600;
 const EVERYONE = 'all';
 const MIN_REFUNDS_PER_ADDRESS = 600;
-
-async function charge(counter: RateLimiterAbstract, key: string) {
-  // The same atomic increment as consume(), which reports "over the limit" as a rejection.
-  const { consumedPoints, remainingPoints, msBeforeNext } = await counter.penalty(key);
-  const endsAt = Date.now() + msBeforeNext;
-  return {
-    isOver: consumedPoints > counter.points,
-    remaining: remainingPoints,
-    retryAfter: Math.max(1, Math.ceil(msBeforeNext / 1000)),
-    async undo() {
-      // Once its hour is over, a refund would add to the next one.
-      if (Date.now() < endsAt) await counter.reward(key);
-    },
-  };
-}
-
-type Charge = Awaited<ReturnType<typeof charge>>;
 
 export function createLimiter(
   createCounter: CreateCounter,
   settings: LimitSettings,
   logger: Logger
 ): Limiter {
-  const hourly = (keyPrefix: string, points: number) =>
-    createCounter({ keyPrefix, points, duration: HOUR_SECONDS });
-  const counters = {
+  const hourly = (name: string, most: number) => createHourlyCount(createCounter, name, most);
+  const counts = {
     address: hourly('address', settings.ADDRESS_LIMIT_PER_HOUR),
     install: hourly('install', LIMITS.generationsPerHour),
     total: hourly('total', settings.TOTAL_LIMIT_PER_HOUR),
@@ -75,55 +60,66 @@ export function createLimiter(
   const hashKey = settings.ADDRESS_HASH_KEY ?? randomBytes(32);
 
   function failClosed(cause: unknown): never {
-    logger.error({ cause }, 'the database did not answer');
     throw new ServiceError('unavailable', 'The service is unavailable. Try again shortly.', {
       retryAfter: 5,
       hint: 'Check PostgreSQL and DATABASE_URL.',
+      cause,
     });
   }
 
   const logLostRefund = (cause: unknown) => logger.warn({ cause }, 'could not give a count back');
 
-  async function giveBack(charges: Charge[]) {
-    await Promise.all(charges.map(({ undo }) => undo().catch(logLostRefund)));
+  async function giveBack(...charges: (Charge | undefined)[]) {
+    await Promise.all(charges.map(charge => charge?.undo().catch(logLostRefund)));
   }
 
-  async function take({ installId, address }: Caller): Promise<Verdict> {
-    const keys = {
+  /** Of several spent limits, names the one closest to the user and gives the longest wait. */
+  async function deny(keys: Keys, reached: LimitName, seconds: number): Promise<Denial> {
+    const waits = await Promise.all(
+      LIMIT_NAMES.map(name => (name === reached ? seconds : counts[name].secondsToWait(keys[name])))
+    ).catch(failClosed);
+    const limit = LIMIT_NAMES.find((_, index) => waits[index]) ?? reached;
+    return { granted: false, limit, retryAfter: Math.max(...waits) };
+  }
+
+  async function take({ installId, address }: Caller): Promise<Grant | Denial> {
+    const keys: Keys = {
       address: createHmac('sha256', hashKey).update(address).digest('base64url'),
       install: installId,
       total: EVERYONE,
     };
-    const charges: Charge[] = [];
+    const charges: Partial<Record<LimitName, Charge>> = {};
 
     // The address goes first, so that one over its limit cannot fill the table with invented IDs.
     // The total goes last, so that a request refused by another limit never touches it.
     for (const limit of ['address', 'install', 'total'] as const) {
-      const taken = await charge(counters[limit], keys[limit]).catch((cause: unknown) => {
-        void giveBack(charges);
+      const charge = await counts[limit].charge(keys[limit]).catch((cause: unknown) => {
+        void giveBack(...Object.values(charges));
         return failClosed(cause);
       });
-      charges.push(taken);
-      if (taken.isOver) {
-        await giveBack(charges);
-        return { granted: false, limit, retryAfter: taken.retryAfter };
+      charges[limit] = charge;
+      if (charge.isOver) {
+        await giveBack(...Object.values(charges));
+        return deny(keys, limit, charge.secondsLeft);
       }
     }
 
-    const [, install] = charges as [Charge, Charge, Charge];
     return {
       granted: true,
-      remaining: install.remaining,
-      async refund() {
-        // A failed model call can still be billed, so an address cannot provoke them without end.
-        const refunds = await charge(counters.refunds, keys.address).catch(logLostRefund);
-        if (refunds) await giveBack(refunds.isOver ? [install] : charges);
+      remaining: charges.install?.remaining ?? 0,
+      async refundCaller({ isOutage }) {
+        // Outside an outage refunds run out, or one address's failures could use up the total.
+        const refund = isOutage
+          ? undefined
+          : await counts.refunds.charge(keys.address).catch(logLostRefund);
+        await giveBack(charges.install, refund?.isOver ? undefined : charges.address);
       },
+      refundTotal: () => giveBack(charges.total),
     };
   }
 
   async function check() {
-    await counters.total.get(EVERYONE).catch(failClosed);
+    await counts.total.secondsToWait(EVERYONE).catch(failClosed);
   }
 
   return { take, check };

@@ -3,7 +3,7 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 import { openDatabase } from '../database';
 import type { Logger } from '../logger';
-import type { CreateCounter } from './limiter';
+import type { CreateCounter } from './hourly-count';
 
 export interface Counters {
   createCounter: CreateCounter;

@@ -4,11 +4,25 @@ import { generationResponseSchema, NDJSON } from '@wingline/contracts';
 import { describe, expect, it } from 'vitest';
 
 import { ServiceError } from '../../src/service-error';
-import { createGate, startApp, suggestThree } from '../support/app';
+import { createGate, failWith, startApp } from '../support/app';
 import { blankImage, post, reply, send, STREAMED, times, toBase64 } from '../support/client';
 import { SUGGESTIONS } from '../support/completions';
 
-const failWith = error => () => Promise.reject(error);
+it.each([
+  ['a plain answer', reply(), {}],
+  ['a streamed answer', reply(), STREAMED],
+  ['an error', '{', {}],
+])('gives %s safe headers and an ID that the client did not choose', async (_, request, form) => {
+  const app = await startApp();
+  const { headers, body } = await post(app, request, { ...form, 'X-Request-Id': 'chosen' });
+
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'cache-control': 'no-store, no-transform',
+    'x-content-type-options': 'nosniff',
+    'x-request-id': body.requestId,
+  });
+  expect(JSON.stringify([body, app.log])).not.toContain('chosen');
+});
 
 describe('the plain form', () => {
   it('answers with the suggestions, a request ID and what remains', async () => {
@@ -21,7 +35,6 @@ describe('the plain form', () => {
       requestId: headers.get('X-Request-Id'),
       remaining: 29,
     });
-    expect(headers.get('Cache-Control')).toContain('no-store');
   });
 
   it.each(['*/*', 'application/*', 'application/json, text/plain, */*', `${NDJSON};q=0`])(
@@ -70,6 +83,18 @@ describe('the streamed form', () => {
     expect((await post(app, reply(), STREAMED)).lines).toMatchObject([{ [flag]: true }]);
   });
 
+  it('can end as refused after a suggestion, which is counted as a refusal', async () => {
+    const app = await startApp();
+    app.generate = async ({ onSuggestion }) => {
+      onSuggestion({ suggestion: 'First' });
+      return { suggestions: [], transcript: null, refused: true };
+    };
+    const { lines } = await post(app, reply(), STREAMED);
+
+    expect(lines).toMatchObject([{ suggestion: 'First' }, { suggestions: [], refused: true }]);
+    expect(app.log).toMatchObject([{ outcome: 'refused' }]);
+  });
+
   it('gives a failure before the first line its own status', async () => {
     const app = await startApp();
     app.generate = failWith(new ServiceError('model_timeout', 'Too slow.'));
@@ -95,51 +120,6 @@ describe('the streamed form', () => {
         requestId: headers.get('X-Request-Id'),
       },
     ]);
-  });
-});
-
-describe('what counts toward the hour', () => {
-  it('turns the 31st away with the wait in the body and a header', async () => {
-    const app = await startApp();
-    const request = reply();
-    await times(30, () => post(app, request));
-    const { status, headers, body } = await post(app, request, STREAMED);
-
-    expect(status).toBe(429);
-    expect(body.retryAfter).toBeGreaterThan(3000);
-    expect(body.retryAfter).toBeLessThanOrEqual(3600);
-    expect(headers.get('Retry-After')).toBe(String(body.retryAfter));
-    expect(app.jobs).toHaveLength(30);
-  });
-
-  it.each([
-    [502, new ServiceError('model_failed', 'Broke.'), 29],
-    [503, new ServiceError('unavailable', 'Away.'), 29],
-    [500, new TypeError('A bug.'), 29],
-    [400, new ServiceError('invalid_request', 'imageBase64: is damaged'), 28],
-  ])('after a %i (%s), the next answer has %i left', async (status, error, remaining) => {
-    const app = await startApp();
-    const request = reply();
-    app.generate = failWith(error);
-    expect((await post(app, request)).status).toBe(status);
-
-    app.generate = suggestThree;
-    expect((await post(app, request)).body.remaining).toBe(remaining);
-  });
-
-  it('cancels the work and keeps the charge when the client leaves', async () => {
-    const app = await startApp();
-    const request = reply();
-    const client = new AbortController();
-    app.generate = ({ signal }) => {
-      client.abort();
-      return new Promise((_, reject) => (signal.onabort = () => reject(signal.reason)));
-    };
-    await expect(send(app, request, {}, client.signal)).rejects.toThrow();
-    await expect.poll(() => app.log).toMatchObject([{ outcome: 'client_left' }]);
-
-    app.generate = suggestThree;
-    expect((await post(app, request)).body.remaining).toBe(28);
   });
 });
 

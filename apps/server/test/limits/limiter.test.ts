@@ -44,8 +44,21 @@ it('spends nothing of the install or the address when the total is over', async 
   const second = caller();
 
   expect(await limiter.take(second)).toMatchObject({ limit: 'total' });
-  await first.refund();
+  await first.refundTotal();
   expect(await limiter.take(second)).toMatchObject({ remaining: 29 });
+});
+
+it('names the install when it is spent too, and gives the longer wait', async () => {
+  vi.useFakeTimers();
+  const limiter = limiterWith({ ADDRESS_LIMIT_PER_HOUR: 31 });
+  const greedy = caller();
+  const neighbour = caller({ address: greedy.address });
+  await limiter.take(neighbour);
+  vi.advanceTimersByTime(600_000);
+  await times(30, () => limiter.take(greedy));
+
+  expect(await limiter.take(greedy)).toMatchObject({ limit: 'install', retryAfter: 3600 });
+  expect(await limiter.take(neighbour)).toMatchObject({ limit: 'address', retryAfter: 3000 });
 });
 
 it('does not carry a refund into the next hour', async () => {
@@ -54,7 +67,7 @@ it('does not carry a refund into the next hour', async () => {
   const someone = caller();
   const taken = await limiter.take(someone);
   vi.advanceTimersByTime(3_600_001);
-  await taken.refund();
+  await taken.refundCaller({ isOutage: true });
 
   expect(await limiter.take(someone)).toMatchObject({ remaining: 29 });
 });
@@ -63,7 +76,7 @@ it('stops an address that provokes failures without end, sparing the install', a
   const limiter = limiterWith({ ADDRESS_LIMIT_PER_HOUR: 10 });
   const someone = caller();
   for (let failures = 0; failures < 610; failures += 1) {
-    await (await limiter.take(someone)).refund();
+    await (await limiter.take(someone)).refundCaller({ isOutage: false });
   }
 
   expect(await limiter.take(someone)).toMatchObject({ limit: 'address' });

@@ -10,10 +10,16 @@ import { createMetrics } from '../../src/metrics';
 import { SUGGESTIONS } from './completions';
 import { readMetrics } from './server-process';
 
-export async function suggestThree({ onSuggestion }) {
+export async function suggestThree({ onModelCall, onSuggestion }) {
+  onModelCall();
   for (const suggestion of SUGGESTIONS) onSuggestion?.({ suggestion });
   return { suggestions: SUGGESTIONS, transcript: null };
 }
+
+export const failWith = error => async job => {
+  job.onModelCall();
+  throw error;
+};
 
 /** Lets a test hold work at one point until it has looked. */
 export function createGate() {

@@ -3,6 +3,7 @@ import { text } from 'node:stream/consumers';
 
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
+import { PROBE } from '../../src/model/probe';
 import {
   contentEvent,
   EVENT_STREAM,
@@ -23,12 +24,14 @@ async function startModel() {
   const model = { url: '', prompts: [], respond: answerWell };
   const server = createServer(async (request, response) => {
     const prompt = await text(request).catch(() => '');
+    if (prompt.includes(PROBE.input)) return answerWell(response);
     model.prompts.push(prompt);
     model.respond(response, prompt);
   });
   server.keepAliveTimeout = 0;
   model.url = `http://127.0.0.1:${await listenOnLoopback(server)}/v1`;
-  onTestFinished(() => server.close().closeAllConnections());
+  model.stop = () => server.close().closeAllConnections();
+  onTestFinished(model.stop);
   return model;
 }
 
@@ -51,6 +54,7 @@ export function useDeployment() {
         MODEL_BASE_URL: model.url,
         MODEL_NAME: 'test-model',
         TRUST_PROXY: '1',
+        ADDRESS_HASH_KEY: 'a key that the servers share',
         ...settings,
       });
       onTestFinished(server.remove);
