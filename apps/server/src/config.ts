@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { LIMITS } from '@wingline/contracts';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
 import type { Environment } from './environment';
@@ -47,6 +48,7 @@ export const settingsSchema = z.object({
   MODEL_BASE_URL: z.url({ protocol: /^https?$/, error: required('an http(s):// address') }),
   MODEL_NAME: z.string({ error: required('text') }),
   MODEL_API_KEY: z.string().optional(),
+  MODEL_ON_PRIVATE_NETWORK: z.stringbool('must be true or false').default(false),
   MODEL_TEMPERATURE: temperature.optional(),
   MODEL_MAX_TOKENS_FIELD: oneOf('max_tokens', 'max_completion_tokens', 'none').optional(),
   MODEL_EXTRA_BODY: jsonObject.optional(),
@@ -78,10 +80,33 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+function isThisMachine(hostname: string): boolean {
+  const host = hostname.replace(/^\[|\]$/g, '');
+  if (!ipaddr.isValid(host)) return host === 'localhost';
+  return ['loopback', 'unspecified'].includes(ipaddr.process(host).range());
+}
+
+type ModelRoute = Pick<Settings, 'MODEL_BASE_URL' | 'MODEL_ON_PRIVATE_NETWORK'>;
+
+/** The app tells its users that their chat travels encrypted. */
+function keepsChatsPrivate({ MODEL_BASE_URL: url, MODEL_ON_PRIVATE_NETWORK }: ModelRoute): boolean {
+  // An address that cannot be read is reported under its own name.
+  if (MODEL_ON_PRIVATE_NETWORK || !URL.canParse(url)) return true;
+  const { protocol, hostname } = new URL(url);
+  return protocol !== 'http:' || isThisMachine(hostname);
+}
+
 // These run even when another setting is wrong, so that one start names every problem.
 const always = () => true;
 
 export const productionSchema = settingsSchema
+  .extend({ ADDRESS_HASH_KEY: z.string('is not set. Make one with: openssl rand -hex 32') })
+  .refine(keepsChatsPrivate, {
+    error:
+      'MODEL_BASE_URL must be https:// or on this machine. ' +
+      'If only a private network lies between, set MODEL_ON_PRIVATE_NETWORK=true',
+    when: always,
+  })
   .refine(settings => !settings.TLS_CERT_FILE === !settings.TLS_KEY_FILE, {
     error: 'TLS_CERT_FILE and TLS_KEY_FILE must be set together',
     when: always,

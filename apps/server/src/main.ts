@@ -21,15 +21,15 @@ await runUntilSignalled(async () => {
     logger.fatal({ cause }, 'crashed');
     process.exit(1);
   });
-  if (!settings.ADDRESS_HASH_KEY) {
-    logger.warn('ADDRESS_HASH_KEY is not set, so each process counts addresses by itself.');
-  } else if (settings.ADDRESS_HASH_KEY.length < 16) {
+  if (settings.ADDRESS_HASH_KEY.length < 16) {
     logger.warn('ADDRESS_HASH_KEY is short enough to guess. Make one with: openssl rand -hex 32');
   }
 
   const counters = await openPostgresCounters(settings.DATABASE_URL, logger);
   const limiter = createLimiter(counters.createCounter, settings, logger);
-  const model = createOpenAiModel(toModelOptions(settings));
+  const model = createOpenAiModel(toModelOptions(settings), logger);
+  // Not awaited: a model that is down must not keep the server from starting.
+  void model.learnDialect();
   const reader = createScreenshotReader({
     ...toReaderOptions(settings),
     // The build writes the worker beside this file.

@@ -15,12 +15,13 @@ const LEAST = {
   MODEL_BASE_URL: 'http://127.0.0.1:8080/v1',
   MODEL_NAME: 'some-model',
   TRUST_PROXY: '1',
+  ADDRESS_HASH_KEY: 'a key that the servers share',
 };
 const parse = settings => parseSettings(productionSchema, { ...LEAST, ...settings });
 
 it('names every missing setting at once', () => {
   expect(() => parseSettings(productionSchema, {})).toThrow(
-    /DATABASE_URL is not set.*MODEL_BASE_URL is not set.*MODEL_NAME is not set.*TRUST_PROXY/s
+    /DATABASE_URL is not set.*MODEL_BASE_URL is not set.*MODEL_NAME is not set.*ADDRESS_HASH_KEY is not set.*TRUST_PROXY/s
   );
 });
 
@@ -52,6 +53,7 @@ it('reads the options of the model and the reader', () => {
 it.each([
   ['DATABASE_URL', 'mysql://user:secret@127.0.0.1/wingline'],
   ['MODEL_BASE_URL', 'secret:8080'],
+  ['MODEL_ON_PRIVATE_NETWORK', 'secret'],
   ['MODEL_TEMPERATURE', 'secret'],
   ['MODEL_MAX_TOKENS_FIELD', 'secret'],
   ['MODEL_EXTRA_BODY', '["secret"]'],
@@ -66,6 +68,28 @@ it.each([
 ])('refuses a wrong %s (%#) by name, without repeating it', (name, value) => {
   expect(() => parse({ [name]: value })).toThrow(name);
   expect(() => parse({ [name]: value })).not.toThrow('secret');
+});
+
+it.each([
+  'https://model.example/v1',
+  'http://localhost:11434/v1',
+  'http://127.0.0.2/v1',
+  'http://[::1]:8080/v1',
+])('takes the model address %s', MODEL_BASE_URL => {
+  expect(parse({ MODEL_BASE_URL })).toMatchObject({ MODEL_BASE_URL });
+});
+
+it.each([
+  'http://model.example/v1',
+  'HTTP://192.0.2.7/v1',
+  'http://127.0.0.1.example/v1',
+  'http://localhost@model.example/v1',
+])('takes %s only on a network declared private', MODEL_BASE_URL => {
+  const declared = MODEL_ON_PRIVATE_NETWORK => parse({ MODEL_BASE_URL, MODEL_ON_PRIVATE_NETWORK });
+
+  expect(() => declared(undefined)).toThrow('MODEL_ON_PRIVATE_NETWORK');
+  expect(() => declared('false')).toThrow('MODEL_ON_PRIVATE_NETWORK');
+  expect(declared('true')).toMatchObject({ MODEL_BASE_URL });
 });
 
 it.each(['.env.example', 'docs/OPERATIONS.md'])('%s covers every setting', path => {

@@ -56,7 +56,7 @@ describe.skipIf(!databaseUrl)('faults', () => {
     await expect.poll(counts).toMatchObject({ address: 1, install: 1 });
   });
 
-  it('charges nothing when the model fails', async () => {
+  it('charges only the total when the model fails', async () => {
     const { start, model, counts } = await deploy();
     const server = await start();
     const faults = [
@@ -68,13 +68,23 @@ describe.skipIf(!databaseUrl)('faults', () => {
       ['half a suggestion', 502, breakOffAt('timing')],
     ];
 
+    let total = 0;
     for (const [fault, status, respond] of faults) {
       model.respond = respond;
       for (const form of [{}, STREAMED]) {
         expect((await post(server, reply(), form)).status, fault).toBe(status);
+        total += 1;
       }
-      expect(await counts(), fault).toEqual({ address: 0, install: 0, total: 0 });
+      expect(await counts(), fault).toEqual({ address: 0, install: 0, total });
     }
+  });
+
+  it('charges nothing at all while the model cannot be reached', async () => {
+    const { start, model, counts } = await deploy();
+    model.stop();
+
+    expect((await post(await start())).status).toBe(502);
+    expect(await counts()).toEqual({ address: 0, install: 0, total: 0 });
   });
 
   it('charges one for what it can save from a fenced or broken answer', async () => {
@@ -89,13 +99,13 @@ describe.skipIf(!databaseUrl)('faults', () => {
     expect(body).toMatchObject({ suggestions: SUGGESTIONS.slice(0, 1), remaining: 29 });
   });
 
-  it('gives up on a model that hangs, at no charge', async () => {
+  it('gives up on a model that hangs, at no charge to the user', async () => {
     const { start, model, counts } = await deploy();
     const server = await start({ MODEL_DEADLINE_MS: '500' });
     model.respond = () => {};
 
     expect((await post(server)).status).toBe(504);
-    expect(await counts()).toEqual({ address: 0, install: 0, total: 0 });
+    expect(await counts()).toEqual({ address: 0, install: 0, total: 1 });
   });
 
   it('hangs up on the model when the client leaves, and keeps the charge', async () => {

@@ -26,13 +26,21 @@ async function createCertificate() {
 describe.skipIf(!databaseUrl)('starting and stopping', () => {
   const deploy = useDeployment();
 
-  it('starts on loopback with four settings, and has no stand-in or metrics', async () => {
+  it('starts on loopback with five settings, and has no stand-in or metrics', async () => {
     const server = await (await deploy()).start();
 
     expect(server.url).toMatch(/^http:\/\/127\.0\.0\.1:/);
     expect(server.metricsUrl).toBeUndefined();
     expect(await (await fetch(`${server.url}/health`)).json()).toEqual({ status: 'ok' });
     expect((await fetch(`${server.url}/stand-in`)).status).toBe(404);
+  });
+
+  it('probes the model at launch, and starts though it is down', async () => {
+    const { start, model } = await deploy();
+    await expect.poll((await start()).output).toMatch(/store: false.*probed the model/);
+
+    model.stop();
+    await expect.poll((await start()).output).toMatch(/MODEL_BASE_URL.*could not probe/);
   });
 
   it('says why it cannot start', async () => {
@@ -43,6 +51,7 @@ describe.skipIf(!databaseUrl)('starting and stopping', () => {
 
     for (const [settings, reason] of [
       [{ MODEL_NAME: '' }, 'MODEL_NAME is not set'],
+      [{ ADDRESS_HASH_KEY: '' }, 'ADDRESS_HASH_KEY is not set'],
       [{ TRUST_PROXY: undefined }, 'TLS_KEY_FILE, or TRUST_PROXY'],
       [{ TLS_CERT_FILE: notPem, TLS_KEY_FILE: notPem }, 'matching PEM pair'],
       [{ DATABASE_URL: proxy.url }, 'database at DATABASE_URL'],

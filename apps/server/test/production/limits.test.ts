@@ -4,9 +4,8 @@ import { describe, expect, it } from 'vitest';
 
 import { countStatuses, post, reply, times } from '../support/client';
 import { databaseUrl } from '../support/database';
-import { useDeployment } from '../support/deployment';
+import { answerWith, useDeployment } from '../support/deployment';
 
-const ADDRESS_HASH_KEY = 'a key that the servers share';
 const from = address => ({ 'X-Forwarded-For': address });
 
 describe.skipIf(!databaseUrl)('limits in PostgreSQL', () => {
@@ -32,7 +31,7 @@ describe.skipIf(!databaseUrl)('limits in PostgreSQL', () => {
 
   it('stops invented IDs and invented addresses at the address limit', async () => {
     const { start, counts } = await deploy();
-    const servers = await times(2, () => start({ ADDRESS_HASH_KEY, ADDRESS_LIMIT_PER_HOUR: '5' }));
+    const servers = await times(2, () => start({ ADDRESS_LIMIT_PER_HOUR: '5' }));
     const answers = await times(40, n =>
       post(servers[n % 2], reply(), from(`192.0.2.${n}, 203.0.113.7`))
     );
@@ -51,17 +50,29 @@ describe.skipIf(!databaseUrl)('limits in PostgreSQL', () => {
     expect(await counts()).toEqual({ address: 7, install: 7, total: 7 });
   });
 
-  it('stores an address only under a keyed hash, with a secret key if none is set', async () => {
+  it('caps the bill when the model answers nonsense, and charges no user', async () => {
+    const { start, model, counts } = await deploy();
+    const server = await start({ TOTAL_LIMIT_PER_HOUR: '10' });
+    model.respond = answerWith('Nonsense.');
+    const answers = [];
+    for (let sent = 0; sent < 50; sent += 1) answers.push(await post(server));
+
+    expect(countStatuses(answers)).toEqual({ 502: 10, 429: 40 });
+    expect(model.prompts).toHaveLength(20);
+    expect(await counts()).toEqual({ address: 0, install: 0, total: 10 });
+  });
+
+  it('stores an address only under a keyed hash', async () => {
     const { start, schema } = await deploy();
-    const servers = await Promise.all([start({ ADDRESS_HASH_KEY }), start(), start()]);
+    const servers = await Promise.all([start(), start(), start({ ADDRESS_HASH_KEY: 'short' })]);
     for (const server of servers) await post(server, reply(), from('203.0.113.7'));
     const rows = await schema.query(`SELECT key FROM rate_limits WHERE key LIKE 'address:%'`);
 
-    expect(rows).toHaveLength(3);
+    expect(rows).toHaveLength(2);
     const unkeyed = createHash('sha256').update('203.0.113.7').digest('base64url');
     for (const text of ['203.0.113.7', unkeyed]) expect(JSON.stringify(rows)).not.toContain(text);
     const warned = servers.map(server => server.output().includes('ADDRESS_HASH_KEY'));
-    expect(warned).toEqual([false, true, true]);
+    expect(warned).toEqual([false, false, true]);
   });
 
   it('starts a new count when the hour is over', async () => {

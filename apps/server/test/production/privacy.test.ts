@@ -19,6 +19,10 @@ const marked = (fields = {}) =>
     messages: [{ sender: 'them', text: `I saw a ${MARKER} this weekend, did you?` }],
     context: MARKER,
     aboutMe: MARKER,
+    intent: MARKER,
+    facts: [MARKER],
+    profileText: MARKER,
+    language: `en-${MARKER}`,
     [MARKER]: MARKER,
     ...fields,
   });
@@ -92,6 +96,16 @@ describe.skipIf(!databaseUrl)('privacy', () => {
     await expectOutcome('unsupported_media', marked({ imageBase64: btoa(MARKER) }));
     await expectOutcome('too_large', marked({ imageBase64: MARKER.repeat(1_000_000) }));
 
+    const entries = [{ prompt: MARKER, text: MARKER }];
+    for (const fields of [
+      { draft: MARKER },
+      { kind: 'bio', profilePrompt: MARKER, currentAnswer: MARKER },
+      { kind: 'review', entries, interview: entries },
+      { kind: 'practice', practice: { scene: 'askingOut', step: 'turn' } },
+      { kind: 'date' },
+    ]) {
+      await expectOutcome('model_failed', marked(fields), echoWithStatus(400));
+    }
     await expectOutcome('model_failed', marked(), echoWithStatus(401));
     await expectOutcome('model_failed', marked(), echoWithStatus(500));
     await expectOutcome('unavailable', marked(), echoWithStatus(429));
@@ -123,7 +137,7 @@ describe.skipIf(!databaseUrl)('privacy', () => {
     const files = servers.map(({ folder }) => readFiles(folder));
     const kept = JSON.stringify([metrics, files, await readTables(schema)]);
 
-    for (const sign of ['wingline_requests_total', 'stopped', 'total:all']) {
+    for (const sign of ['wingline_requests_total', 'practice', 'stopped', 'total:all']) {
       expect(kept).toContain(sign);
     }
     for (const secret of [MARKER, btoa(MARKER), imageBase64.slice(0, 40)]) {
