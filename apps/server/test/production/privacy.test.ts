@@ -86,7 +86,7 @@ describe.skipIf(!databaseUrl)('privacy', () => {
     await expectOutcome(
       'no_conversation',
       marked({ imageBase64 }),
-      answerWith('{"shows":"other"}')
+      answerWith('{"verdict":"none"}')
     );
     await expectOutcome('refused', marked(), answerWith('{"verdict":"refuse","suggestions":[]}'));
 

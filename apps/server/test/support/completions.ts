@@ -9,11 +9,16 @@ export const SUGGESTIONS = [
 
 /** A model's whole answer to one of our prompts. `readFromImage` is the chat it claims to see. */
 export function writeAnswer(suggestions: string[], readFromImage?: string): string {
-  const read = readFromImage && {
-    shows: 'chat',
-    messages: [{ sender: 'them', text: readFromImage }],
-  };
-  return JSON.stringify({ ...read, verdict: 'ok', suggestions });
+  return JSON.stringify({
+    verdict: 'ok',
+    reason: '',
+    question: '',
+    suggestions,
+    messages: readFromImage && [{ sender: 'them', text: readFromImage }],
+    interest: 'keen',
+    note: 'They asked about your weekend, which often comes before a plan.',
+    next: 'Answer, and leave room for an invitation.',
+  });
 }
 
 const event = (choice: object) => `data: ${JSON.stringify({ choices: [choice] })}\n\n`;

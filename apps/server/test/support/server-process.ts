@@ -13,18 +13,18 @@ const START_TIMEOUT_MS = 90_000;
 export const makeTemporaryFolder = () => mkdtemp(join(tmpdir(), 'wingline-'));
 
 /** What `npm run build` makes, in a temporary folder laid out like the repository. */
-export async function buildServer() {
+export async function buildServer(source = SERVER) {
   const folder = await makeTemporaryFolder();
   const copy = join(folder, 'server');
-  await cp(join(SERVER, 'migrations'), join(copy, 'migrations'), { recursive: true });
-  await cp(join(SERVER, 'package.json'), join(copy, 'package.json'));
-  for (const parent of [join(SERVER, '../..'), SERVER]) {
+  await cp(join(source, 'migrations'), join(copy, 'migrations'), { recursive: true });
+  await cp(join(source, 'package.json'), join(copy, 'package.json'));
+  for (const parent of [join(source, '../..'), source]) {
     const modules = join(parent, 'node_modules');
-    const link = join(parent === SERVER ? copy : folder, 'node_modules');
+    const link = join(parent === source ? copy : folder, 'node_modules');
     if (existsSync(modules)) await symlink(modules, link, 'junction');
   }
   const build = ['--import', 'tsx', 'build.ts', join(copy, 'dist')];
-  await promisify(execFile)(process.execPath, build, { cwd: SERVER });
+  await promisify(execFile)(process.execPath, build, { cwd: source });
   return { entry: join(copy, 'dist/main.js'), remove: () => rm(folder, { recursive: true }) };
 }
 
