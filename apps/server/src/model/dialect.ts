@@ -86,11 +86,17 @@ export const asksForThinking = (fields: Field[]) =>
   fields.some(field => LITTLE_THINKING.includes(field));
 
 /** What to try, in order, while nothing is known. Every server takes the last. */
-export const guessDialects = ({ ladders }: Choices): Dialect[] =>
-  [bestOf(ladders), bestOf(ladders).filter(field => field === UNSTORED), []].map(fields => ({
-    fields,
-    thinks: false,
-  }));
+export function guessDialects({ ladders }: Choices): [Dialect, ...Dialect[]] {
+  const best = bestOf(ladders);
+  const using = (fields: Field[]) => ({ fields, thinks: false });
+  return [using(best), using(best.filter(field => field === UNSTORED)), using([])];
+}
+
+/** The dialect less a field that one prompt was rejected for. `store` is never given up so. */
+export function withoutField(dialect: Dialect, name: string | undefined): Dialect | undefined {
+  if (!name || name === UNSTORED.name) return undefined;
+  return { ...dialect, fields: dialect.fields.filter(field => field.name !== name) };
+}
 
 function toMessages({ instructions, images, input }: Prompt) {
   const pictures = images.map(image => ({

@@ -2,7 +2,14 @@ import type { Logger } from '../logger';
 import { toServiceError } from '../service-error';
 import { createChatClient, type CallOptions } from './chat-client';
 import { readCompletion, ThinkingOverran } from './completion';
-import { guessDialects, openChoices, toRequestBody, type Dialect, type Overrides } from './dialect';
+import {
+  guessDialects,
+  openChoices,
+  toRequestBody,
+  withoutField,
+  type Dialect,
+  type Overrides,
+} from './dialect';
 import { joinImages } from './join-images';
 import { learnOnce } from './learn-once';
 import { TransientModelError, type LanguageModel, type Prompt } from './model';
@@ -63,10 +70,9 @@ export function createOpenAiModel(
   /** Tries the dialects in turn. A refit holds for this prompt alone: only probes are remembered. */
   async function* answer(
     whole: Prompt,
-    dialects: Dialect[],
+    [dialect, ...others]: [Dialect, ...Dialect[]],
     signal: AbortSignal
-  ): AsyncGenerator<string> {
-    const [dialect, ...others] = dialects as [Dialect, ...Dialect[]];
+  ): AsyncGenerator<string, void> {
     const prompt = await joinImages(whole, imageCap.known() ?? Infinity, signal);
     let hasWritten = false;
     try {
@@ -84,8 +90,9 @@ export function createOpenAiModel(
 
       const sent = prompt.images.length;
       const sentTooMany = sent > 1 && sent > ((await imageCap.soon(signal)) ?? Infinity);
-      if (!sentTooMany && others.length === 0) throw error;
-      yield* answer(whole, sentTooMany ? dialects : others, signal);
+      const next = sentTooMany ? dialect : (others.shift() ?? withoutField(dialect, error.field));
+      if (!next) throw error;
+      yield* answer(whole, [next, ...others], signal);
     }
   }
 

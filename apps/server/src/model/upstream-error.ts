@@ -3,7 +3,7 @@ import { APIConnectionError, APIError } from 'openai';
 import { ServiceError } from '../service-error';
 import { ModelRefusal, TransientModelError, type Prompt } from './model';
 
-// Servers agree on no status or code for either of these, only on a handful of words.
+// Servers agree on no status or code for these, only on a handful of words.
 const BLOCKS_CONTENT =
   /content[ _-]?(?:filter|polic|management|exists risk|violat)|(?:prohibited|inappropriate|unsafe)[ _]content|(?:input|prompt|content|request) was flagged|flagged_input|usage polic|safety (?:system|filter|reason)|moderation|guardrail|prompt injection/gi;
 const REJECTS_IMAGES = /image|vision|multi-?modal|content.{0,20} must be a string/i;

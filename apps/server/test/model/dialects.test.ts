@@ -137,6 +137,16 @@ describe('the probe', () => {
     expect(upstream.calls.at(-1).body).toEqual(upstream.calls[0].body);
   });
 
+  it('leaves a field out of the one prompt that it does not suit, unless it is store', async () => {
+    const tooLarge = fails(400, "'max_tokens' is too large for this prompt.");
+    const onCall = inTurn(tooLarge, says(ANSWER), fails(400, 'Cannot store this.'));
+    const { ask, calls } = await startUpstream({ onCall });
+
+    expect(await ask()).toBe(ANSWER);
+    await expect(ask()).rejects.toThrow();
+    expect(calls.map(fieldsOf)).toEqual([BEST, { ...BEST, max_tokens: undefined }, BEST]);
+  });
+
   it('never drops what the operator has set', async () => {
     const { ask, calls } = await start('Anthropic', { temperature: 0.5 });
 
