@@ -1,12 +1,12 @@
 export { RECENT_SESSIONS } from './disk/launchHint';
 export { chatUpTo } from './filing/chatUpTo';
-export { editChat } from './filing/chatEdits';
+export { editChat, withEdit } from './filing/chatEdits';
 export { editFacts, factsOf } from './filing/facts';
 export { openStore } from './openStore';
 export { blankPractice, blankProfile } from './records/coaching';
-export type { Practice, Profile, ProfileAdvice } from './records/coaching';
+export type { Practice, Profile } from './records/coaching';
 export { BY_USER } from './records/match';
-export type { ChatLine, Fact, Match, PlannedDate } from './records/match';
+export type { Match, PlannedDate } from './records/match';
 export { inputSchema, reportKey, wordingOf } from './records/session';
 export type {
   Batch,
@@ -17,4 +17,4 @@ export type {
   Suggestion,
 } from './records/session';
 export type { Settings } from './records/settings';
-export type { ImportResult, Store, StoredState, StoreOptions } from './store';
+export type { Store, StoredState, StoreOptions } from './store';

@@ -71,8 +71,6 @@ export interface Store {
   createSession(session: Session, screenshots: readonly Screenshot[]): Promise<Session>;
   /** `change` is given the latest record. Null, with nothing written, if the session is gone. */
   updateSession(id: string, change: (session: Session) => Session): Promise<Session | null>;
-  /** Stores a new session made from another, with its own image copies. Null if that is gone. */
-  branchSession(id: string, branch: (source: Session) => Session): Promise<Session | null>;
   deleteSession(id: string): Promise<void>;
   readScreenshots(session: Session): Promise<Screenshot[]>;
   deleteScreenshots(): Promise<void>;

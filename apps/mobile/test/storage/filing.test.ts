@@ -47,7 +47,7 @@ describe('a chat', () => {
     ['a reused input', [joke, round([C]), round(['haha'], null, { basedOn: joke.id })], ['haha', `>${B}`, C]],
     ['a form sent again', [round(['haha'], B, form), round(['haha'], null, form)], ['haha', `>${B}`]],
     ['the next round from the same form', [round(['haha'], B, form), shot([`>${B}`, 'haha'], null, form)], ['haha', `>${B}`, 'haha']],
-    ['a wrong screenshot replaced', [shot([A]), shot([B, C], null, form), shot([D], null, form)], [A, D]],
+    ['a form typed again', [shot([A]), round([B, C], null, form), round([D], null, form)], [A, D]],
   ])('is right after %s', async (_, sessions, expected) => {
     const { phone, store, lines, match } = await matchWith(sessions);
     expect(lines()).toEqual(expected);

@@ -1,6 +1,7 @@
 import { isSameMessage, type Message } from '@wingline/contracts';
 
 import { BY_USER, type ChatLine, isByUser, type Match } from '../records/match';
+import { isEqual } from '../records/stamps';
 import { hashOf, isIdentical, lineOf, messageOf, readingsOf } from './readings';
 
 type Row = Message & Partial<ChatLine>;
@@ -111,7 +112,7 @@ export function withChatEdits(mine: Chat, other: Chat, isNewer: boolean): Chat {
   let group = found.find(at => at !== undefined) ?? chat.length;
   other.chat.forEach((line, index) => {
     const at = found[index];
-    const twin = chat[at ?? group];
+    const [twin] = groups[(at ?? group) + 1] ?? [];
     if (twin && at !== undefined) {
       group = at + 1;
       if (line.edited && (isNewer || !twin.edited))
@@ -123,4 +124,11 @@ export function withChatEdits(mine: Chat, other: Chat, isNewer: boolean): Chat {
     }
   });
   return { chat: groups.flat(), removedLines: [...removedLines, ...removals] };
+}
+
+/** Makes the edit from `before` to `after` in a chat that may have gained or lost lines meanwhile. */
+export function withEdit(chat: ChatLine[], before: ChatLine[], after: ChatLine[]): ChatLine[] {
+  if (isEqual(chat, before)) return after;
+  const removedLines = removedBy({ chat: before, removedLines: [] }, after);
+  return withChatEdits({ chat, removedLines: [] }, { chat: after, removedLines }, true).chat;
 }

@@ -1,4 +1,4 @@
-import { isSameMessage, type Message } from '@wingline/contracts';
+import type { Message } from '@wingline/contracts';
 import { diffArrays } from 'diff';
 
 import { type Dated, oldestFirst } from '../records/fields';
@@ -7,7 +7,7 @@ import type { SessionInput } from '../records/session';
 import type { Held, OpenChat, Placed } from './openChat';
 import { hashOf, isIdentical, lineOf } from './readings';
 
-type Input = SessionInput & Dated & { sourceHash?: string };
+type Input = SessionInput & Dated;
 
 export const isSent = ({ reading }: Held) => reading.basis === 'sent';
 
@@ -22,17 +22,6 @@ function findRepeats(held: readonly Held[], messages: Message[]): Map<number, He
     else step.value.forEach(() => repeats.set(to++, held[from++] as Held));
   }
   return repeats;
-}
-
-/** Whether `input` takes the place of what was sent from the same form before, and never answered. */
-function replaces(input: Input, attempt: readonly Held[]): boolean {
-  if (attempt.some(isSent)) return false;
-  if (attempt.every(({ reading }) => reading.basis === 'typed')) return true;
-  // In format 1, which has no source hash, every screenshot stayed in the chat.
-  if (input.sourceHash === '') return false;
-  return !attempt.some(({ reading }) =>
-    input.messages.some(row => isSameMessage(row.text, reading.text))
-  );
 }
 
 function basisOf({ inputMode, messages }: Input, index: number, isCorrection: boolean): Basis {
@@ -56,9 +45,10 @@ export function fileMessages(chat: OpenChat, input: Input, wasCopiedFrom: (id: s
   const repeats = findRepeats(baseMessages, messages);
 
   const isRetake = attempt && attempt.id !== basedOn && oldestFirst(attempt, input) < 0;
+  // Rows that are typed again are a correction, unless a reply to them was taken.
+  const wasOnlyTyped = base.every(({ reading }) => reading.basis === 'typed');
   const takesOver =
-    baseId === id ||
-    (isRetake && messages.length > 0 && !wasCopiedFrom(baseId) && replaces(input, base));
+    baseId === id || (isRetake && messages.length > 0 && wasOnlyTyped && !wasCopiedFrom(baseId));
   const baseEnd = takesOver ? base.at(-1) : undefined;
   const before = baseEnd
     ? (own.find(isSent)?.line ?? chat.lineAfter(baseEnd.line))

@@ -56,7 +56,7 @@ export const movedDrafts = ({ mirror }: StoreParts, fromId: string, matchId: str
     record: { ...draft, matchId },
   }));
 
-export interface SessionChange {
+interface SessionChange {
   before?: Session;
   after?: Session;
 }

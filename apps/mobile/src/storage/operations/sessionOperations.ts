@@ -36,7 +36,7 @@ export function sessionOperations(parts: StoreParts) {
     ]);
   }
 
-  async function add(given: Session, getScreenshots: () => Promise<readonly Screenshot[]>) {
+  async function add(given: Session, screenshots: readonly Screenshot[]) {
     // Checked before its ID becomes part of a file name.
     const { record } = checked({
       type: 'session',
@@ -44,16 +44,16 @@ export function sessionOperations(parts: StoreParts) {
     });
     // A repeated save must not undo what has happened to the session since.
     if (!(await find(record.id))) {
-      const screenshots = mirror.settings().keepScreenshots ? await getScreenshots() : [];
+      const kept = mirror.settings().keepScreenshots ? screenshots : [];
       await images.saveWith(async attach =>
-        put({ type: 'session', record: await attach(record, screenshots) })
+        put({ type: 'session', record: await attach(record, kept) })
       );
     }
     return mirror.session(record.id)?.record as Session;
   }
 
   return {
-    createSession: (session, screenshots) => inTurn(() => add(session, async () => screenshots)),
+    createSession: (session, screenshots) => inTurn(() => add(session, screenshots)),
 
     updateSession: (id, change) =>
       inTurn(async () => {
@@ -64,12 +64,6 @@ export function sessionOperations(parts: StoreParts) {
         const record = withImageFiles({ ...changed, id }, entry.record.imageFiles);
         await put(stamped(entry, record, now()), entry.record);
         return mirror.session(id)?.record ?? null;
-      }),
-
-    branchSession: (id, branch) =>
-      inTurn(async () => {
-        const source = (await find(id))?.record;
-        return source ? add(branch(source), () => images.read(source)) : null;
       }),
 
     deleteSession: id =>

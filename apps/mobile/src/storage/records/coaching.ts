@@ -26,7 +26,15 @@ const adviceSchema = z.object({
   reason: z.string(),
   rewrites: z.array(z.string()),
 });
-export type ProfileAdvice = z.infer<typeof adviceSchema>;
+
+const entrySchema = z.object({
+  id: z.string(),
+  prompt: text,
+  text,
+  advice: orNull(adviceSchema),
+  /** What a rewrite replaced, for Undo. */
+  before: z.object({ text, advice: orNull(adviceSchema) }).optional(),
+});
 
 const reviewSchema = z.object({
   first: z.string(),
@@ -38,7 +46,7 @@ const reviewSchema = z.object({
 /** The user's own profile on one dating app. */
 export const profileSchema = z.object({
   app: z.enum(PROFILE_APPS),
-  entries: listOf(z.object({ id: z.string(), prompt: text, text, advice: orNull(adviceSchema) })),
+  entries: listOf(entrySchema),
   review: orNull(reviewSchema),
   pastedText: text,
   answers: listOf(text),

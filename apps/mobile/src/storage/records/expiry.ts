@@ -27,6 +27,8 @@ export function lastingPartOfMatch(match: Match): Match {
 
 export const lastingPartOfProfile = ({ app, entries, updatedAt }: Profile): Profile => ({
   ...blankProfile(app),
-  entries: entries.map(entry => ({ ...entry, advice: null })),
+  entries: entries.flatMap(({ id, prompt, text }) =>
+    text ? { id, prompt, text, advice: null } : []
+  ),
   updatedAt,
 });

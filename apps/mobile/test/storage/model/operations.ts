@@ -55,7 +55,6 @@ export function createOperations({
     facts: [`fact ${label.replace('.', '9')}`],
   });
   const shots = [[jpeg(`${label} top`), jpeg(`${label} foot`)], [jpeg(label)]];
-  const addFresh = (world, kept) => add(world, fresh, world.settings.keepScreenshots ? kept : []);
   const update = (change, fields) => ({
     run: store => store.updateSession(sessionId, change),
     done: world => edit(world, isTarget, session => fields(session, world)),
@@ -116,15 +115,8 @@ export function createOperations({
   return {
     createSession: {
       run: store => store.createSession(fresh, shots),
-      done: world => addFresh(world, shots),
+      done: world => add(world, fresh, world.settings.keepScreenshots ? shots : []),
       newSessionId: fresh.id,
-    },
-    branchSession: {
-      run: store => store.branchSession(sessionId, () => fresh),
-      done(world) {
-        const source = find(world, sessionId);
-        return source ? addFresh(world, source.screenshots) : world;
-      },
     },
     rename: update(retitle, retitle),
     favourite: update(starred, () => ({ favourite: true })),

@@ -16,7 +16,7 @@ import {
 const OFTEN = ['createSession', 'rename', 'deleteSession', 'loadHistory', 'saveDraft'];
 const DELETE_EVERY_IMAGE = ['deleteScreenshots', 'clearAll'];
 const OTHERS = [
-  ...['branchSession', 'favourite', 'assign', 'createMatch', 'updateMatch', 'deleteMatch'],
+  ...['favourite', 'assign', 'createMatch', 'updateMatch', 'deleteMatch'],
   ...['clearDraft', 'keepScreenshots', 'autoDelete', 'deleteExpired'],
   ...['correct', 'markSent', 'mergeMatches', 'practise', 'editProfile'],
   ...['importHistory', 'exportHistory'],
