@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useStoredOnScreen } from '../components/frame/useStoredOnScreen';
 import { awaitsDateNews, daysUntil, whenLabel } from '../matches';
-import { HowDidItGo } from '../matches/date/DateCards';
+import { HowDidItGo } from '../matches/date/HowDidItGo';
 import { useAppNavigation } from '../routes';
 import { useNow } from '../state';
 

@@ -1,26 +1,26 @@
-import { isBlank, type ReadMessage } from '@wingline/contracts';
+import { Panel } from '@wingline/design';
 import { useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 
 import { MessageRows } from '../components/chat/MessageRows';
 import { useSaveSoon } from '../forms';
 import { useServices } from '../state';
-import { editChat, type Match } from '../storage';
-import { changeMatch } from './filing';
+import type { Match } from '../storage';
+import { startEditing } from './chatEditing';
 
-export function ChatEditor({ match: { id, chat } }: { match: Match }) {
+export function ChatEditor({ match }: { match: Match }) {
   const services = useServices();
   const saver = useSaveSoon();
-  // Its own rows, since one that is empty for a moment must not vanish from under the cursor.
-  const [rows] = useState(() => createStore<readonly ReadMessage[]>(() => chat));
-
-  function editRows(edit: (rows: readonly ReadMessage[]) => ReadMessage[]) {
-    rows.setState(edit, true);
-    saver.soon(() => {
-      const filled = rows.getState().filter(row => !isBlank(row.text));
-      return changeMatch(services, id, latest => ({ chat: editChat(latest.chat, filled) }));
-    });
-  }
-
-  return <MessageRows rows={useStore(rows)} editRows={editRows} />;
+  const [{ rows, save }] = useState(() => startEditing(services, match));
+  return (
+    <Panel>
+      <MessageRows
+        rows={useStore(rows)}
+        editRows={edit => {
+          rows.setState(edit, true);
+          saver.soon(save);
+        }}
+      />
+    </Panel>
+  );
 }

@@ -4,24 +4,25 @@ import { useQuickReply } from '../forms';
 import { useNow, useServices } from '../state';
 import type { Match, Session } from '../storage';
 import { changeMatch } from './filing';
-import { daysWaiting, hasFollowedUp, LONG_WAIT_DAYS } from './standing';
+import { longWaitOffer } from './followUp';
+import { daysWaiting } from './standing';
 
-/** Offers one light follow-up, and after that, letting go. */
 export function LongWait({ match, sessions }: { match: Match; sessions: readonly Session[] }) {
   const services = useServices();
   const quick = useQuickReply(match.id);
-  const days = daysWaiting(match, useNow());
-  if (days < LONG_WAIT_DAYS) return null;
+  const now = useNow();
+  const offer = longWaitOffer(match, sessions, now);
+  if (!offer) return null;
 
   const look = {
     color: 'line',
     icon: 'hourglass-outline',
-    title: `No answer for ${days} days`,
+    title: `No answer for ${daysWaiting(match, now)} days`,
   } as const;
-  return hasFollowedUp(match, sessions) ? (
+  return offer === 'letGo' ? (
     <Callout
       {...look}
-      detail="You've done your part. If they write, the chat comes back by itself."
+      detail="You've done your part. It goes to the archive, and comes back if you add a new message."
     >
       <Button
         look="secondary"

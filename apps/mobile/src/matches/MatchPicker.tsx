@@ -5,12 +5,15 @@ import { View } from 'react-native';
 import { Avatar } from '../components/Avatar';
 import { Sheet } from '../components/frame/Sheet';
 import { useSheet } from '../components/frame/sheetContext';
+import { excerpt } from '../sessions';
 import { useMatch, useStored } from '../state';
 import type { Match } from '../storage';
 import { MatchForm } from './MatchForm';
-import { describeMatch } from './standing';
+import { describeMatch, lastLineOf } from './standing';
 
 const SHOWN_PER_TAP = 20;
+// Enough to tell two people of one name apart.
+const LAST_LINE_CHARS = 32;
 
 interface MatchChoicesProps {
   matches: readonly Match[];
@@ -30,7 +33,7 @@ export function MatchChoices({ matches, chosenId, onChoose }: MatchChoicesProps)
               role="radio"
               aria-checked={match.id === chosenId}
               label={match.name}
-              detail={describeMatch(match)}
+              detail={`${describeMatch(match)}\n${excerpt(lastLineOf(match), LAST_LINE_CHARS)}`}
               leading={<Avatar name={match.name} />}
               trailing={match.id === chosenId && <Icon name="checkmark" color="accent" />}
               onPress={() => onChoose(match)}

@@ -11,6 +11,7 @@ import { confirmDeleteMatch } from './deleteMatch';
 import { changeMatch } from './filing';
 import { MatchForm } from './MatchForm';
 import { MatchChoices } from './MatchPicker';
+import { namesAgree } from './recognise';
 
 const TITLES = {
   menu: 'This match',
@@ -37,7 +38,9 @@ function MergeChoices({ match, onDone }: { match: Match; onDone: () => void }) {
   }
 
   if (others.length === 0) return <Text color="muted">You have no other matches.</Text>;
-  return <MatchChoices matches={others} onChoose={other => void merge(other)} />;
+  const isNamesake = (other: Match) => Number(namesAgree(other.name, match.name));
+  const namesakesFirst = [...others].sort((a, b) => isNamesake(b) - isNamesake(a));
+  return <MatchChoices matches={namesakesFirst} onChoose={other => void merge(other)} />;
 }
 
 interface MatchSheetProps {
@@ -89,9 +92,7 @@ export function MatchSheet({ match, opensAt, onClosed }: MatchSheetProps) {
         <Row
           icon="archive-outline"
           label={match.archived ? 'Take out of the archive' : 'Archive'}
-          {...closing(() =>
-            changeMatch(services, match.id, ({ archived }) => ({ archived: !archived }))
-          )}
+          {...closing(() => changeMatch(services, match.id, () => ({ archived: !match.archived })))}
         />
         <Row
           destructive

@@ -1,5 +1,5 @@
 import { LIMITS } from '@wingline/contracts';
-import { Button, layout, Panel, Text } from '@wingline/design';
+import { Button, duration, layout, Panel, Text } from '@wingline/design';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -14,19 +14,28 @@ import { wordingOf, type Session } from '../storage';
 /** Asks about the last line that was copied for this match, or for anyone. */
 export function SentCheck({ matchId }: { matchId?: string }) {
   const { store, feedback } = useServices();
-  const session = useStored(state =>
-    state.sessions.find(
-      one => one.copiedLineId && one.matchId && one.matchId === (matchId ?? one.matchId)
+  const session = useStored(({ sessions, matches }) =>
+    sessions.find(
+      one =>
+        one.copiedLineId &&
+        one.matchId === (matchId ?? one.matchId) &&
+        matches.some(({ id, underage, archived }) => id === one.matchId && !underage && !archived)
     )
   );
   const match = useMatch(session?.matchId);
   const [editingId, setEditingId] = useState<string | null>(null);
+  const [resting, setResting] = useState(false);
   const line = session?.suggestions.find(({ id }) => id === session.copiedLineId);
   if (!session || !match || !line) return null;
 
   const copied = wordingOf(session, line);
-  const change = (edit: (latest: Session) => Session) =>
-    feedback.saved(store.updateSession(session.id, edit));
+  const change = (edit: (latest: Session) => Session) => {
+    // The next question takes this one's place, and a double tap must not answer it too.
+    setResting(true);
+    setTimeout(() => setResting(false), duration.slow);
+    return feedback.saved(store.updateSession(session.id, edit));
+  };
+  const answer = { disabled: resting, style: layout.share };
   const sent = (text: string) =>
     change(latest =>
       changeLine(latest, line.id, { ...(text !== copied && rewordedTo(text)), sent: true })
@@ -40,18 +49,18 @@ export function SentCheck({ matchId }: { matchId?: string }) {
       </View>
       <MessageBubble message={{ sender: 'me', text: copied }} />
       <View style={layout.wrap}>
-        <Button label="Yes" onPress={() => void sent(copied)} style={layout.share} />
+        <Button label="Yes" onPress={() => void sent(copied)} {...answer} />
         <Button
           look="secondary"
           label="Changed it"
           onPress={() => setEditingId(line.id)}
-          style={layout.share}
+          {...answer}
         />
         <Button
           look="secondary"
           label="No"
           onPress={() => void change(latest => ({ ...latest, copiedLineId: null }))}
-          style={layout.share}
+          {...answer}
         />
       </View>
       {editingId === line.id && (

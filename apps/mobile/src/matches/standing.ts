@@ -1,30 +1,37 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
-import { linesOf } from '../sessions';
-import type { Match, Session } from '../storage';
-import { daysUntil } from './date/plannedDate';
+import type { Match } from '../storage';
+import { daysUntil, startOf, upcomingDate } from './date/plannedDate';
 
 export const LONG_WAIT_DAYS = 3;
 
-export const STANDINGS = [
-  'Your turn',
-  'Date planned',
-  'Waiting on them',
-  'On hold',
-  'Archived',
-] as const;
+const STANDINGS = ['Your turn', 'Date planned', 'Waiting on them', 'On hold', 'Archived'] as const;
 export type Standing = (typeof STANDINGS)[number];
 
 export const awaitsDateNews = ({ date, archived, underage }: Match, now: Date) =>
   !!date && !date.followedUp && !archived && !underage && daysUntil(date, now) < 0;
 
-export function standingOf(match: Match, now: Date): Standing {
+function standingOf(match: Match, now: Date): Standing {
   if (match.archived) return 'Archived';
   if (match.underage) return 'On hold';
-  if (match.date && daysUntil(match.date, now) >= 0) return 'Date planned';
+  if (upcomingDate(match, now)) return 'Date planned';
   const wroteLast = match.chat.at(-1)?.sender === 'me' && !awaitsDateNews(match, now);
   return wroteLast ? 'Waiting on them' : 'Your turn';
+}
+
+/** In the order of the Matches tab: by standing, then the soonest date or the latest message. */
+export function byStanding(matches: readonly Match[], now: Date) {
+  return matches
+    .map(match => {
+      const standing = standingOf(match, now);
+      const date = standing === 'Date planned' && match.date;
+      const rank = date ? startOf(date).getTime() : -Date.parse(match.chatAt ?? match.createdAt);
+      return { match, standing, rank };
+    })
+    .sort(
+      (a, b) => STANDINGS.indexOf(a.standing) - STANDINGS.indexOf(b.standing) || a.rank - b.rank
+    );
 }
 
 export function daysWaiting(match: Match, now: Date): number {
@@ -33,15 +40,10 @@ export function daysWaiting(match: Match, now: Date): number {
   return Math.min(differenceInCalendarDays(now, match.chatAt), sinceDate);
 }
 
-/** Whether the user has already taken a line to restart this chat. `sessions` are the match's. */
-export function hasFollowedUp(match: Match, [newest]: readonly Session[]): boolean {
-  const taken = newest?.batches.filter(({ number }) =>
-    linesOf(newest, number).some(line => line.copied || line.sent)
-  );
-  const answeredNoOne =
-    newest?.kind === 'reply' && (newest.messages.at(-1) ?? match.chat.at(-2))?.sender === 'me';
-  return !!taken?.some(({ goal }) => goal === 'revive' || goal === 'letDown' || answeredNoOne);
-}
+export const lastLineOf = ({ chat }: Match): string => {
+  const last = chat.at(-1);
+  return last ? `${last.sender === 'me' ? 'You: ' : ''}${last.text}` : 'No messages yet';
+};
 
 export const describeMatch = ({ app, createdAt }: Match) =>
   [app, `since ${format(createdAt, 'd MMM')}`].filter(Boolean).join(' · ');

@@ -1,16 +1,16 @@
-import { Button, IconButton, layout, Section, Text } from '@wingline/design';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { Button, IconButton, Section, Text } from '@wingline/design';
+import { useCallback, useState } from 'react';
 
 import { ChatBubbles } from '../components/chat/ChatBubbles';
-import { Leave } from '../components/frame/Leave';
 import { Screen } from '../components/frame/Screen';
 import { QuickButtons } from '../components/QuickButtons';
 import { useQuickReply } from '../forms';
 import { SessionGroup } from '../history/SessionGroup';
-import { awaitsDateNews, daysUntil, describeMatch } from '../matches';
+import { awaitsDateNews, describeMatch } from '../matches';
 import { AgeMark } from '../matches/AgeMark';
-import { DateCard, HowDidItGo } from '../matches/date/DateCards';
+import { DatePlans } from '../matches/date/DatePlans';
+import { HowDidItGo } from '../matches/date/HowDidItGo';
 import { Facts } from '../matches/Facts';
 import { LongWait } from '../matches/LongWait';
 import { MatchSheet, type MatchPage } from '../matches/MatchSheet';
@@ -30,36 +30,13 @@ export function MatchScreen({ route, navigation }: ScreenProps<'Match'>) {
   const now = useNow();
   const [page, setPage] = useState<MatchPage | null>(null);
   const [shown, setShown] = useState(SESSIONS_AT_FIRST);
-  if (!match) return <Leave />;
 
-  const { date, chat, underage } = match;
-  const plans =
-    date && daysUntil(date, now) >= 0 ? (
-      <DateCard
-        match={match}
-        date={date}
-        onEdit={() => setPage('date')}
-        onQuestions={() => setPage('questions')}
-      />
-    ) : (
-      <View style={layout.wrap}>
-        <Button
-          look="secondary"
-          icon="calendar-outline"
-          label="Plan a date"
-          onPress={() => setPage('date')}
-          style={layout.share}
-        />
-        <Button
-          look="secondary"
-          icon="cafe-outline"
-          label="Date ideas"
-          onPress={() => setPage('ideas')}
-          style={layout.share}
-        />
-      </View>
-    );
+  // A form beneath this screen may still hold a deleted match's text, so it closes too.
+  const isGone = !match;
+  useFocusEffect(useCallback(() => void (isGone && navigation.popToTop()), [isGone, navigation]));
+  if (!match) return null;
 
+  const { chat, underage } = match;
   return (
     <Screen
       title={match.name}
@@ -73,10 +50,10 @@ export function MatchScreen({ route, navigation }: ScreenProps<'Match'>) {
       }
       footer={!underage && <QuickButtons onScreenshot={quick.screenshot} onPaste={quick.paste} />}
     >
-      {!underage && <SentCheck matchId={matchId} />}
+      <SentCheck matchId={matchId} />
       {awaitsDateNews(match, now) && <HowDidItGo match={match} />}
       <LongWait match={match} sessions={sessions} />
-      {underage ? <AgeMark match={match} /> : plans}
+      {underage ? <AgeMark match={match} /> : <DatePlans match={match} onOpen={setPage} />}
       <Facts match={match} onEditDetails={() => setPage('details')} />
       <Section
         title="The chat so far"

@@ -12,7 +12,7 @@ import { timeLabel } from '../../sessions';
 import { useNow, useServices } from '../../state';
 import type { Match, PlannedDate } from '../../storage';
 import { changeMatch } from '../filing';
-import { daysUntil, parseTime, startOf, whenLabel } from './plannedDate';
+import { daysUntil, parseTime, startOf, upcomingDate, whenLabel } from './plannedDate';
 
 const WEEK = 7;
 const TIME_CHARS = 10;
@@ -23,7 +23,7 @@ export function DateForm({ match }: { match: Match }) {
   const sheet = useSheet();
   const now = useNow();
   const dayAt = (offset: number) => format(addDays(now, offset), 'yyyy-MM-dd');
-  const [planned] = useState(match.date && daysUntil(match.date, now) >= 0 ? match.date : null);
+  const [planned] = useState(upcomingDate(match, now));
   const [initial] = useState({
     day: planned?.day ?? dayAt(0),
     time: planned ? timeLabel(startOf(planned)) : '7:00 pm',
@@ -35,9 +35,10 @@ export function DateForm({ match }: { match: Match }) {
 
   const time = parseTime(typed.time);
   const save = (date: PlannedDate | null) =>
-    void changeMatch(services, match.id, () => ({ date, archived: false })).then(
-      saved => saved && sheet?.close()
-    );
+    void changeMatch(services, match.id, ({ archived }) => ({
+      date,
+      archived: archived && !date,
+    })).then(saved => saved && sheet?.close());
 
   const weeks = (
     <View style={layout.row}>

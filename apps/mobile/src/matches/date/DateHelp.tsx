@@ -5,28 +5,23 @@ import { useEffect, useEffectEvent } from 'react';
 import { useCall, useCanAsk } from '../../calls';
 import { FailureNotice } from '../../components/FailureNotice';
 import { FooterNotes } from '../../components/form/FooterNotes';
-import { memoryOf, toSentChat } from '../../sessions';
-import { useServices, useStored } from '../../state';
+import { useServices } from '../../state';
 import type { Match } from '../../storage';
-import { changeMatch } from '../filing';
+import { writeDateHelp } from './writeDateHelp';
 
-/** The body of a sheet of date ideas or things to ask. They are kept, to be read again offline. */
+/** The body of a sheet of date ideas or things to ask. */
 export function DateHelp({ match, help }: { match: Match; help: Help }) {
   const services = useServices();
-  const { aboutMe, defaultTone: tone } = useStored(state => state.settings);
-  const kept = match.dateHelp[help];
-  const { call, start } = useCall(async (avoid: string[], send) => {
-    const known = { ...memoryOf(match), messages: toSentChat(match.chat), aboutMe };
-    const { suggestions } = await send({ ...known, kind: 'date', dateHelp: help, tone, avoid });
-    await changeMatch(services, match.id, ({ dateHelp }) => ({
-      dateHelp: { ...dateHelp, [help]: suggestions },
-    }));
-  });
-  const canAsk = useCanAsk(call);
-  const begin = useEffectEvent(() => kept.length === 0 && canAsk && start([]));
+  const { call, start } = useCall<Help>((ask, send) =>
+    writeDateHelp(services, match.id, ask, send)
+  );
+  const canAsk = useCanAsk(call) && !match.underage;
+  const arriving = call.status === 'running' ? call.arrived.suggestions : [];
+  const lines = [...new Set([...match.dateHelp[help], ...arriving])];
+
+  const begin = useEffectEvent(() => lines.length === 0 && canAsk && start(help));
   useEffect(() => void begin(), []);
 
-  const lines = call.status === 'running' ? call.arrived.suggestions : kept;
   return (
     <>
       {lines.map(line => (
@@ -39,9 +34,9 @@ export function DateHelp({ match, help }: { match: Match; help: Help }) {
       <Button
         look="secondary"
         icon="refresh"
-        label="Three more"
+        label={lines[0] ? 'Three more' : 'Write three'}
         disabled={!canAsk}
-        onPress={() => void start(kept)}
+        onPress={() => void start(help)}
       />
     </>
   );

@@ -17,6 +17,9 @@ export const startOf = ({ day, time }: When) => parseISO(`${day}T${time ?? '00:0
 
 export const daysUntil = (date: When, now: Date) => differenceInCalendarDays(startOf(date), now);
 
+export const upcomingDate = ({ date }: Match, now: Date) =>
+  date && daysUntil(date, now) >= 0 ? date : null;
+
 export function whenLabel(date: When, now: Date): string {
   const start = startOf(date);
   const days = daysUntil(date, now);

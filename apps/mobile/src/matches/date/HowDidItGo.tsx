@@ -1,0 +1,36 @@
+import { Button, Callout, layout } from '@wingline/design';
+import { View } from 'react-native';
+
+import { useQuickReply } from '../../forms';
+import { useOnline, useServices } from '../../state';
+import type { Match } from '../../storage';
+import { changeMatch } from '../filing';
+
+export function HowDidItGo({ match }: { match: Match }) {
+  const services = useServices();
+  const quick = useQuickReply(match.id);
+  const online = useOnline();
+
+  const settle = () =>
+    void changeMatch(services, match.id, ({ date }) => ({
+      date: date && { ...date, followedUp: true },
+    }));
+  const writing = (goal: 'afterDate' | 'letDown') => ({
+    disabled: !online,
+    style: layout.share,
+    onPress() {
+      settle();
+      quick.toward(goal, 'We have just been on a date');
+    },
+  });
+
+  return (
+    <Callout icon="calendar-outline" title={`How did it go with ${match.name}?`}>
+      <View style={layout.wrap}>
+        <Button label="I'd go again" {...writing('afterDate')} />
+        <Button look="secondary" label="Not for me" {...writing('letDown')} />
+        <Button look="quiet" label="Skip" onPress={settle} />
+      </View>
+    </Callout>
+  );
+}
