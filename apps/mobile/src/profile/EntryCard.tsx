@@ -1,5 +1,4 @@
 import { Button, layout, Panel, space, Text, Touchable } from '@wingline/design';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCall, useCanAsk } from '../calls';
@@ -7,7 +6,8 @@ import { FailureNotice } from '../components/FailureNotice';
 import { copyLine } from '../components/suggestions/CopyButton';
 import { useServices } from '../state';
 import type { Profile } from '../storage';
-import { changeEntry, writeTwoMore, type Entry } from './reviewing';
+import { isBio, lengthProblem, rewritten, undone, type Entry } from './entries';
+import { changeEntry, writeTwoMore } from './reviewing';
 
 interface EntryCardProps {
   profile: Profile;
@@ -19,16 +19,14 @@ export function EntryCard({ profile, entry, onEdit }: EntryCardProps) {
   const services = useServices();
   const { call, start } = useCall<null>((_, send) => writeTwoMore(services, profile, entry, send));
   const canAsk = useCanAsk(call);
-  const [before, setBefore] = useState<Entry | null>(null);
-  const { prompt, text, advice } = entry;
-  const name = prompt || 'Bio';
+  const { prompt, text, advice, before } = entry;
+  const name = prompt || (isBio(profile.app, prompt) ? 'Bio' : 'Answer');
+  const problem = lengthProblem(profile.app, entry);
   const rewrites = advice?.rewrites ?? [];
   const verdict = advice && text && (advice.fault ?? (rewrites.length === 0 && 'Keep'));
 
-  function replaceWith(next: Entry, undoTo: Entry | null) {
-    setBefore(undoTo);
+  const replaceWith = (next: Entry) =>
     void changeEntry(services, profile.app, entry.id, () => next);
-  }
 
   const more = (
     <Button
@@ -60,6 +58,11 @@ export function EntryCard({ profile, entry, onEdit }: EntryCardProps) {
           </Text>
         )}
       </Touchable>
+      {problem && (
+        <Text variant="detail" color="danger">
+          {problem}
+        </Text>
+      )}
       {!!advice?.reason && <Text color="muted">{advice.reason}</Text>}
       {rewrites.map((rewrite, at) => (
         <View key={rewrite} style={layout.tight}>
@@ -72,7 +75,7 @@ export function EntryCard({ profile, entry, onEdit }: EntryCardProps) {
               label="Use this"
               onPress={() => {
                 copyLine(services, rewrite);
-                replaceWith({ ...entry, text: rewrite, advice: null }, entry);
+                replaceWith(rewritten(entry, rewrite));
               }}
             />
             {at === rewrites.length - 1 && more}
@@ -80,13 +83,13 @@ export function EntryCard({ profile, entry, onEdit }: EntryCardProps) {
         </View>
       ))}
       {!!advice?.fault && rewrites.length === 0 && <View style={styles.actions}>{more}</View>}
-      {before && !advice && (
+      {before && (
         <View style={styles.actions}>
           <Button
             look="link"
             icon="arrow-undo-outline"
             label="Undo"
-            onPress={() => replaceWith(before, null)}
+            onPress={() => replaceWith(undone(entry))}
           />
         </View>
       )}

@@ -1,30 +1,36 @@
-import { entryLimit, fitsIn, LIMITS, PROFILE_LENGTHS, type ProfileApp } from '@wingline/contracts';
-import { Button } from '@wingline/design';
+import { entryLimit, fitsIn, LIMITS, type ProfileApp } from '@wingline/contracts';
+import { Button, layout } from '@wingline/design';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { LimitedField } from '../components/form/LimitedField';
-import { TextEditor } from '../components/form/TextEditor';
-import { useSheet } from '../components/frame/sheetContext';
+import { useSheet, useUnsavedGuard } from '../components/frame/sheetContext';
 import { copyLine } from '../components/suggestions/CopyButton';
 import { useServices } from '../state';
-import { changeEntry, changeProfile, type Entry } from './reviewing';
+import { edited, isBio, lengthProblem, type Entry } from './entries';
+import { changeEntry, changeProfile } from './reviewing';
 
 /** The body of a sheet that adds, corrects or removes a bio or an answer. */
-export function EntryForm({ app, entry }: { app: ProfileApp; entry: Entry | null }) {
+export function EntryForm({ app, entry }: { app: ProfileApp; entry: Entry }) {
   const services = useServices();
   const sheet = useSheet();
-  const [id] = useState(entry?.id ?? services.newId);
-  const [typedPrompt, setPrompt] = useState(entry?.prompt ?? '');
-  const prompt = typedPrompt.trim();
+  const initial = entry.text || (entry.advice?.rewrites[0] ?? '');
+  const [prompt, setPrompt] = useState(entry.prompt);
+  const [text, setText] = useState(initial);
+  useUnsavedGuard(prompt !== entry.prompt || text !== initial);
 
-  async function save(text: string) {
-    if (!fitsIn(prompt, LIMITS.profilePromptChars)) return false;
-    const saved = { id, prompt, text, advice: text === entry?.text ? entry.advice : null };
-    return changeProfile(services, app, ({ entries }) => ({
-      entries: entries.some(other => other.id === id)
-        ? entries.map(other => (other.id === id ? saved : other))
-        : [...entries, saved],
+  const words = { prompt: prompt.trim(), text: text.trim() };
+  const valid =
+    words.text && !lengthProblem(app, words) && fitsIn(prompt, LIMITS.profilePromptChars);
+
+  async function save() {
+    const next = edited(entry, words);
+    const saved = await changeProfile(services, app, ({ entries }) => ({
+      entries: entries.some(({ id }) => id === next.id)
+        ? entries.map(other => (other.id === next.id ? next : other))
+        : [...entries, next],
     }));
+    if (saved) sheet?.close();
   }
 
   async function remove() {
@@ -32,39 +38,45 @@ export function EntryForm({ app, entry }: { app: ProfileApp; entry: Entry | null
       title: 'Remove this from your profile?',
       answers: ['Remove'],
     });
-    if (answer && (await changeEntry(services, app, id, () => null))) sheet?.close();
+    if (answer && (await changeEntry(services, app, entry.id, () => null))) sheet?.close();
   }
 
   return (
     <>
       <LimitedField
         label="Prompt"
-        placeholder={PROFILE_LENGTHS[app].bio ? 'Leave empty for your bio' : 'A life goal of mine'}
+        placeholder={isBio(app, '') ? 'Leave empty for your bio' : 'A life goal of mine'}
         max={LIMITS.profilePromptChars}
-        value={typedPrompt}
+        value={prompt}
         onChangeText={setPrompt}
       />
-      <TextEditor
+      <LimitedField
         multiline
-        label={prompt || !PROFILE_LENGTHS[app].bio ? 'Your answer' : 'Your bio'}
-        initial={entry?.text ?? ''}
-        max={entryLimit(app, prompt)}
-        onSave={save}
-        tools={text =>
-          entry && (
-            <Button
-              look="soft"
-              icon="copy-outline"
-              label="Copy"
-              disabled={!text}
-              onPress={() => copyLine(services, text)}
-            />
-          )
-        }
+        label={isBio(app, words.prompt) ? 'Your bio' : 'Your answer'}
+        max={entryLimit(app, words.prompt)}
+        value={text}
+        onChangeText={setText}
       />
-      {entry && (
-        <Button look="quiet" icon="trash-outline" label="Remove" onPress={() => void remove()} />
+      {!!initial && (
+        <View style={layout.wrap}>
+          <Button
+            look="soft"
+            icon="copy-outline"
+            label="Copy"
+            disabled={!words.text}
+            onPress={() => copyLine(services, words.text)}
+            style={layout.share}
+          />
+          <Button
+            look="secondary"
+            icon="trash-outline"
+            label="Remove"
+            onPress={() => void remove()}
+            style={layout.share}
+          />
+        </View>
       )}
+      <Button large label="Save" disabled={!valid} onPress={() => void save()} />
     </>
   );
 }

@@ -2,14 +2,13 @@ import { LIMITS } from '@wingline/contracts';
 import { Chip, IconButton, layout, TextField } from '@wingline/design';
 import { View } from 'react-native';
 
-import { addInterests, interestIdeas, interestProblem, listsInterests } from './interests';
 import { useDraft, type DraftForm } from '../forms';
+import { addInterests, interestIdeas, interestProblem, typeInterests } from './interests';
 
 export function InterestsField({ form }: { form: DraftForm }) {
   const { update } = form;
   const interests = useDraft(form, draft => draft.interests);
   const pendingText = useDraft(form, draft => draft.pendingText);
-  const add = (text: string) => update(addInterests(interests, text));
 
   return (
     <View style={layout.tight}>
@@ -22,14 +21,14 @@ export function InterestsField({ form }: { form: DraftForm }) {
         counter={`${interests.length}/${LIMITS.interests}`}
         error={interestProblem({ interests, pendingText }) ?? undefined}
         value={pendingText}
-        onChangeText={text => (listsInterests(text) ? add(text) : update({ pendingText: text }))}
+        onChangeText={text => update(draft => typeInterests(draft, text))}
         trailing={
           <IconButton
             label="Add interest"
             icon="add-circle"
             color="accent"
             disabled={!pendingText.trim()}
-            onPress={() => add(pendingText)}
+            onPress={() => update(addInterests(interests, pendingText))}
           />
         }
       />

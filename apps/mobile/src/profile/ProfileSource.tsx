@@ -53,7 +53,7 @@ export function ProfileSource({ from, profile, call, start }: ProfileSourceProps
   }
 
   async function submit() {
-    if ((await keep(texts)) && (await start({ from }))) sheet?.close();
+    if ((await keep(texts)) && (await start({ app: profile.app, from }))) sheet?.close();
   }
 
   const valid = texts.some(text => text.trim()) && texts.every(text => fitsIn(text, max));
@@ -70,7 +70,10 @@ export function ProfileSource({ from, profile, call, start }: ProfileSourceProps
           onChangeText={text => type(at, text)}
         />
       ))}
-      <FailureNotice call={call} onRetry={submit} />
+      <FailureNotice
+        call={call}
+        onRetry={ask => (ask.app === profile.app && ask.from === from ? submit() : start(ask))}
+      />
       <FooterNotes problem={call.status === 'running' ? 'Reading…' : null} />
       <Button large label={action} disabled={!valid || !canAsk} onPress={() => void submit()} />
     </>

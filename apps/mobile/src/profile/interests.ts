@@ -1,40 +1,39 @@
-import { fitsIn, foldText, isBlank, LIMITS } from '@wingline/contracts';
+import { fitsIn, foldText, LIMITS } from '@wingline/contracts';
 
 import type { Draft } from '../storage';
+import { splitList } from './splitList';
 
 const IDEAS = [
   ...['cooking', 'hiking', 'live music', 'travel', 'films', 'dogs', 'reading', 'coffee'],
   ...['running', 'board games', 'photography', 'dancing', 'climbing', 'museums', 'gardening'],
 ];
 const IDEAS_SHOWN = 6;
-// A comma inside brackets, as in "films (horror, mostly)", parts nothing.
-const SEPARATOR = /[,;，；、،](?![^()]{0,30}\))|[\r\n\t•·|]|\s[/–—-]\s|\s(?=#\p{L})/u;
-const LIST_MARKS =
-  /^(?:(?:[-*–—>]|\(?\d{1,2}[.)]|and|&|\p{L}{1,12}(?: \p{L}{1,12})?:)(?: |$)|#(?=\p{L}))/u;
-const WRAPPING = /^["“](.*)["”]$|^([^.]*)\.$/;
-
-const toInterest = (part: string) =>
-  part.replace(/\s+/g, ' ').trim().replace(LIST_MARKS, '').replace(WRAPPING, '$1$2');
 
 type InterestFields = Pick<Draft, 'interests' | 'pendingText'>;
 
 const holds = (interests: readonly string[], candidate: string) =>
   interests.some(interest => foldText(interest) === foldText(candidate));
 
-export const listsInterests = (text: string) =>
-  SEPARATOR.test(text) && (text.endsWith('\n') || text.lastIndexOf('(') <= text.lastIndexOf(')'));
-
 /** Adds each interest in `text`. Whatever doesn't fit stays in the field. */
 export function addInterests(current: readonly string[], text: string): InterestFields {
   const interests = [...current];
   const leftOver: string[] = [];
-  for (const part of text.split(SEPARATOR)) {
-    const interest = toInterest(part);
-    if (isBlank(interest) || holds(interests, interest)) continue;
+  for (const interest of splitList(text)) {
+    if (holds(interests, interest)) continue;
     const fits = interests.length < LIMITS.interests && fitsIn(interest, LIMITS.interestChars);
     (fits ? interests : leftOver).push(interest);
   }
   return { interests, pendingText: leftOver.join(', ') };
+}
+
+/** The fields once `text` is in the box. A pasted list is added whole; typing, at a comma or Return. */
+export function typeInterests({ interests, pendingText }: InterestFields, text: string) {
+  const growth = text.length - pendingText.length;
+  const isKeystroke = Math.abs(growth) <= 1;
+  const isInBrackets = text.lastIndexOf('(') > text.lastIndexOf(')');
+  const endsItem = growth > 0 && /\D[,;，；、،]$/.test(text) && !isInBrackets;
+  const adds = text.includes('\n') || endsItem || (!isKeystroke && splitList(text).length > 1);
+  return adds ? addInterests(interests, text) : { interests, pendingText: text };
 }
 
 /** Why the text in the field can't be added, or null. */

@@ -1,21 +1,15 @@
-import {
-  foldText,
-  LIMITS,
-  takeCharacters,
-  type GenerationResponse,
-  type ProfileApp,
-} from '@wingline/contracts';
+import { LIMITS, takeCharacters, type ProfileApp, type ProfileEntry } from '@wingline/contracts';
 
 import { GenerationFailure } from '../api';
 import type { Send } from '../calls';
 import { imagesOf } from '../sessions';
 import type { Services } from '../state';
 import { blankProfile, type Profile, type Screenshot } from '../storage';
+import { withAdvice, type Entry } from './entries';
 
-export type Entry = Profile['entries'][number];
-
-export type ReviewAsk =
-  { from: 'entries' | 'paste' | 'answers' } | { from: 'screenshots'; screenshots: Screenshot[] };
+export type ReviewAsk = { app: ProfileApp } & (
+  { from: 'entries' | 'paste' | 'answers' } | { from: 'screenshots'; screenshots: Screenshot[] }
+);
 
 export const QUESTIONS = [
   'What do you do with your days?',
@@ -45,10 +39,8 @@ export function changeEntry(
 }
 
 function sourceOf({ entries, pastedText, answers }: Profile, ask: ReviewAsk) {
-  const written = (all: { prompt: string; text: string }[]) =>
-    all
-      .flatMap(({ prompt, text }) => (text.trim() ? { prompt, text } : []))
-      .slice(0, LIMITS.profileEntries);
+  const written = (all: ProfileEntry[]) =>
+    all.flatMap(({ prompt, text }) => (text.trim() ? { prompt, text } : []));
   switch (ask.from) {
     case 'screenshots':
       return imagesOf(ask.screenshots);
@@ -63,52 +55,33 @@ function sourceOf({ entries, pastedText, answers }: Profile, ask: ReviewAsk) {
   }
 }
 
-const keyOf = ({ prompt, text }: Omit<Entry, 'id' | 'advice'>) =>
-  foldText(text || prompt).replace(/[^\p{L}\p{N}]/gu, '');
-
-/** Advice joins the entry that it is about, and new entries are added. No stored words are replaced. */
-export function withReview(
-  profile: Profile,
-  { review, suggestions }: GenerationResponse,
-  newId: () => string
-) {
-  const { entries: reviewed = [], photoNotes = [], wordsOnly = false, facts = [] } = review ?? {};
-  const entries = [...profile.entries];
-  for (const { prompt, text, fault = null, reason, rewrite } of reviewed) {
-    const advice = { fault, reason, rewrites: rewrite ? [rewrite] : [] };
-    const at = entries.findIndex(entry => keyOf(entry) === keyOf({ prompt, text }));
-    const stored = entries[at];
-    if (stored) entries[at] = { ...stored, advice };
-    else entries.push({ id: newId(), prompt, text, advice });
-  }
-  return { entries, review: { first: suggestions[0] ?? '', photoNotes, wordsOnly, facts } };
-}
-
-export async function reviewProfile(
-  services: Services,
-  app: ProfileApp,
-  ask: ReviewAsk,
-  send: Send
-) {
+export async function reviewProfile(services: Services, ask: ReviewAsk, send: Send) {
+  const { app, from } = ask;
   const { profiles, settings } = services.store.state.getState();
   const { aboutMe, defaultTone: tone } = settings;
-  const used = ask.from === 'paste' ? { pastedText: '' } : {};
-  const response = await send(
-    {
-      kind: 'review',
-      profileApp: app,
-      tone,
-      aboutMe,
-      ...sourceOf(profiles[app] ?? blankProfile(app), ask),
-    },
-    () => changeProfile(services, app, () => (ask.from === 'answers' ? { answers: [] } : used))
+  const sent = profiles[app] ?? blankProfile(app);
+  const unsentPaste = ({ pastedText }: Profile) =>
+    from === 'paste' && pastedText === sent.pastedText ? '' : pastedText;
+
+  const { review, suggestions } = await send(
+    { kind: 'review', profileApp: app, tone, aboutMe, ...sourceOf(sent, ask) },
+    () =>
+      changeProfile(services, app, profile =>
+        from === 'answers' ? { answers: [] } : { pastedText: unsentPaste(profile) }
+      )
   );
-  const { entries = [], photoNotes = [] } = response.review ?? {};
-  if (entries.length + photoNotes.length === 0) throw new GenerationFailure('server');
-  await changeProfile(services, app, profile => ({
-    ...used,
-    ...withReview(profile, response, services.newId),
-  }));
+  if (!review || review.entries.length + review.photoNotes.length === 0)
+    throw new GenerationFailure('server');
+
+  await changeProfile(services, app, profile => {
+    // Only screenshots show the photos, so a review of words alone leaves their notes.
+    const { photoNotes, wordsOnly } = (from !== 'screenshots' && profile.review) || review;
+    return {
+      pastedText: unsentPaste(profile),
+      entries: withAdvice(profile.entries, review.entries, services.newId),
+      review: { first: suggestions[0] ?? '', photoNotes, wordsOnly, facts: review.facts },
+    };
+  });
 }
 
 /** Two further rewrites, with the rest of the profile as the facts to draw on. */
@@ -130,6 +103,9 @@ export async function writeTwoMore(services: Services, profile: Profile, entry: 
   });
   await changeEntry(services, profile.app, entry.id, latest => ({
     ...latest,
-    advice: latest.advice && { ...latest.advice, rewrites: [...shown, ...suggestions.slice(0, 2)] },
+    advice: latest.advice && {
+      ...latest.advice,
+      rewrites: [...new Set([...shown, ...suggestions.slice(0, 2)])],
+    },
   }));
 }

@@ -1,5 +1,5 @@
 import { PROFILE_APPS, type ProfileApp } from '@wingline/contracts';
-import { Button, Callout, ChipGroup, Row, RowGroup, Text } from '@wingline/design';
+import { Callout, ChipGroup, EmptyState, Row, RowGroup } from '@wingline/design';
 import { useState } from 'react';
 
 import { useCall, useCanAsk } from '../calls';
@@ -7,11 +7,12 @@ import { FailureNotice } from '../components/FailureNotice';
 import { FooterNotes } from '../components/form/FooterNotes';
 import { Screen } from '../components/frame/Screen';
 import { Sheet } from '../components/frame/Sheet';
-import { pickScreenshots, PHOTOS_DENIED } from '../forms';
+import { appLabel, reviewProblem, type Entry } from '../profile/entries';
 import { EntryCard } from '../profile/EntryCard';
 import { EntryForm } from '../profile/EntryForm';
 import { ProfileSource } from '../profile/ProfileSource';
-import { reviewProfile, type Entry, type ReviewAsk } from '../profile/reviewing';
+import { ReviewFromScreenshots } from '../profile/ReviewFromScreenshots';
+import { reviewProfile, type ReviewAsk } from '../profile/reviewing';
 import { ReviewNotes } from '../profile/ReviewNotes';
 import { capitalise } from '../sessions';
 import { useServices, useStored } from '../state';
@@ -26,33 +27,26 @@ export function MyProfileScreen() {
     PROFILE_APPS.find(name => profiles[name]?.entries[0]) ?? 'hinge'
   );
   const [source, setSource] = useState<keyof typeof SOURCE_TITLES | null>(null);
-  const [editing, setEditing] = useState<{ entry: Entry | null } | null>(null);
-  const { call, start } = useCall<ReviewAsk>((ask, send) =>
-    reviewProfile(services, app, ask, send)
-  );
+  const [editing, setEditing] = useState<Entry | null>(null);
+  const { call, start } = useCall<ReviewAsk>((ask, send) => {
+    // A retry belongs to the app that it was first asked for.
+    setApp(ask.app);
+    return reviewProfile(services, ask, send);
+  });
   const canAsk = useCanAsk(call);
   const profile = profiles[app] ?? blankProfile(app);
   const running = call.status === 'running';
   const first = running
     ? (call.arrived.suggestions[0] ?? 'Reading your profile…')
     : profile.review?.first;
-
-  async function reviewScreenshots() {
-    const { added, problem, denied } = await pickScreenshots(services, 'gallery');
-    const fault = denied ? PHOTOS_DENIED : problem;
-    if (fault) services.feedback.warn(fault);
-    if (added.length > 0) await start({ from: 'screenshots', screenshots: added });
-  }
+  const problem = reviewProblem(profile.entries);
 
   const footer = (
     <>
       <FooterNotes />
-      <Button
-        large
-        icon="image-outline"
-        label="Review from screenshots"
+      <ReviewFromScreenshots
         disabled={!canAsk}
-        onPress={() => void reviewScreenshots()}
+        onPicked={screenshots => start({ app, from: 'screenshots', screenshots })}
       />
     </>
   );
@@ -71,17 +65,18 @@ export function MyProfileScreen() {
       {!source && <FailureNotice call={call} onRetry={start} />}
       {!!first && <Callout title="Change this first" detail={first} />}
       {!first && profile.entries.length === 0 && (
-        <Text color="muted">
-          Add your profile to hear what to change first and what to keep, with rewrites from your
-          own facts.
-        </Text>
+        <EmptyState
+          icon="person-circle-outline"
+          title="Get a second opinion"
+          detail="Add your profile to hear what to change first and what to keep, with rewrites from your own facts."
+        />
       )}
       {profile.entries.map(entry => (
         <EntryCard
           key={entry.id}
           profile={profile}
           entry={entry}
-          onEdit={() => setEditing({ entry })}
+          onEdit={() => setEditing(entry)}
         />
       ))}
       <ReviewNotes profile={profile} />
@@ -90,15 +85,16 @@ export function MyProfileScreen() {
           <Row
             icon="sparkles-outline"
             label="Review what's here"
+            detail={problem ?? undefined}
             trailing={null}
-            disabled={!canAsk}
-            onPress={() => void start({ from: 'entries' })}
+            disabled={!canAsk || !!problem}
+            onPress={() => void start({ app, from: 'entries' })}
           />
         )}
         <Row
           icon="add"
           label="Add a bio or an answer"
-          onPress={() => setEditing({ entry: null })}
+          onPress={() => setEditing({ id: services.newId(), prompt: '', text: '', advice: null })}
         />
         <Row
           icon="clipboard-outline"
@@ -117,11 +113,8 @@ export function MyProfileScreen() {
         </Sheet>
       )}
       {editing && (
-        <Sheet
-          title={`On ${app === 'other' ? 'your profile' : capitalise(app)}`}
-          onClosed={() => setEditing(null)}
-        >
-          <EntryForm app={app} entry={editing.entry} />
+        <Sheet title={`On ${appLabel(app)}`} onClosed={() => setEditing(null)}>
+          <EntryForm app={app} entry={editing} />
         </Sheet>
       )}
     </Screen>

@@ -1,0 +1,46 @@
+import { isBlank } from '@wingline/contracts';
+
+// A comma in brackets or in a number, as in "films (horror, mostly)" or "1,000", parts nothing.
+const PUNCTUATION = /[,;，；、،](?![^()]{0,30}\)|\d{3}\b)|[\t•·|]|\s[/–—-]\s|(?:^|\s)#(?=\p{L})/u;
+
+/** These also occur inside an item, as in "AC/DC", so each counts only if it gives this many. */
+const LESSER_SEPARATORS: [RegExp, number][] = [
+  [/(?:^|\s)\d{1,2}[.)]\s/, 2],
+  [/(?<=\p{L}{4})[.!]\s/u, 2],
+  [/\p{Extended_Pictographic}|\p{Emoji_Modifier}|\uFE0F|\u200D/u, 2],
+  [/\s\s/, 3],
+  [/\//, 3],
+];
+
+const LIST_MARK = /^(?:[-*+–—>]|\(?\d{1,2}[.)]|and|&)(?: |$)|^[-*](?=\p{L})/u;
+// Any other words before a colon may belong to the item, as in "Star Wars: Andor".
+const HEADING = /^[^:]*:$|^(?:my )?(?:interests|hobbies|passions|likes):|^i (?:like|love|enjoy) /i;
+const WRAPPING = /^["“](.*)["”]$|^([^.]*)\.$/;
+
+const partsOf = (text: string, separator: RegExp) =>
+  text.split(separator).filter(part => !isBlank(part));
+
+function itemsIn(line: string): string[] {
+  const parts = partsOf(line.startsWith('#') ? line.replaceAll('#', ' #') : line, PUNCTUATION);
+  const last = parts.at(-1) ?? '';
+  if (parts.length > 1) {
+    // The "and" of "a, b and c" parts two items. In "a, and fish and chips", the second does not.
+    const joinsLast = line.includes(',') && !LIST_MARK.test(last.trim());
+    return joinsLast
+      ? [...parts.slice(0, -1), ...partsOf(last.replace(' and ', '\n'), /\n/)]
+      : parts;
+  }
+  for (const [separator, fewest] of LESSER_SEPARATORS) {
+    const items = partsOf(last, separator);
+    if (items.length >= fewest) return items;
+  }
+  return parts;
+}
+
+/** The items of a list as people write or paste one, without its heading, bullets and numbers. */
+export function splitList(text: string): string[] {
+  return partsOf(text, /[\r\n]/)
+    .flatMap(line => itemsIn(line.trim().replace(HEADING, '')))
+    .map(item => item.replace(/\s+/g, ' ').trim().replace(LIST_MARK, '').replace(WRAPPING, '$1$2'))
+    .filter(item => !isBlank(item));
+}

@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest';
+
+import { addInterests, bioProblem, typeInterests } from '../../src/profile/interests';
+
+const EMPTY = { interests: [], pendingText: '' };
+
+test.each([
+  'hiking, live music, dogs',
+  'hiking,live music,dogs,',
+  'hiking, live music and dogs.',
+  'I love hiking, live music, and dogs',
+  'Interests: hiking; live music; dogs',
+  'Things I like:\r\n- hiking\r\n-live music\r\n* dogs\r\n',
+  '• hiking • live music • dogs',
+  '1. hiking\n2) live music\n(3) dogs',
+  '1. hiking 2. live music 3. dogs',
+  'hiking | live music / dogs',
+  'hiking/live music/dogs',
+  'hiking. live music. dogs.',
+  'hiking\tlive\u00a0music\tdogs',
+  'hiking   live music   dogs',
+  '🏔️ hiking 🎸 live music 🐕‍🦺 dogs',
+  '#hiking #live music#dogs',
+  '“hiking”, "live music", dogs, Hiking',
+  'hiking、live music，dogs',
+])('the pasted list %j gives three interests', text => {
+  expect(typeInterests(EMPTY, text)).toEqual({
+    ...EMPTY,
+    interests: ['hiking', 'live music', 'dogs'],
+  });
+});
+
+// prettier-ignore
+test.each([
+  'AC/DC', 'R&B', 'C#', 'Node.js', 'Dr. Who', 'sci-fi', 'rock and roll', '5-a-side', '90s hip hop',
+  'films (horror, mostly)', '1,000-piece puzzles', 'Star Wars: Andor', 'hiking 🏔️', '🐶',
+])('%j stays whole, typed or pasted', interest => {
+  const typed = [...`${interest}\n`].reduce(
+    (fields, key) => typeInterests(fields, fields.pendingText + key),
+    EMPTY
+  );
+  expect(typed.interests).toEqual([interest]);
+  expect(typeInterests(EMPTY, `${interest}, tea`).interests).toEqual([interest, 'tea']);
+});
+
+test('interests that are too long or too many stay in the field, to be edited', () => {
+  const long = 'x'.repeat(31);
+  const fields = addInterests(['Café'], `cafe, ${long}, jazz`);
+  expect(fields).toEqual({ interests: ['Café', 'jazz'], pendingText: long });
+  expect(bioProblem(fields)).toBe('Keep each interest to 30 characters');
+
+  const two = addInterests([], `${long}, y${long}`);
+  expect(typeInterests(two, two.pendingText.slice(1)).interests).toEqual([]);
+
+  const crowded = addInterests([], [...'abcdefghijkl'].join());
+  expect(crowded.pendingText).toBe('k, l');
+  expect(bioProblem(crowded)).toBe('A bio takes up to 10 interests');
+});
+
+test('only a new bio needs an interest', () => {
+  expect(bioProblem(EMPTY)).toBe('Add at least one interest');
+  expect(bioProblem({ ...EMPTY, currentBio: 'Hi.' })).toBeNull();
+});
