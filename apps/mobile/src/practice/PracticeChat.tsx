@@ -1,21 +1,39 @@
 import { LIMITS } from '@wingline/contracts';
-import { Callout, Icon, layout, radius, space, Text, usePaints } from '@wingline/design';
+import {
+  Callout,
+  Icon,
+  IconButton,
+  layout,
+  radius,
+  space,
+  Text,
+  usePaints,
+} from '@wingline/design';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Call } from '../calls';
 import { MessageBubble } from '../components/chat/ChatBubbles';
+import { useServices } from '../state';
 import type { Practice } from '../storage';
 import { TipLink } from '../tips/TipLink';
-import { turnsTaken, type PracticeAsk } from './practise';
+import { confirmStartOver, turnsTaken, type PracticeAsk } from './practise';
 import { SCENE_SETUPS } from './scenes';
 
-export function PracticeAim({ practice }: { practice: Practice }) {
+export function PracticeAim({ practice, busy }: { practice: Practice; busy: boolean }) {
+  const services = useServices();
   return (
     <View style={[styles.aim, usePaints().fill.accentSoft]}>
       <Icon name="flag-outline" color="accent" size="sm" />
       <Text style={layout.fill}>{SCENE_SETUPS[practice.scene].aim}</Text>
       <Text color="muted">{`${turnsTaken(practice)} of ${LIMITS.practiceTurns}`}</Text>
+      <IconButton
+        label="Start over"
+        icon="refresh"
+        disabled={busy || practice.turns.length === 0}
+        onPress={() => void confirmStartOver(services, practice.scene)}
+        style={styles.restart}
+      />
     </View>
   );
 }
@@ -73,6 +91,12 @@ export function PracticeChat({ practice, call }: { practice: Practice; call: Cal
 }
 
 const styles = StyleSheet.create({
-  aim: { ...layout.row, padding: space.md, borderRadius: radius.row },
+  aim: {
+    ...layout.row,
+    paddingStart: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.row,
+  },
+  restart: { marginStart: -space.sm },
   hint: { flexDirection: 'row', gap: space.xs },
 });

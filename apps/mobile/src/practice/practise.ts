@@ -1,4 +1,5 @@
 import {
+  LIMITS,
   SCENE_TIPS,
   type GenerationResponse,
   type PracticeStep,
@@ -20,6 +21,25 @@ export interface PracticeAsk {
 
 export const turnsTaken = ({ turns }: Practice) =>
   turns.filter(({ sender }) => sender === 'me').length;
+
+export const turnsLeft = (practice: Practice) => LIMITS.practiceTurns - turnsTaken(practice);
+
+export function changePractice(
+  { store, feedback }: Services,
+  scene: Scene,
+  change: (practice: Practice) => Practice | null
+) {
+  return feedback.saved(store.updatePractice(scene, change));
+}
+
+export async function confirmStartOver(services: Services, scene: Scene) {
+  const answer = await services.feedback.ask({
+    title: 'Start this scene over?',
+    detail: 'This practice chat will be deleted.',
+    answers: ['Start over'],
+  });
+  if (answer) await changePractice(services, scene, () => null);
+}
 
 function withAnswer(
   practice: Practice,
@@ -47,15 +67,10 @@ function withAnswer(
 }
 
 /** One step of a scene. Only the scene's own chat is sent: no match, and nothing about the user. */
-export async function practise(
-  { store, feedback }: Services,
-  scene: Scene,
-  ask: PracticeAsk,
-  send: Send
-) {
-  const { practices, settings } = store.state.getState();
+export async function practise(services: Services, scene: Scene, ask: PracticeAsk, send: Send) {
+  const { practices, settings } = services.store.state.getState();
   const practice = practices[scene];
-  if (!practice) return;
+  if (!practice || (ask.text && turnsLeft(practice) <= 0)) return;
   const { opening, profile } = SCENE_SETUPS[scene];
   const said = ask.text ? [{ sender: 'me' as const, text: ask.text }] : [];
 
@@ -68,14 +83,9 @@ export async function practise(
       messages: toSentChat([...opening, ...practice.turns, ...said]),
       avoid: ask.step === 'ideas' ? practice.ideas : undefined,
     },
-    () => store.updatePractice(scene, latest => ({ ...latest, pendingText: '' }))
+    () => changePractice(services, scene, latest => ({ ...latest, pendingText: '' }))
   );
   if (ask.step === 'feedback' && !response.coach) throw new GenerationFailure('server');
-  if (
-    !(await feedback.saved(
-      store.updatePractice(scene, latest => withAnswer(latest, ask, response))
-    ))
-  ) {
-    throw new GenerationFailure('server');
-  }
+  const saved = await changePractice(services, scene, latest => withAnswer(latest, ask, response));
+  if (!saved) throw new GenerationFailure('server');
 }

@@ -1,4 +1,3 @@
-import { LIMITS } from '@wingline/contracts';
 import { Button } from '@wingline/design';
 
 import { useCall, useCanAsk } from '../calls';
@@ -6,90 +5,92 @@ import { FailureNotice } from '../components/FailureNotice';
 import { FooterNotes } from '../components/form/FooterNotes';
 import { headerButton } from '../components/frame/Header';
 import { Screen } from '../components/frame/Screen';
+import { useKeptText } from '../forms';
 import { PracticeAim, PracticeChat } from '../practice/PracticeChat';
 import { PracticeFooter } from '../practice/PracticeFooter';
+import { PracticeIdeas } from '../practice/PracticeIdeas';
 import { PracticeIntro } from '../practice/PracticeIntro';
-import { practise, turnsTaken, type PracticeAsk } from '../practice/practise';
+import { changePractice, practise, turnsLeft, type PracticeAsk } from '../practice/practise';
 import { SCENE_SETUPS } from '../practice/scenes';
 import type { ScreenProps } from '../routes';
 import { useServices, useStored } from '../state';
-import { blankPractice } from '../storage';
+import type { Practice } from '../storage';
 
+const PARTNER = { detail: 'Practice with an AI' };
 const NOTES = { turn: null, ideas: 'Thinking of ideas…', feedback: 'Writing your feedback…' };
 
-export function PracticeScreen({ route }: ScreenProps<'Practice'>) {
-  const { scene } = route.params;
+function Playing({ practice }: { practice: Practice }) {
+  const { scene, feedback, turns } = practice;
   const services = useServices();
-  const practice = useStored(state => state.practices[scene]);
   const { call, start } = useCall<PracticeAsk>((step, send) =>
     practise(services, scene, step, send)
   );
   const canAsk = useCanAsk(call);
-  const { partner } = SCENE_SETUPS[scene];
-  const header = {
-    title: partner,
-    person: { detail: 'Practice with an AI' },
-  };
-
-  const startButton = (label: string) => (
-    <>
-      <FooterNotes />
-      <Button
-        large
-        label={label}
-        onPress={() =>
-          void services.feedback.saved(
-            services.store.updatePractice(scene, () => blankPractice(scene))
-          )
-        }
-      />
-    </>
+  const busy = call.status === 'running';
+  const box = useKeptText(practice.pendingText, pendingText =>
+    changePractice(services, scene, latest => ({ ...latest, pendingText }))
   );
-  if (!practice) {
-    return (
-      <Screen {...header} footer={startButton('Start')}>
-        <PracticeIntro scene={scene} />
-      </Screen>
-    );
-  }
 
-  const taken = turnsTaken(practice);
   const finish = () => void start({ step: 'feedback' });
   async function ask(step: PracticeAsk) {
     const succeeded = await start(step);
-    if (succeeded && step.text && taken + 1 === LIMITS.practiceTurns) finish();
+    if (succeeded && step.text && turnsLeft(practice) === 1) finish();
     return succeeded;
   }
 
-  const note = call.status === 'running' ? NOTES[call.ask.step] : null;
-  const playing =
-    taken < LIMITS.practiceTurns ? (
-      <PracticeFooter practice={practice} canAsk={canAsk} note={note} onAsk={ask} />
-    ) : (
-      <FooterNotes problem={note ?? 'That was the last turn. Tap Finish for your feedback.'} />
-    );
+  const footer = (
+    <>
+      <FooterNotes problem={busy ? NOTES[call.ask.step] : null} />
+      <PracticeFooter practice={practice} box={box} canAsk={canAsk} onAsk={ask} />
+    </>
+  );
 
   return (
     <Screen
       chat
-      {...header}
+      title={SCENE_SETUPS[scene].partner}
+      person={PARTNER}
       actions={
-        !practice.feedback && (
+        !feedback && (
           <Button
             look="link"
             label="Finish"
-            disabled={!canAsk || taken === 0}
+            disabled={!canAsk || turns.length === 0}
             onPress={finish}
             style={headerButton}
           />
         )
       }
-      notice={<PracticeAim practice={practice} />}
-      footer={practice.feedback ? startButton('Try it again') : playing}
+      notice={<PracticeAim practice={practice} busy={busy} />}
+      footer={footer}
       scrolls={{ to: 'end', when: call }}
     >
       <PracticeChat practice={practice} call={call} />
+      {!busy && !box.text && <PracticeIdeas ideas={practice.ideas} onChoose={box.type} />}
       <FailureNotice call={call} onRetry={ask} />
+    </Screen>
+  );
+}
+
+export function PracticeScreen({ route }: ScreenProps<'Practice'>) {
+  const { scene } = route.params;
+  const services = useServices();
+  const practice = useStored(state => state.practices[scene]);
+  if (practice) return <Playing practice={practice} />;
+
+  const footer = (
+    <>
+      <FooterNotes />
+      <Button
+        large
+        label="Start"
+        onPress={() => void changePractice(services, scene, blank => blank)}
+      />
+    </>
+  );
+  return (
+    <Screen title={SCENE_SETUPS[scene].partner} person={PARTNER} footer={footer}>
+      <PracticeIntro scene={scene} />
     </Screen>
   );
 }
