@@ -16,10 +16,7 @@ export function LanguagesScreen() {
   const nameOf = (tag: string | null) =>
     tag ? languageName(tag) : `${languageName(services.device.language())}, as the phone`;
   const setSpoken = (spokenLanguages: string[]) => void saveSettings(services, { spokenLanguages });
-  const options =
-    choosing === 'My language'
-      ? [null, ...LANGUAGES]
-      : LANGUAGES.filter(tag => !spoken.includes(tag));
+  const isOwn = choosing === 'My language';
 
   return (
     <Screen title="Languages">
@@ -52,21 +49,21 @@ export function LanguagesScreen() {
           )}
         </View>
         <Text color="muted">
-          A chat in any other language shows its meaning under each message.
+          In any other language, the meaning shows under their last message and under each reply.
         </Text>
       </Section>
       {choosing && (
         <Sheet title={choosing} onClosed={() => setChoosing(null)}>
           {close => (
             <View style={layout.wrap}>
-              {options.map(tag => (
+              {(isOwn ? [null, ...LANGUAGES] : LANGUAGES).map(tag => (
                 <Chip
                   key={tag}
                   label={nameOf(tag)}
-                  selected={choosing === 'My language' && tag === language}
+                  selected={isOwn ? tag === language : !!tag && spoken.includes(tag)}
                   onPress={() => {
-                    if (choosing === 'My language') void saveSettings(services, { language: tag });
-                    else if (tag) setSpoken([...spoken, tag]);
+                    if (isOwn) void saveSettings(services, { language: tag });
+                    else if (tag && !spoken.includes(tag)) setSpoken([...spoken, tag]);
                     close();
                   }}
                 />

@@ -2,10 +2,10 @@ import { LIMITS } from '@wingline/contracts';
 import { Row, Text } from '@wingline/design';
 import { useState } from 'react';
 
-import { saveSettings } from './index';
-import { useServices, useStored } from '../state';
 import { TextEditor } from '../components/form/TextEditor';
 import { Sheet } from '../components/frame/Sheet';
+import { useServices, useStored } from '../state';
+import { saveSettings } from './preferences';
 
 export function AboutMeRow() {
   const services = useServices();
@@ -23,7 +23,7 @@ export function AboutMeRow() {
         <Sheet title="About me" onClosed={() => setEditing(false)}>
           <Text color="muted">
             A few true things give suggestions something to work with. They are sent with each
-            request.
+            request, except in a practice.
           </Text>
           <TextEditor
             multiline

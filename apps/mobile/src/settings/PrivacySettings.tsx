@@ -1,18 +1,16 @@
 import { ChipGroup, Row, RowGroup, Section, SwitchRow, Text } from '@wingline/design';
 import { useState } from 'react';
 
+import { useServices, useStored } from '../state';
+import { confirmClearAll, exportHistory, importHistory } from './historyData';
 import {
   AUTO_DELETE_CHOICES,
   AUTO_DELETE_NOTE,
   autoDeleteLabel,
-  confirmClearAll,
-  exportHistory,
-  importHistory,
   setAppLock,
   setAutoDelete,
   setKeepScreenshots,
-} from './index';
-import { useServices, useStored } from '../state';
+} from './preferences';
 
 /** What is kept on the phone, for how long, and who can see it. */
 export function PrivacySettings() {

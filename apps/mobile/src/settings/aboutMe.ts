@@ -7,13 +7,17 @@ async function editAboutMe(services: Services, edit: (lines: string[]) => string
   const lines = services.store.state.getState().settings.aboutMe.split('\n');
   const aboutMe = edit(lines).join('\n').trim();
   if (fitsIn(aboutMe, LIMITS.aboutMeChars)) return saveSettings(services, { aboutMe });
-  services.feedback.warn('About me has no room for that. Trim it in Settings.');
+  services.feedback.warn('About me has no room for more. Trim it in Settings.');
   return false;
 }
 
+/** Adds as many of the facts as there is room for. */
 export async function addToAboutMe(services: Services, facts: readonly string[]) {
-  if (await editAboutMe(services, lines => [...lines, ...facts]))
-    services.feedback.toast('Added to About me');
+  for (const fact of facts) {
+    const add = (lines: string[]) => (lines.includes(fact) ? lines : [...lines, fact]);
+    if (!(await editAboutMe(services, add))) return;
+  }
+  services.feedback.toast('Added to About me');
 }
 
 /** Keeps one line for the question. An empty answer removes it. */

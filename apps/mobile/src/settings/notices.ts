@@ -37,7 +37,7 @@ export const privacyPoints = (provider: string): NoticePoint[] => [
     icon: 'paper-plane-outline',
     title: 'What is sent',
     detail:
-      "Only when you ask for help: what you entered or picked, your About me and languages, the lines you've been shown and a random install ID. For a match, their chat, profile, notes and facts go too, and nothing of any other match. The name, app and date you saved for them are never sent, though a screenshot can show a name. A practice sends only its own chat.",
+      "Only when you ask for help: what you entered or picked, your About me and languages, the lines you've been shown and a random install ID. For a match, their chat, profile, notes and facts go too, and nothing of any other match. The name, app and date you saved for them are never sent, though a screenshot can show a name. A practice sends no match and no About me.",
   },
   {
     icon: 'sparkles-outline',
@@ -54,13 +54,13 @@ export const privacyPoints = (provider: string): NoticePoint[] => [
     icon: 'phone-portrait-outline',
     title: 'What this phone keeps',
     detail:
-      'History, unfinished text, practices, your own profile and settings. For each match: their name, chat, profile, facts, any date, and a mark if they seemed to be under 18. Screenshots are kept only if you switch that on. Deleting something from History removes its messages and facts from the match too.',
+      'History, unfinished text, practices, your own profile and settings. For each match: their name, chat, profile, notes, facts, any date and ideas for it, and a mark if they seemed to be under 18. Screenshots are kept only if you switch that on. Deleting something from History removes its messages and facts from the match too.',
   },
   {
     icon: 'share-outline',
     title: 'Backups',
     detail:
-      'Nothing goes into cloud backups, so export before you change phones. An export holds all of the above except the install ID and the app lock. Anyone who has the file can read it.',
+      'Nothing goes into cloud backups, so export before you change phones. An export holds all of the above, except the install ID and your choices for the app lock, auto-delete and keeping screenshots. Anyone who has the file can read it.',
   },
   {
     icon: 'eye-off-outline',

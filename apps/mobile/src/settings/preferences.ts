@@ -5,7 +5,7 @@ import type { Settings } from '../storage';
 export const AUTO_DELETE_CHOICES = [null, 7, 30] as const;
 
 export const AUTO_DELETE_NOTE =
-  'Covers chats, drafts, practices and the matches that Wingline made. Anything with a favourite stays.';
+  'Covers chats, facts, drafts, practices, reviews and the matches that Wingline made. Anything with a favourite or a coming date stays, as do your own profile and the names and notes of matches that you added.';
 
 export const autoDeleteLabel = (days: Settings['autoDeleteDays']) =>
   days ? countOf(days, 'day') : 'Never';
