@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from './support/fixtures';
-import { TOURS } from './support/tour';
+import { TOURS } from './support/tours';
 
 const LOOKS = {
   dark: { colorScheme: 'dark' },
@@ -63,6 +63,9 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await page.screenshot({ path: `test-results/screens/${look}/${name}.png` });
     expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
     if (options.viewport) return;
+
+    const jargon = page.locator('[dir=auto]', { hasText: /\b(session|batch)/i });
+    expect.soft(await jargon.allInnerTexts(), name).toEqual([]);
 
     // Polled, because axe would judge the contrast of anything still fading in.
     const findViolations = async () => {

@@ -1,159 +1,133 @@
+import { readStored } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
-import { messagesIn } from './support/reading';
+import { bubblesOn, doubleTap, me, person, restartWith, savedChat, them } from './support/seeding';
 
-const them = text => ({ sender: 'them', text });
-const me = text => ({ sender: 'me', text });
+const [noor, bartek] = [person('Noor', { notes: 'climbs' }), person('Bartek', { notes: 'bees' })];
 
-async function startChat(app, name, notes, message) {
-  await app.typeReply(message);
-  await app.createMatch(name, notes);
-  await app.generate();
+async function fromMenu(app, name) {
+  await app.tap('More options');
+  await app.tap(name, app.dialog);
 }
 
-async function openMatch(app, name) {
-  await app.goTo('History');
-  await app.tap('Matches');
-  await app.tap(name);
-}
-
-async function answerWith(app, message) {
-  await app.tap('Continue this chat');
+async function typeNext(app, message) {
+  await fromMenu(app, 'Type a message');
   await app.field('Message 1').fill(message);
   await app.generate();
 }
 
-test('three rounds with one match never carry anything of another', async ({ app }) => {
-  await startChat(app, 'Bartek', 'keeps bees', 'my hives swarmed today');
-  await app.tap('More options', app.cards.first());
-  await app.tap('Edit');
-  await app.field('Your version').fill('is the queen ok?');
-  await app.answer('Save and copy');
-  await app.markSent(0);
-  app.requests.length = 0;
-
-  await startChat(app, 'Noor', 'climbs on Tuesdays', 'do you climb?');
-  const first = await app.markSent(0);
-  await answerWith(app, 'ha, we should fix that');
-  const second = await app.markSent(1);
-  await answerWith(app, 'tuesday then?');
-
-  expect(app.requests[2]).toMatchObject({
-    context: 'climbs on Tuesdays',
-    messages: [
-      them('do you climb?'),
-      me(first),
-      them('ha, we should fix that'),
-      me(second),
-      them('tuesday then?'),
-    ],
+test('a request carries all that is known of its match, and nothing of another', async ({
+  app,
+}) => {
+  await restartWith(
+    app,
+    ...[noor, savedChat(noor, [them('do you climb?')], { copied: 'badly', facts: ['Vet'] })],
+    ...[bartek, savedChat(bartek, [them('my hives swarmed')], { facts: ['Sells honey'] })]
+  );
+  await app.openMatch('Noor');
+  await app.tap('Yes');
+  await typeNext(app, 'tuesday then?');
+  expect(app.requests[0]).toMatchObject({
+    notes: 'climbs',
+    facts: ['Vet'],
+    messages: [them('do you climb?'), me('badly'), them('tuesday then?')],
   });
-  const sent = JSON.stringify(app.requests);
-  for (const secret of ['Bartek', 'bees', 'hives', 'queen', 'Noor', 'Hinge'])
-    expect(sent).not.toContain(secret);
-
-  await openMatch(app, 'Noor');
-  await expect(app.page.getByRole('group')).toHaveCount(5);
-  await app.sessions.last().click();
-  await app.tap('Delete');
-  await app.answer('Delete');
-  await expect(app.page.getByRole('group')).toHaveCount(3);
-  await answerWith(app, 'or wednesday');
-  expect(app.requests[3].messages).toEqual([
-    them('ha, we should fix that'),
-    me(second),
-    them('tuesday then?'),
-    them('or wednesday'),
-  ]);
+  expect(JSON.stringify(app.requests)).not.toMatch(/Bartek|bees|hives|honey|Noor|Hinge/);
 });
 
-test('a chat continued by screenshot merges the overlap', async ({ app }) => {
-  await app.open('Reply to a chat');
-  await app.pick('chat.png');
-  await app.createMatch('Noor', '');
-  await app.generate();
+test('"Did you send this?" takes one answer per tap, and moves the turn', async ({ app }) => {
+  await restartWith(
+    app,
+    ...[noor, savedChat(noor, [them('do you climb?')], { copied: 'badly', age: 1 })],
+    ...[bartek, savedChat(bartek, [them('my hives swarmed')], { copied: 'is the queen ok?' })]
+  );
+  await app.goTo('Matches');
+  await expect(app.text('Did you send this to Bartek?')).toBeVisible();
+  await app.page.clock.pauseAt(Date.now() + 1000);
+  await doubleTap(app, app.button('No'));
+  await app.page.clock.resume();
+  await expect(app.text('Did you send this to Noor?')).toBeVisible();
+  await app.tap('Changed it');
+  await app.field('Your message').fill('only stairs');
+  await app.answer('Save');
+
+  await app.page.reload();
+  await app.goTo('Matches');
+  await expect(app.matches).toHaveText([/Bartekmy hives swarmed/, /NoorYou: only stairs/]);
+  await expect(app.heading('Waiting on them')).toBeVisible();
+  await expect(app.group('Did you send this?')).toBeHidden();
+});
+
+test('a long wait offers one follow-up, then letting go, and a new message undoes that', async ({
+  app,
+  page,
+}) => {
+  await restartWith(app, noor, savedChat(noor, [them('wish me luck'), me('well?')], { age: 4 }));
+  await app.goTo('Matches');
+  await app.tap(/One light follow-up/);
+  await app.generate('Write a follow-up');
+  expect(app.requests[0]).toMatchObject({ goal: 'revive', messages: [{}, me('well?')] });
   await app.markSent(0);
-  await app.tap('Continue this chat');
-  await app.tab('Screenshot').click();
-  await app.pick('chat-continued.png');
-  await app.generate();
-  await app.generate('Regenerate');
-  expect(app.requests[2].messages).toEqual([
-    ...messagesIn('chat.png'),
-    ...messagesIn('chat-continued.png').slice(4),
-  ]);
+
+  await page.clock.install({ time: Date.now() + 4 * 86_400_000 });
+  await page.reload();
+  await app.openMatch('Time to let it go?');
+  await app.tap('Let it go');
+  await app.goTo('Matches');
+  await expect(app.matches).toHaveCount(0);
+  await app.tap('Archived (1)');
+  await app.matches.click();
+  await typeNext(app, 'sorry, lost my phone on the wall');
+  await app.goTo('Matches');
+  await expect(app.heading('Your turn')).toBeVisible();
 });
 
-test('switching match replaces the notes', async ({ app }) => {
-  await app.open('Opener / pickup line');
-  await app.createMatch('Bartek', 'keeps bees');
-  await app.createMatch('Noor', 'climbs');
-  await expect(app.field('Situation')).toHaveValue('climbs');
-  await app.tap(/^Who is this/);
-  await app.chip('Bartek').click();
-  await expect(app.field('Situation')).toHaveValue('keeps bees');
-  await app.tap(/^Who is this/);
-  await app.answer('No one in particular');
-  await expect(app.field('Situation')).toHaveValue('');
+test('namesakes are told apart by their last line, and merge only when asked', async ({ app }) => {
+  const [first, second] = [person('Sam', { notes: 'tall' }), person('Sam', { notes: 'sings' })];
+  await restartWith(
+    app,
+    ...[first, savedChat(first, [them('shall we move to whatsapp')], { age: 1 })],
+    ...[second, savedChat(second, [them('hello again')]), bartek]
+  );
+  await app.openMatch('hello again');
+  await fromMenu(app, 'Merge with another match');
+  await expect(app.chip(/./)).toHaveText([/Sam.*shall we move/s, /Bartek/]);
+  await app.chip('Sam').click();
+  await app.answer('Merge');
+  await expect(bubblesOn(app)).toHaveText(['shall we move to whatsapp', 'hello again']);
+  await expect(app.text('sings tall')).toBeVisible();
+  await expect(app.sessions).toHaveCount(2);
 });
 
-test('a session assigned later is found by its match', async ({ app }) => {
-  await app.reply('first');
-  await app.reply('second');
+test('a saved chat moves to another match with its facts', async ({ app }) => {
+  await restartWith(app, noor, bartek, savedChat(noor, [them('hives!')], { facts: ['Has hives'] }));
   await app.openLatestSession();
-  await app.createMatch('Zoë', '');
-  await app.goTo('History');
-  await app.search.fill('zoe');
-  await expect(app.sessions).toHaveText([/second/]);
-  await app.tap('Clear search');
-  await app.tap('Filters');
-  await app.chip('Zoë').click();
-  await app.answer('Show 1 session');
-  await expect(app.sessions).toHaveText([/second/]);
+  await app.tap(/^For Noor/);
+  await app.chip('Bartek').click();
+  await app.openMatch('Bartek');
+  await expect(app.button('Has hives')).toBeVisible();
+  await expect(bubblesOn(app)).toHaveText(['hives!']);
+  await app.openMatch('Noor');
+  await expect(app.text('Nothing yet.')).toBeVisible();
+  await expect(app.button('Has hives')).toBeHidden();
 });
 
 for (const [answer, left] of [
-  ['Delete match only', 1],
-  ['Delete match and sessions', 0],
-]) {
-  test(`${answer} leaves ${left} in History`, async ({ app }) => {
-    await startChat(app, 'Noor', '', 'do you climb?');
-    await openMatch(app, 'Noor');
-    await app.tap('Delete match');
+  ['Delete, but keep History', 1],
+  ['Delete everything', 0],
+] as const) {
+  test(`"${answer}" takes the match's text out of an open form`, async ({ app, page }) => {
+    await app.typeReply('do you climb?');
+    await app.createMatch('Noor', 'keeps ferrets');
+    await app.generate();
+    await app.tap(/^Noor, /);
+    await fromMenu(app, 'Delete match');
     await app.answer(answer);
-    await expect(app.text('No matches yet')).toBeVisible();
+    await app.tap('Reply to a chat');
+    await app.tab('Type').click();
+    await expect(app.field('Message 1')).toHaveValue('');
     await app.goTo('History');
     await expect(app.sessions).toHaveCount(left);
+    const stored = await readStored(page, 'wingline');
+    expect(stored.filter(row => /do you climb|ferrets/.test(row))).toHaveLength(left);
   });
 }
-
-test('moving a form or a session to another match takes nothing of the first along', async ({
-  app,
-}) => {
-  await startChat(app, 'Bartek', 'keeps bees', 'my hives swarmed today');
-  await app.tap('Back');
-  await app.tap(/^Who is this/);
-  await app.tap('New match');
-  await app.field('Name').fill('Noor');
-  await app.tap('Save');
-  await app.answer('Clear it');
-  await expect(app.field('Message 1')).toHaveValue('');
-
-  await app.openLatestSession();
-  await app.tap(/^Who is this/);
-  await app.chip('Noor').click();
-  await expect(app.button('Who is this?, Noor')).toBeVisible();
-  await app.tap('Reuse input');
-  await expect(app.field('What you know about them')).toHaveValue('');
-});
-
-test('rows left behind a screenshot stay as a draft, without the match', async ({ app }) => {
-  await app.typeReply('typed first');
-  await app.createMatch('Bartek', 'keeps bees');
-  await app.tab('Screenshot').click();
-  await app.pick('chat.png');
-  await app.generate();
-  await app.open('Reply to a chat');
-  await expect(app.field('Message 1')).toHaveValue('typed first');
-  await expect(app.field('What you know about them')).toHaveValue('');
-  await expect(app.button('Who is this?, Optional')).toBeVisible();
-});

@@ -21,7 +21,8 @@ export const SIGNS = {
   locked: 'Wingline is locked',
   unlockFailed: "Couldn't confirm that it's you.",
   photosDenied: /allow.*photo|photo.*allow/i,
-  diskFull: /Couldn't save/,
+  diskFull: /Free up some space/,
+  crashed: 'Something went wrong',
   emptyHistory: /^Nothing saved yet/,
 };
 
@@ -36,6 +37,7 @@ export const app = {
   message: position => screen.findByLabelText(`Message ${position}`),
 
   acceptNotice: () => press('Accept'),
+  tryAgain: () => press('Try again'),
   unlock: () => press('Unlock'),
   copyReply: index => userEvent.press(screen.getAllByRole('button', { name: 'Copy' })[index]),
 
@@ -70,7 +72,7 @@ export const app = {
   },
 
   /** The request that follows from sharing screenshots to the app. */
-  requestForShare: () => app.generate(),
+  requestForShare: () => app.sentRequest(),
 
   async sentRequest() {
     await waitFor(() => expect(requests).toHaveLength(1));
@@ -93,7 +95,7 @@ export const app = {
 
   async deleteAsScreenReader(title) {
     await press('See all');
-    const rows = await screen.findAllByRole('button', { name: new RegExp(`^${title}`) });
+    const rows = await screen.findAllByRole('button', { name: new RegExp(title) });
     fireEvent(rows.at(-1), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
     await press('Delete');
   },

@@ -1,19 +1,20 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { app, SIGNS } from './driver';
 
-import { ErrorBoundary } from '../../src/shell/ErrorBoundary';
+let mockIsBroken = true;
+jest.mock('../../src/settings/WorkedExample', () => ({
+  WorkedExample() {
+    if (mockIsBroken) throw new Error('crash');
+    return null;
+  },
+}));
 
-test('a screen that crashes gives way to one that can try again', () => {
+jest.useFakeTimers();
+
+test('a screen that crashes gives way to one that can try again', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  let broken = true;
-  function Flaky() {
-    if (broken) throw new Error('crash');
-    return <Text>Recovered</Text>;
-  }
-
-  render(<Flaky />, { wrapper: ErrorBoundary });
-  expect(screen.getByText('Something went wrong')).toBeVisible();
-  broken = false;
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  expect(screen.getByText('Recovered')).toBeVisible();
+  await app.launch();
+  await app.sees(SIGNS.crashed);
+  mockIsBroken = false;
+  await app.tryAgain();
+  await app.sees(SIGNS.notice);
 });

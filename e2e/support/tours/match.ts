@@ -1,0 +1,54 @@
+import { expect } from '@playwright/test';
+
+export const MATCH_TOURS = {
+  async 'matches and dates'(app, stop) {
+    await app.page.clock.install({ time: '2027-03-01T12:00' });
+    await app.page.reload();
+    await app.goTo('Matches');
+    await stop('matches-empty');
+    await app.replyTo('Sam');
+    await app.page.clock.setSystemTime('2027-03-05T12:00');
+    await app.page.reload();
+    await app.replyTo('Tom');
+    await app.tap('Copy', app.cards.last());
+    await app.replyTo('Maya');
+    await app.openMatch('Maya');
+    await app.tap('Plan a date');
+    await app.field('Place').fill('The dumpling place on Mill Lane');
+    await stop('plan-date');
+    await app.answer('Save');
+    await stop('match');
+    await app.tap('Things to ask');
+    await expect(app.cards).toHaveCount(3);
+    await stop('things-to-ask');
+    await app.answer('Close');
+    await app.tap('Add a fact');
+    await stop('add-fact');
+    await app.answer('Close');
+    await app.tap('More options');
+    await app.tap('Merge with another match');
+    await stop('merge');
+    await app.answer('Close');
+    await app.tap('Edit the chat');
+    await stop('edit-chat');
+    await app.goTo('Matches');
+    await stop('matches');
+    await app.openMatch('Sam');
+    await stop('long-wait');
+    await app.goTo('Home');
+    await stop('home-date');
+    await app.page.clock.setSystemTime('2027-03-06T12:00');
+    await app.page.reload();
+    await expect(app.group('How did it go with Maya?')).toBeVisible();
+    await stop('after-date');
+    await app.copy("[09/03, 18:02] Kim: i'm 16 btw\n[09/03, 18:03] Kim: <Media omitted>");
+    await app.tap('Paste');
+    await app.chip('Neither').click();
+    await stop('paste-left-out');
+    await app.tap('Generate');
+    await expect(app.button('Open Kim')).toBeVisible();
+    await stop('underage');
+    await app.tap('Open Kim');
+    await stop('age-mark');
+  },
+};
