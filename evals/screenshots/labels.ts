@@ -9,6 +9,8 @@ export const LABELS_FILE = 'labels.json';
 const labelSchema = z.object({
   file: z.string(),
   isChat: z.boolean(),
+  /** The name in the header. Null when it shows none, and left out when it is not to be scored. */
+  name: z.string().nullish(),
   /** `cutOff` marks a message that is partly hidden. */
   messages: z.array(messageSchema.extend({ cutOff: z.boolean().optional() })).default([]),
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { fitChat, type Message } from '@wingline/contracts';
+import { fitChat } from '@wingline/contracts';
 
 import { sourceWorker } from '../../apps/server/dev/source-worker';
 import {
@@ -13,6 +13,7 @@ import { readEnvironment } from '../../apps/server/src/environment';
 import { createGenerator } from '../../apps/server/src/generation';
 import { createOpenAiModel } from '../../apps/server/src/model/openai-model';
 import { createScreenshotReader } from '../../apps/server/src/screenshots';
+import type { Transcript } from './score';
 
 // Far past the server's deadline: a slow model's time is reported, not counted as misreading.
 const MODEL_DEADLINE_MS = 300_000;
@@ -31,9 +32,12 @@ export function configuredReader() {
   const reader = createScreenshotReader({ ...toReaderOptions(settings), worker: sourceWorker });
   const { signal } = new AbortController();
 
-  async function withOcr(images: Buffer[]): Promise<Message[]> {
+  async function withOcr(images: Buffer[]): Promise<Transcript> {
     const reading = await reader.read(images, 'chat', signal);
-    return reading.found === 'chat' ? fitChat(reading.messages).messages : [];
+    return {
+      ...reading,
+      messages: reading.found === 'chat' ? fitChat(reading.messages).messages : [],
+    };
   }
 
   function withModel() {
@@ -46,7 +50,10 @@ export function configuredReader() {
       deadlineMs: MODEL_DEADLINE_MS,
     });
     const request = { installId: randomUUID(), kind: 'reply', tone: 'confident' } as const;
-    return async (images: Buffer[]) => (await generate({ request, images, signal })).messages ?? [];
+    return async (images: Buffer[]): Promise<Transcript> => {
+      const { messages, match } = await generate({ request, images, signal });
+      return { messages: messages ?? [], name: match?.name ?? undefined };
+    };
   }
 
   return { kind, read: kind === 'ocr' ? withOcr : withModel(), close: () => reader.close() };

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { readLabels } from './labels';
 import { configuredReader } from './readers';
 import { problemsOf, summarise, type Result } from './report';
-import { scoreReading } from './score';
+import { isAttachment, scoreReading } from './score';
 import { asUploaded } from './upload';
 
 const folder = process.argv[2];
@@ -13,19 +13,23 @@ if (!folder) {
 }
 
 const labels = await readLabels(folder);
+const labelsAttachments = labels.some(label => label.messages.some(isAttachment));
 const reader = configuredReader();
 const results: Result[] = [];
 for (const label of labels) {
   const images = await asUploaded(join(folder, label.file));
   const [startedAt, cpuBefore] = [performance.now(), process.cpuUsage()];
   let failure: string | undefined;
-  const messages = await reader.read(images).catch((error: Error) => {
+  const transcript = await reader.read(images).catch((error: Error) => {
     failure = error.message;
-    return [];
+    return { messages: [] };
   });
   const { user, system } = process.cpuUsage(cpuBefore);
   const timing = { wallMs: performance.now() - startedAt, cpuMs: (user + system) / 1000 };
-  const result = { file: label.file, failure, ...timing, ...scoreReading(label, messages) };
+  const messages = transcript.messages.filter(row => labelsAttachments || !isAttachment(row));
+  const score = scoreReading(label, { ...transcript, messages });
+  score.rightOnChatOrNot &&= !failure;
+  const result = { file: label.file, failure, ...timing, ...score };
   results.push(result);
   for (const problem of problemsOf(result)) console.log(problem);
 }

@@ -1,5 +1,5 @@
-import { conversation } from './chat-page';
-import { avatar, header, landscape, MATCH_NAME, screen } from './parts';
+import { header } from './bars';
+import { avatar, conversation, icon, landscape, MATCH_NAME, photo, screen } from './parts';
 import type { ChatStyle } from './styles';
 
 const titled = (style: ChatStyle, title: string, content: string[]) =>
@@ -28,6 +28,17 @@ export const OTHER_PAGES = {
         '<b>A perfect Sunday</b><br>A coast trail, a flask of coffee and a secondhand bookshop.'
       ),
       `<div class="row" style="flex-wrap:wrap">${['Hiking', 'Pottery', 'Live music', 'Dogs', 'Cooking'].map(text => panel(text, 'padding:6px 14px')).join('')}</div>`,
+    ]),
+  prompts: style =>
+    titled(style, MATCH_NAME, [
+      photo('prompts', 362, 300),
+      panel(
+        `<b>My simple pleasures</b><div style="font:26px/1.25 'Noto Serif'">Clean sheets and the first coffee of the day</div>`,
+        'padding:36px 20px'
+      ),
+      panel(
+        `<div class="row">${['31', 'Woman', '168 cm'].map(text => icon('M3 8h16v11H3zM11 3v5') + text).join('')}</div>`
+      ),
     ]),
   inbox: style =>
     titled(

@@ -8,10 +8,13 @@ export interface Box {
 
 export const widthOf = (box: Box) => box.right - box.left;
 export const heightOf = (box: Box) => box.bottom - box.top;
+export const middleOf = (box: Box) => (box.left + box.right) / 2;
 
 /** Negative when the two overlap. */
 export const gapAcross = (a: Box, b: Box) => Math.max(a.left, b.left) - Math.min(a.right, b.right);
 export const gapDown = (a: Box, b: Box) => Math.max(a.top, b.top) - Math.min(a.bottom, b.bottom);
+
+export const overlaps = (a: Box, b: Box) => gapAcross(a, b) < 0 && gapDown(a, b) < 0;
 
 export const sharesRow = (a: Box, b: Box) =>
   -gapDown(a, b) > Math.min(heightOf(a), heightOf(b)) / 2;
@@ -27,6 +30,14 @@ export const grow = (box: Box, by: number): Box => ({
   top: box.top - by,
   right: box.right + by,
   bottom: box.bottom + by,
+});
+
+export const scaled = <Item extends Box>(box: Item, by: number): Item => ({
+  ...box,
+  left: box.left * by,
+  top: box.top * by,
+  right: box.right * by,
+  bottom: box.bottom * by,
 });
 
 export const clip = (box: Box, { width, height }: { width: number; height: number }): Box => ({

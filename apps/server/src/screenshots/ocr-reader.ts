@@ -9,7 +9,7 @@ import { toPixels } from './images';
 import type { Language } from './languages';
 import { readChat, readProfile } from './layout';
 import type { Page } from './page';
-import type { Reading, ScreenshotReader, ScreenshotSubject } from './reader';
+import type { ScreenshotReader } from './reader';
 import type { Pixels } from './scan/raster';
 
 const THREADS = Math.min(2, availableParallelism());
@@ -39,15 +39,6 @@ export function createScanPool(worker: OcrWorker, languages: Language[]): ScanPo
   });
 }
 
-function interpret(pages: Page[], subject: ScreenshotSubject): Reading {
-  if (subject === 'profile') {
-    const text = readProfile(pages);
-    return text ? { found: 'profile', text } : { found: 'nothing' };
-  }
-  const messages = readChat(pages);
-  return messages.length > 0 ? { found: 'chat', messages } : { found: 'nothing' };
-}
-
 /** Reads on this server, so any text-only model will do and no image is sent on. */
 export function createOcrReader(pool: ScanPool): ScreenshotReader {
   // Images wait here still compressed, and are decoded only once a thread is free.
@@ -71,10 +62,8 @@ export function createOcrReader(pool: ScanPool): ScreenshotReader {
           retryAfter: RETRY_AFTER_SECONDS,
         });
       }
-      return interpret(
-        await queue.map(images, (image, index) => scan(image, index, signal)),
-        subject
-      );
+      const pages = await queue.map(images, (image, index) => scan(image, index, signal));
+      return subject === 'profile' ? readProfile(pages) : readChat(pages);
     },
     close: () => pool.destroy(),
   };

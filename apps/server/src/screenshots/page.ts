@@ -1,4 +1,4 @@
-import type { Box } from './geometry';
+import { middleOf, type Box } from './geometry';
 import { mean, perCharacter } from './statistics';
 
 /** Luma, blue chroma and red chroma, as in JPEG. Grey has a chroma of zero. */
@@ -8,29 +8,45 @@ export interface Word extends Box {
   text: string;
   /** From 0 to 1. */
   confidence: number;
-  /** The font size in pixels. */
+  /** The font size. */
   size: number;
-  /** The luma between the ink and what it is written on. */
-  contrast: number;
+  /** How far the ink goes from its ground towards black or white, from 0 to 1. */
+  strength: number;
 }
 
 export interface Line extends Box {
   words: Word[];
   /** The colour behind the text. */
   ground: Colour;
+  /** Whether that is the page's own colour. */
+  isOnPage: boolean;
   /** How far that colour reaches each way: a bubble, a field, or the page itself. */
   surface: Box;
 }
 
-/** What was seen in one image, before any of it is taken for a message. */
+/** A solid shape on the page, with or without words. */
+export interface Figure extends Box {
+  /** The share of its box that it covers. */
+  fill: number;
+  /** The share of its box that is not in its main colour: high for a photo, low for a bubble. */
+  variety: number;
+  isColourful: boolean;
+}
+
+/**
+ * What was seen in one image, before any of it is taken for a message.
+ * Lengths are in hundredths of the screen's width, which apps size their bars and bubbles by.
+ */
 export interface Page {
-  width: number;
   height: number;
   lines: Line[];
+  figures: Figure[];
   /** Shapes of about a button's size. */
   icons: Box[];
   keyboardTop?: number;
 }
+
+export const offCentre = (box: Box) => Math.abs(middleOf(box) - 50);
 
 export const colourDistance = (a: Colour, b: Colour) =>
   Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2 + (a[2] - b[2]) ** 2);

@@ -10,7 +10,7 @@ import { sourceWorker } from '../../dev/source-worker';
 import { createScreenshotReader } from '../../src/screenshots';
 
 const FIXTURES = join(import.meta.dirname, 'fixtures');
-const OTHER_SCRIPT = 'other-script.png';
+const DOUBTFUL = 'doubtful-text.png';
 const SAMPLES = join(import.meta.dirname, '../../../mobile/dev/samples');
 
 const reader = createScreenshotReader({ kind: 'ocr', worker: sourceWorker });
@@ -18,39 +18,60 @@ afterAll(() => reader.close());
 
 const read = (images, subject = 'chat') =>
   reader.read(images, subject, new AbortController().signal);
+const fixture = file => asUploaded(join(FIXTURES, file));
 const sample = file => asUploaded(join(SAMPLES, file));
 const sampleLabels = await readLabels(SAMPLES);
 
 describe.each([
-  ['fixture', FIXTURES, (await readLabels(FIXTURES)).filter(({ file }) => file !== OTHER_SCRIPT)],
+  ['fixture', FIXTURES, (await readLabels(FIXTURES)).filter(({ file }) => file !== DOUBTFUL)],
   ['sample', SAMPLES, sampleLabels],
 ])('a %s', (_, folder, labels) => {
   it.each(labels)('$file gives its messages and nothing else', async label => {
-    const { messages = [] } = await read(await asUploaded(join(folder, label.file)));
-    const score = scoreReading(label, messages);
+    const reading = await read(await asUploaded(join(folder, label.file)));
+    const score = scoreReading(label, { messages: [], ...reading });
     expect(score).toMatchObject({
-      rightVerdict: true,
+      rightOnChatOrNot: true,
       missed: [],
-      extra: [],
+      falseRows: [],
+      wrongName: undefined,
+      rightName: label.name ? true : undefined,
+      rightPlaceholders: score.placeholders,
       rightSender: score.expected,
     });
   });
 });
 
-it('joins overlapping screenshots without repeating a message', async () => {
+it.each([
+  ['oldest', 'chat.png', 'chat-continued.png'],
+  ['newest', 'chat-continued.png', 'chat.png'],
+])('joins overlapping screenshots picked %s first', async (_, first, second) => {
   const labelled = sampleLabels
     .slice(0, 2)
     .flatMap(label => label.messages.map(({ text }) => text));
-  const { messages } = await read([
-    ...(await sample('chat.png')),
-    ...(await sample('chat-continued.png')),
-  ]);
+  const { messages } = await read([...(await sample(first)), ...(await sample(second))]);
   expect(messages.length).toBeLessThan(labelled.length);
   expect(messages.map(({ text }) => text)).toEqual([...new Set(labelled)]);
 });
 
-it('passes on nothing from a script that it has no model for', async () => {
-  expect(await read(await asUploaded(join(FIXTURES, OTHER_SCRIPT)))).toEqual({ found: 'nothing' });
+it.each(['other-script.png', 'other-script-look-alikes.png'])(
+  'gives the cause and no junk for %s',
+  async file => {
+    expect(await read(await fixture(file))).toEqual({ found: 'nothing', unreadScript: true });
+  }
+);
+
+it('ends on a message that it can hardly read, and marks it', async () => {
+  const { messages } = await read(await fixture(DOUBTFUL));
+  expect(messages.slice(-2)).toStrictEqual([
+    { sender: 'them', text: 'Sure, I would love to come' },
+    { sender: 'them', text: expect.stringContaining('NOT!!'), doubtful: true },
+  ]);
+});
+
+it('keeps the name and the lone age of a profile', async () => {
+  const { name, text } = await read(await fixture('profile-age-chip.png'), 'profile');
+  expect(name).toBe('Leonie');
+  expect(text.split('\n')).toEqual(expect.arrayContaining(['27', 'Woman', 'Landscape architect']));
 });
 
 it('keeps accents', async () => {

@@ -1,114 +1,66 @@
-import {
-  enclose,
-  gapAcross,
-  gapDown,
-  heightOf,
-  intoRows,
-  sharesRow,
-  widthOf,
-  type Box,
-} from '../geometry';
-import { colourDistance, textOf, type Colour, type Page } from '../page';
+import { enclose, gapDown, intoRows, overlaps, sharesRow, widthOf, type Box } from '../geometry';
+import { chromaOf, colourDistance, confidenceOf, textOf, type Page } from '../page';
 import { median, perCharacter } from '../statistics';
-import { runsOf, type Run } from './runs';
+import { runsOf, typeOf, type Run } from './runs';
 
 /** Text that belongs together. Its box is the bubble's when it has one, or else the text's. */
-export interface Block extends Box {
-  runs: Run[];
-  text: string;
-  size: number;
-  ground: Colour;
-  isBubble: boolean;
-}
+export type Block = ReturnType<typeof toBlock>;
 
 /** In font sizes. */
-const BLANK_LINE_GAP = 2.4;
-const LINE_GAP = 0.85;
-const TIGHT_LINE_GAP = 0.65;
-const WORD_GAP = 2.5;
-const SAME_WALL = 0.2;
-const MOST_PADDING = { across: 2.2, down: 2.6 };
-/** Shares of the screen's width. */
-const SCREEN_EDGE = 0.006;
-const WIDEST_BUBBLE = 0.93;
-const SAME_SIZE = 0.8;
-const SAME_SURFACE_COLOUR = 45;
-const SAME_FILL = 4;
+export const LINE_GAP = 0.8;
+const MOST_PADDING = 2.4;
 
-function cluster(runs: Run[], belongTogether: (a: Run, b: Run) => boolean): Run[][] {
-  let groups: Run[][] = [];
-  for (const run of runs) {
-    const joined = groups.filter(group => group.some(member => belongTogether(member, run)));
-    groups = [...groups.filter(group => !joined.includes(group)), [...joined.flat(), run]];
-  }
-  return groups.map(group => intoRows(group).flat());
+const sees = (a: Run, b: Run) => overlaps(a.surface, b) && sharesRow(a.surface, b);
+
+/** Lines on one surface, or with no room for two bubbles' padding between them. */
+function belongTogether(a: Run, b: Run): boolean {
+  const size = Math.min(a.size, b.size);
+  if (colourDistance(a.ground, b.ground) > (sharesRow(a, b) ? 20 : 45)) return false;
+  if (Math.abs(a.left - b.left) < 2 * size && gapDown(a, b) < size * LINE_GAP) return true;
+  if (sharesRow(a, b) && overlaps(a.surface, b.surface) && b.left - a.right < 3 * size) return true;
+  return !a.isOnPage && sees(a, b) && sees(b, a);
 }
 
-const sees = (from: Run, other: Run) =>
-  gapAcross(from.surface, other) < 0 && -gapDown(from.surface, other) > heightOf(other) / 2;
-
-const shareWalls = (a: Run, b: Run) =>
-  colourDistance(a.ground, b.ground) < SAME_FILL &&
-  Math.abs(a.surface.left - b.surface.left) < a.size * SAME_WALL &&
-  Math.abs(a.surface.right - b.surface.right) < a.size * SAME_WALL;
-
-function onOneSurface(a: Run, b: Run): boolean {
-  if (colourDistance(a.ground, b.ground) > SAME_SURFACE_COLOUR) return false;
-  const gap = gapDown(a, b) / Math.max(a.size, b.size);
-  const isFlush = Math.abs(a.left - b.left) < a.size;
-  // Lines this close are in one bubble even if a gloss or noise stopped the rays between them.
-  if (isFlush && gap < LINE_GAP && shareWalls(a, b)) return true;
-  const isNextLine = isFlush && gap < TIGHT_LINE_GAP;
-  return isNextLine ? sees(a, b) || sees(b, a) : gap < BLANK_LINE_GAP && sees(a, b) && sees(b, a);
+export function wordingOf(runs: Run[]) {
+  return { runs, text: textOf(runs), confidence: confidenceOf(runs), ...typeOf(runs) };
 }
 
-function inOneParagraph(a: Run, b: Run): boolean {
-  const size = Math.max(a.size, b.size);
-  if (Math.min(a.size, b.size) < size * SAME_SIZE) return false;
-  return sharesRow(a, b)
-    ? gapAcross(a, b) < size * WORD_GAP
-    : gapAcross(a, b) < 0 && gapDown(a, b) < size * LINE_GAP;
-}
-
-export const usualSize = (runs: Run[]) => median(perCharacter(runs, run => run.size));
-
-function bubbleAround(runs: Run[], { width }: Page): Box | undefined {
-  const text = enclose(runs);
-  const side = (name: keyof Box) => median(perCharacter(runs, run => run.surface[name]));
-  const bubble = enclose([
-    text,
-    { left: side('left'), top: side('top'), right: side('right'), bottom: side('bottom') },
-  ]);
-  const size = usualSize(runs);
-  const isClosed =
-    Math.min(bubble.left, width - bubble.right) > width * SCREEN_EDGE &&
-    widthOf(bubble) < width * WIDEST_BUBBLE;
-  const hugsText =
-    Math.min(text.left - bubble.left, bubble.right - text.right) < size * MOST_PADDING.across &&
-    Math.min(text.top - bubble.top, bubble.bottom - text.bottom) < size * MOST_PADDING.down;
-  return isClosed && hugsText ? bubble : undefined;
-}
-
-function toBlock(runs: Run[], bubble?: Box): Block {
+function toBlock(runs: Run[]) {
   const longest = runs.reduce((best, run) => (run.text.length > best.text.length ? run : best));
-  return {
-    ...(bubble ?? enclose(runs)),
-    runs,
-    text: textOf(runs),
-    size: usualSize(runs),
-    ground: longest.ground,
-    isBubble: bubble !== undefined,
-  };
+  const text = enclose(runs);
+  // An emoji can stop the rays of one line, so most lines decide where the sides are.
+  const rows = intoRows(runs).map(row => ({ text: textOf(row), on: row.map(run => run.surface) }));
+  const at = (side: keyof Box) =>
+    median(perCharacter(rows, row => enclose([text, ...row.on])[side]));
+  const bubble = { left: at('left'), top: at('top'), right: at('right'), bottom: at('bottom') };
+  const hugs = (side: keyof Box) => Math.abs(text[side] - at(side)) < longest.size * MOST_PADDING;
+  // In the page's own colour, only an outline all round makes a bubble.
+  const isOutlined = hugs('left') && hugs('top') && hugs('bottom') && bubble.right < 99;
+  const isBubble =
+    widthOf(bubble) < 96 && (longest.isOnPage ? isOutlined : hugs('left') || hugs('right'));
+  return { ...(isBubble ? bubble : text), ...wordingOf(runs), ground: longest.ground, isBubble };
 }
 
 /** From top to bottom. */
-export function findBlocks(page: Page): Block[] {
-  return cluster(page.lines.flatMap(runsOf), onOneSurface)
-    .flatMap(runs => {
-      const bubble = bubbleAround(runs, page);
-      return bubble
-        ? [toBlock(runs, bubble)]
-        : cluster(runs, inOneParagraph).map(paragraph => toBlock(paragraph));
-    })
-    .sort((a, b) => enclose(a.runs).top - enclose(b.runs).top);
+export function findBlocks({ lines }: Page): Block[] {
+  const groups: Run[][] = [];
+  for (const run of intoRows(lines.flatMap(runsOf)).flat()) {
+    const group = groups.findLast(runs => runs.some(earlier => belongTogether(earlier, run)));
+    if (group) group.push(run);
+    else groups.push([run]);
+  }
+  return groups.map(toBlock);
+}
+
+export const isCut = (block: Block) => block.runs.some(r => r.top - r.surface.top < r.size / 8);
+export const runsIn = (blocks: Block[]) => blocks.flatMap(block => block.runs);
+
+/** A strong colour may be part of a gradient down the screen. */
+export const shareColour = ({ ground: a }: Block, { ground: b }: Block) =>
+  colourDistance(a, b) < 8 + Math.min(chromaOf(a), chromaOf(b)) / 2;
+
+/** One sender's messages have the same colour and are flush on one side. */
+export function areTwins(a: Block, b: Block): boolean {
+  const offset = Math.min(Math.abs(a.left - b.left), Math.abs(a.right - b.right));
+  return a !== b && a.isBubble === b.isBubble && shareColour(a, b) && offset < 1.2;
 }

@@ -1,42 +1,64 @@
-import type { Message } from '@wingline/contracts';
+import { joinChats, type ReadMessage } from '@wingline/contracts';
 
-import { intoRows } from '../geometry';
-import { textOf, type Page } from '../page';
-
-import { joinPages, type Row } from './join-pages';
-import { readNamedChat, withNamedSenders } from './named-chat';
-import { findParagraphs } from './profile';
-import { readSidedChat, type Turn } from './sided-chat';
-import { place } from './sides';
-import { findSpeech } from './speech';
+import { gapAcross, intoRows, overlaps } from '../geometry';
+import { countLetters, type Page, type Word } from '../page';
+import type { Reading } from '../reader';
+import { runsIn } from './blocks';
+import { readNamedChat } from './named-chat';
+import { isLegible, type Run } from './runs';
+import { readSidedChat } from './sided-chat';
+import { findSpeech, findUnread } from './speech';
 import { findThread } from './thread';
+import { isSentence, isWordy, nameIn } from './wording';
 
-const toRows = (turns: Turn[]): Row[] =>
-  turns.flatMap(({ sender, runs }) =>
-    intoRows(runs).map((row, index) => ({ sender, text: textOf(row), startsMessage: index === 0 }))
-  );
-
-/** The chat across the pages, oldest first. Empty when they show none. */
-export function readChat(pages: Page[]): Message[] {
-  const threads = pages.map(findThread).map(thread => ({
-    thread,
-    speech: findSpeech(thread).map(block => place(block, thread.page)),
-  }));
-  const peers = threads.flatMap(({ speech }) => speech);
-  const turns = threads.map(({ thread, speech }) => {
-    const named = readNamedChat(thread);
-    return named.length > 0
-      ? named
-      : withNamedSenders(readSidedChat(thread, speech, peers), thread);
+function readPage(page: Page) {
+  const thread = findThread(page);
+  const unread = findUnread(thread);
+  const blocks = thread.blocks.filter(block => !unread.includes(block));
+  const figures = thread.figures.filter(figure => !unread.some(block => overlaps(block, figure)));
+  const read = { ...thread, blocks, figures };
+  const speech = findSpeech(read);
+  const named = readNamedChat(read);
+  const hasBubbles = speech.some(block => block.isBubble && isWordy(block));
+  const isNamed = named.some(({ sender }) => sender === 'me' || !hasBubbles);
+  const found = isNamed ? named : readSidedChat(read, speech);
+  const messages = found.map(({ sender, text, doubtful }): ReadMessage => {
+    const isOwn = (sender === 'me') !== thread.isMirrored;
+    return { sender: isOwn ? 'me' : 'them', text, ...(doubtful && { doubtful }) };
   });
-  return joinPages(turns.map(toRows));
+  return { messages, name: thread.name, unread };
 }
 
-/** A paragraph on each line. Empty when the pages hold no readable text. */
-export function readProfile(pages: Page[]): string {
-  const rows = pages.map(page =>
-    toRows(findParagraphs(page).map(runs => ({ sender: 'them', runs })))
+/** The chat across the pages, oldest first. */
+export function readChat(pages: Page[]): Reading {
+  const parts = pages.map(readPage);
+  const messages = joinChats(...parts.map(part => part.messages));
+  const name = parts.find(part => part.name && part.messages.length > 0)?.name;
+  const cause = parts.some(part => part.unread.length > 0) && { unreadScript: true };
+  if (messages.length === 0) return { found: 'nothing', ...cause };
+  return { found: 'chat', messages, ...(name && { name }), ...cause };
+}
+
+/** An age that stands between icons gets a line of its own, where the age check looks for it. */
+function withLoneAge({ words, text }: Run): string {
+  const isApart = (a: Word) => words.every(b => a === b || gapAcross(a, b) > a.size * 0.45);
+  const hasAge = words.some(word => /^\d\d$/.test(word.text) && isApart(word));
+  return hasAge ? text.replace(/ ?\b(\d\d)\b ?/, '\n$1\n').trim() : text;
+}
+
+/** Every readable line below the status bar, in reading order. */
+export function readProfile(pages: Page[]): Reading {
+  const threads = pages.map(findThread);
+  const unread = threads.flatMap(findUnread);
+  const parts = threads.map(({ all, clock }) =>
+    intoRows(runsIn(all.filter(block => !(unread.includes(block) && isWordy(block)))))
+      .flat()
+      .filter(run => run.top >= (clock?.bottom ?? 0) && countLetters(run.text) > 1)
+      .filter(run => isLegible(run) || isSentence(run))
+      .map(run => ({ ...run, text: withLoneAge(run), sender: 'them' as const }))
   );
-  const paragraphs = joinPages(rows).map(({ text }) => text);
-  return paragraphs.join('\n');
+  const lines = joinChats(...parts);
+  const name = lines.slice(0, 3).map(nameIn).find(Boolean);
+  if (!lines.some(isWordy)) return { found: 'nothing', ...(unread[0] && { unreadScript: true }) };
+  return { found: 'profile', text: lines.map(line => line.text).join('\n'), ...(name && { name }) };
 }

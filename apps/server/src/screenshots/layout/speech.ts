@@ -1,118 +1,72 @@
-import { enclose, gapAcross, gapDown, heightOf, sharesRow, widthOf } from '../geometry';
-import { colourDistance, confidenceOf, countLetters } from '../page';
-import { couldBeName, couldBeReaction, isFileName, isNotice, isStamp } from './app-wording';
-import type { Block } from './blocks';
-import { bodySize, isLegible, SIZE, withoutSmallPrint } from './small-print';
-import { areTwins, type Thread } from './thread';
+import { contains, enclose, gapDown, overlaps, sharesRow } from '../geometry';
+import { countLetters, offCentre, textOf } from '../page';
+import { areTwins, isCut, runsIn, wordingOf, type Block } from './blocks';
+import { isPhoto } from './pictures';
+import { isFainter, isLegible, isSmaller, isSure, type Run, type Type } from './runs';
+import type { Thread } from './thread';
+import { isSentence, isStamp, isWordy, NAME, NOTICE, VOICE_NOTE_LENGTH } from './wording';
 
-/** A script with no model reads badly on the whole, though a line of it can pass for Latin. */
-const LEAST_PAGE_CONFIDENCE = 0.72;
-/** In font sizes. */
-const LABEL_GAP = 1.2;
-const LABEL_INDENT = 2;
-const QUOTE_GAP = 0.3;
-const QUOTE_INSET = { least: 0.12, most: 1.5 };
-const REACTION_GAP = 0.4;
-const MOST_SPARE_HEIGHT = 4.5;
-/** `column` is a share of the screen's width. */
-const AVATAR = { column: 0.18, initials: 2, aspect: 1.15 };
-/** Colours further apart than this are two surfaces. */
-const PANEL_TINT = 5;
-const SHORTEST_CAPTION = 5;
-/** The size of fewer words than this is too rough to go by. */
-const FEWEST_CARD_WORDS = 4;
-
-/** Text on a plain part of a picture has far more room around it than a bubble gives. */
-const isInPicture = (block: Block) =>
-  heightOf(block) - heightOf(enclose(block.runs)) > block.size * MOST_SPARE_HEIGHT;
-
-/** A notice or a shared card is shaped like a bubble, but is not set in the messages' type. */
-const isCard = ({ isBubble, runs, size, text }: Block, body: number) =>
-  isBubble &&
-  text.split(' ').length >= FEWEST_CARD_WORDS &&
-  (size > body * SIZE.most || runs.every(run => run.size < body * SIZE.smallPrint));
-
-/** A small count that hangs from a message. */
-const reactsTo = (block: Block, message: Block) =>
-  couldBeReaction(block.text) &&
-  block.size < message.size * SIZE.smallPrint &&
-  gapAcross(block, message) < 0 &&
-  gapDown(block, message) < message.size * REACTION_GAP;
-
-/** Bubbles never lie over one another, but the patches of colour behind words in a picture do. */
-const arePatches = (a: Block, b: Block) =>
-  [a, b].every(
-    block =>
-      block.isBubble &&
-      couldBeName(block.text) &&
-      isLegible(block.runs) &&
-      !isStamp(block.text) &&
-      block.text.length >= SHORTEST_CAPTION
-  ) &&
-  colourDistance(a.ground, b.ground) > PANEL_TINT &&
-  sharesRow(a, b) &&
-  gapAcross(enclose(a.runs), enclose(b.runs)) < 0;
-
-const isAvatar = (block: Block, width: number) =>
-  countLetters(block.text) <= AVATAR.initials &&
-  (block.right < width * AVATAR.column || block.left > width * (1 - AVATAR.column)) &&
-  (!block.isBubble ||
-    (widthOf(block) < heightOf(block) * AVATAR.aspect && !/\p{L}\p{Ll}/u.test(block.text)));
-
-/** A quoted message or a link's preview: a panel that the bubble's own colour wraps around. */
-const isInset = (block: Block, outer: Block) =>
-  block.isBubble &&
-  outer.isBubble &&
-  colourDistance(block.ground, outer.ground) > PANEL_TINT &&
-  gapDown(block, outer) < outer.size * QUOTE_GAP &&
-  [block.left - outer.left, outer.right - block.right].every(
-    inset => inset > outer.size * QUOTE_INSET.least && inset < outer.size * QUOTE_INSET.most
-  );
-
-function isLabel(block: Block, bubbles: Block[], body: number): boolean {
-  if (block.isBubble) return false;
-  if (block.size < body * SIZE.smallPrint) return true;
-  return (
-    couldBeName(block.text) &&
-    bubbles.some(
-      bubble =>
-        gapAcross(block, bubble) < 0 &&
-        gapDown(block, bubble) < body * LABEL_GAP &&
-        Math.min(Math.abs(block.left - bubble.left), Math.abs(block.right - bubble.right)) <
-          body * LABEL_INDENT
-    )
-  );
+/** A time, ticks, a sender's name or a quoted line: whatever is not set in the messages' type. */
+function isSmallPrint(run: Run, block: Block, body: Type): boolean {
+  const [first = run, next] = block.runs;
+  const isWaveform = run.confidence < 0.3 && VOICE_NOTE_LENGTH.test(block.text);
+  if (isWaveform || (!isSure(run) && run.text.length <= 2 && isWordy(block))) return true;
+  const wraps = run !== first && isSentence(first) && Math.abs(run.left - first.left) < 1;
+  if (wraps && !isStamp(run) && !isFainter(run, body)) return false;
+  if (isSmaller(run, body, 0.72) || isSmaller(body, run, 0.66)) return true;
+  if (!block.isBubble) return isSmaller(run, body) || isFainter(run, body, 0.7) || isStamp(run);
+  const isName = run === first && next && NAME.test(run.text) && !sharesRow(run, next);
+  if (isName) return isFainter(run, next, 0.92) || isSmaller(run, next);
+  const [isSmall, isFaint] = [isSmaller(run, body), isFainter(run, body)];
+  const isScrap = countLetters(run.text) < 8 && (/\d/.test(run.text) || !isLegible(run));
+  return isStamp(run) || isScrap ? isSmall || isFaint : isSmall && isFaint;
 }
 
-/** The blocks that may be something a person wrote, each cut down to that text. */
-export function findSpeech({ blocks, header, page }: Thread): Block[] {
-  const body = bodySize(blocks);
-  const hasTwin = (block: Block) =>
-    blocks.some(
-      other =>
-        !isAvatar(other, page.width) &&
-        gapDown(block, other) > -body &&
-        areTwins(block, other, page)
-    );
-  const candidates = blocks
-    .filter(block => !blocks.some(other => arePatches(block, other) || reactsTo(block, other)))
-    .filter(
-      block =>
-        hasTwin(block) || !(isNotice(block.text) || isInPicture(block) || isCard(block, body))
-    );
-  const trimmed = withoutSmallPrint(candidates, body, [...header, ...blocks]);
-  const phrases = trimmed.flatMap(block => block.runs).filter(run => run.words.length > 1);
-  if (phrases.length > 1 && confidenceOf(phrases.flatMap(run => run.words)) < LEAST_PAGE_CONFIDENCE)
-    return [];
+/** A quoted message or a link's preview: a panel that the bubble's own colour wraps around. */
+function isQuotedIn(block: Block, outer: Block): boolean {
+  const insets = [block.left - outer.left, outer.right - block.right];
+  const isInset = insets.every(inset => inset > outer.size / 8 && inset < outer.size);
+  return isInset && gapDown(block, outer) < 0.2 && block.size < outer.size;
+}
 
-  const texts = trimmed.filter(
-    block =>
-      isLegible(block.runs) &&
-      !isFileName(block.text) &&
-      (hasTwin(block) || !isAvatar(block, page.width))
-  );
-  const bubbles = texts.filter(block => block.isBubble);
-  return texts.filter(
-    block => !isLabel(block, bubbles, body) && !bubbles.some(outer => isInset(block, outer))
-  );
+/** The blocks that may be something a person wrote, each cut down to those words. */
+export function findSpeech({ blocks, body, figures }: Thread): Block[] {
+  const isHeading = (run: Run) => isSmaller(body, run, 0.8) && isWordy(run) && isSure(run);
+  const texts = blocks
+    .filter(b => !b.runs.slice(1).some(isHeading) || blocks.some(other => areTwins(b, other)))
+    .map(b => ({ ...b, ...wordingOf(b.runs.filter(run => !isSmallPrint(run, b, body))) }))
+    .filter(block => /[\p{L}\d?!)]/u.test(block.text))
+    .filter(block => !(isFainter(block, body) && isSmaller(block, body, 0.93)));
+  return texts.filter(block => {
+    const others = texts.filter(other => other !== block && isWordy(other));
+    const hasTwin = others.some(other => areTwins(block, other));
+    const isPersonal = hasTwin && !isFainter(block, body) && offCentre(block) > 1;
+    if (NOTICE.test(block.text) && !isPersonal) return false;
+    if (others.some(other => isQuotedIn(block, other))) return false;
+    if (block.isBubble && isSentence(block)) return hasTwin || !isSmaller(block, body, 0.85);
+    // Messages take turns, so what stands side by side is chips, tabs or an avatar.
+    const [text, below] = [enclose(block.runs), block.bottom + 2];
+    if (others.some(other => sharesRow(text, enclose(other.runs)) && isSure(other))) return false;
+    if (!block.isBubble) return isSure(block) && (hasTwin || isSentence(block));
+    const word = block.confidence > 0.8 ? /\p{Ll}|\p{L}{3}|\?|\d\S\d/u : /\p{L}{3}|\?/u;
+    const isInPhoto = figures.some(f => isPhoto(f) && contains(f, { ...text, bottom: below }));
+    return hasTwin || (word.test(block.text) && block.confidence > 0.3 && !isInPhoto);
+  });
+}
+
+/** Whether most words read as no language does, as "3aBTpa" comes of Cyrillic. */
+function areJunk(blocks: Block[], fewestWords: number): boolean {
+  const words = runsIn(blocks).flatMap(run => (isStamp(run) ? [] : run.words));
+  const junk = words.filter(word => !isLegible(word) || /\p{Ll}\p{Lu}|\p{L}\d/u.test(word.text));
+  return junk.length >= fewestWords && textOf(junk).length > textOf(words).length * 0.45;
+}
+
+/** The text in a script that no installed language has. */
+export function findUnread({ blocks, body, figures }: Thread): Block[] {
+  const texts = blocks
+    .filter(b => isWordy(b) && !isCut(b) && !isFainter(b, body) && !VOICE_NOTE_LENGTH.test(b.text))
+    .filter(block => !figures.some(figure => figure.variety > 0.5 && overlaps(figure, block)));
+  const isClear = (block: Block) => isSentence(block) && block.confidence > 0.9;
+  if (texts.length > 1 && areJunk(texts, 2)) return blocks.filter(block => !isClear(block));
+  return texts.filter(b => b.isBubble && b.confidence < 0.45 && areJunk([b], 4));
 }

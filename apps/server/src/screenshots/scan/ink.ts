@@ -1,6 +1,6 @@
 import { clip, grow, heightOf, widthOf, type Box } from '../geometry';
-import { chromaOf, type Colour } from '../page';
-import { mean, median, sum } from '../statistics';
+import { quantile } from '../statistics';
+import { findEmoji } from './emoji';
 import type { Raster } from './raster';
 import type { Strip } from './letters';
 
@@ -8,6 +8,8 @@ import type { Strip } from './letters';
 export interface Ink extends Box {
   depths: Uint8ClampedArray;
   contrast: number;
+  /** The contrast that black or white text would have. */
+  fullContrast: number;
 }
 
 const DARKEST_SHARE = 0.03;
@@ -16,64 +18,12 @@ const FAINTEST_WORD = 0.4;
 const WORD_LENGTH = 2;
 const NARROWEST_SPACE = 0.24;
 const SOFT_EDGE_PIXELS = 2;
-const STRAY_CHROMA = 40;
-/** Shares of the line's height, apart from `margin`, which is in pixels. */
-const EMOJI = {
-  rim: 0.12,
-  narrowest: 0.55,
-  widest: 1.35,
-  fill: 0.33,
-  solidFill: 0.6,
-  round: 1.1,
-  margin: 2,
-};
-
-/** Black or white text only pales the ground's colour. Any other hue is stray. */
-function strayChroma(blue: number, red: number, ground: Colour): number {
-  const along = (blue * ground[1] + red * ground[2]) / (chromaOf(ground) ** 2 || 1);
-  const share = Math.min(1, Math.max(0, along));
-  return Math.sqrt((blue - ground[1] * share) ** 2 + (red - ground[2] * share) ** 2);
-}
-
-/** Runs of columns that are solid colour, which coloured letters are too thin to be. */
-function emojiColumns(raster: Raster, area: Box, ground: Colour): [number, number][] {
-  const shares = Array.from({ length: widthOf(area) }, (_, x) => {
-    let stray = 0;
-    for (let y = area.top; y < area.bottom; y += 1) {
-      const at = y * raster.width + area.left + x;
-      if (strayChroma(raster.blue[at] ?? 0, raster.red[at] ?? 0, ground) > STRAY_CHROMA) stray += 1;
-    }
-    return stray / heightOf(area);
-  });
-  const runs: [number, number][] = [];
-  for (let x = 0, start = 0; x <= shares.length; x += 1) {
-    if ((shares[x] ?? 0) > EMOJI.rim) continue;
-    if (x > start) runs.push([start, x]);
-    start = x + 1;
-  }
-  const lengthOf = ([start, end]: [number, number]) => (end - start) / heightOf(area);
-  const fillOf = (run: [number, number]) => mean(shares.slice(...run));
-  const middleRow = Math.floor((area.top + area.bottom) / 2) * raster.width + area.left;
-  const isYellow = ([start, end]: [number, number]) =>
-    median(raster.blue.subarray(middleRow + start, middleRow + end)) < -STRAY_CHROMA;
-  const isSolid = (run: [number, number]) =>
-    fillOf(run) > EMOJI.solidFill && (isYellow(run) || lengthOf(run) < EMOJI.round);
-  const hasColouredWords = sum(runs.filter(run => !isSolid(run)).map(lengthOf)) > EMOJI.widest;
-  return runs
-    .filter(run => lengthOf(run) > EMOJI.narrowest)
-    .filter(
-      run =>
-        isSolid(run) ||
-        (!hasColouredWords && widthOf(area) > 2 * heightOf(area) && fillOf(run) > EMOJI.fill)
-    )
-    .map(([start, end]) => [Math.max(0, start - EMOJI.margin), end + EMOJI.margin]);
-}
 
 /** Light on dark comes out the same as dark on light, and emoji are left blank. */
 export function liftInk(raster: Raster, strip: Strip): Ink {
   const area = clip(grow(strip, 1), raster);
   const width = widthOf(area);
-  const emoji = emojiColumns(raster, area, strip.ground);
+  const emoji = findEmoji(raster, area, strip);
   const offsets = new Int16Array(width * heightOf(area));
   for (let y = 0; y < heightOf(area); y += 1) {
     const from = (area.top + y) * raster.width + area.left;
@@ -85,7 +35,8 @@ export function liftInk(raster: Raster, strip: Strip): Ink {
   const extreme = Math.floor(sorted.length * DARKEST_SHARE);
   const [darker, lighter] = [-(sorted[extreme] ?? 0), sorted.at(-1 - extreme) ?? 0];
   const depths = new Uint8ClampedArray(darker > lighter ? offsets.map(offset => -offset) : offsets);
-  return { ...area, depths, contrast: Math.max(darker, lighter) };
+  const fullContrast = darker > lighter ? strip.ground[0] : 255 - strip.ground[0];
+  return { ...area, depths, contrast: Math.max(darker, lighter), fullContrast };
 }
 
 /** The rows that hold ink between two columns of the page, and how strong that ink is. */
@@ -99,7 +50,8 @@ export function measureInk(ink: Ink, left: number, right: number) {
   return {
     top: ink.top + peaks.findIndex(isInked),
     bottom: ink.top + peaks.findLastIndex(isInked) + 1,
-    contrast,
+    // Not the very darkest pixel, which JPEG overshoots.
+    strength: quantile(peaks.filter(isInked), 0.6) / ink.fullContrast,
   };
 }
 

@@ -16,7 +16,7 @@ const LEAST_DENSITY = 0.22;
 /** A faint mark this long is a divider or a bubble's shadow. */
 const RULE = { sharpness: 70, aspect: 9 };
 /** This `share` of the pixels at this `distance` lie within `tolerance` × sharpness of one luma. */
-const AROUND_LETTER = { distance: 1, tolerance: 0.25, share: 0.65 };
+export const AROUND_LETTER = { distance: 1, tolerance: 0.25, share: 0.65 };
 export const AROUND_LINE = { distance: 2, tolerance: 0.18, share: 0.75 };
 /** Edge pixels for each pixel of perimeter. Letters have many, as every stroke has two sides. */
 const OUTLINE_THICKNESS = 5;
@@ -29,9 +29,9 @@ const isRule = (mark: Mark) =>
 function isOutline(mark: Mark, others: Mark[]): boolean {
   if (mark.edgePixels > 2 * (widthOf(mark) + heightOf(mark)) * OUTLINE_THICKNESS) return false;
   const inside = grow(mark, -OUTLINE_CLEARANCE);
-  return (
-    heightOf(inside) >= LETTER_PIXELS.shortest && others.some(other => contains(inside, other))
-  );
+  if (heightOf(inside) < LETTER_PIXELS.shortest) return false;
+  // A bold word holds a mark too, the inside of an "o", but that fills little of it.
+  return widthOf(enclose(others.filter(other => contains(inside, other)))) > widthOf(inside) / 4;
 }
 
 /** Empty for a scrap of a photo, or of the edge between two colours. */

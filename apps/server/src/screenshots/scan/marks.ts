@@ -1,4 +1,5 @@
 import { heightOf, widthOf, type Box } from '../geometry';
+import { findPatches } from './patches';
 import type { Raster } from './raster';
 
 /** A connected patch of sharp edges: a letter, a word, an emoji, an icon or an outline. */
@@ -52,33 +53,11 @@ function clearWeakEdges(strengths: Uint8ClampedArray, { width, height }: Raster)
 }
 
 export function findMarks(raster: Raster): Mark[] {
-  const { width } = raster;
-  const unvisited = edgeStrengths(raster);
-  clearWeakEdges(unvisited, raster);
-  const marks: Mark[] = [];
-  for (let start = 0; start < unvisited.length; start += 1) {
-    if (!unvisited[start]) continue;
-    const mark = {
-      left: width,
-      top: Math.floor(start / width),
-      right: 0,
-      bottom: 0,
-      sharpness: 0,
-      edgePixels: 0,
-    };
-    const pending = [start];
-    for (let at = pending.pop(); at !== undefined; at = pending.pop()) {
-      const strength = unvisited[at];
-      if (!strength) continue;
-      unvisited[at] = 0;
-      mark.left = Math.min(mark.left, at % width);
-      mark.right = Math.max(mark.right, (at % width) + 1);
-      mark.bottom = Math.max(mark.bottom, Math.floor(at / width) + 1);
-      mark.sharpness = Math.max(mark.sharpness, strength);
-      mark.edgePixels += 1;
-      pending.push(at - 1, at + 1, at - width, at + width);
-    }
-    marks.push(mark);
-  }
-  return marks;
+  const edges = edgeStrengths(raster);
+  clearWeakEdges(edges, raster);
+  return findPatches(edges, raster.width).map(({ peak, area, ...box }) => ({
+    ...box,
+    sharpness: peak,
+    edgePixels: area,
+  }));
 }

@@ -9,6 +9,7 @@ import { createRecogniser, type Recogniser } from './recogniser';
 export type LinesReader = (inks: Ink[]) => Promise<Word[][]>;
 
 const SAMPLE_LINES = 3;
+const GREY_TEXT = 0.68;
 const WORD = /\p{L}{2}/u;
 const ACCENT = /[\p{M}ßæøł¿¡]/u;
 const PHRASE = /\p{L}{2}\S* \S+ \p{L}{2}/u;
@@ -34,10 +35,13 @@ export async function createLinesReader([first, ...others]: [
     return latest.read;
   }
 
-  /** Each line votes, since the app's own labels are often in another language than the chat. */
+  /** Each line votes, but not the grey ones: the app's labels are often in another language than the chat. */
   function byWording(lines: Word[][]) {
     const only = [first, ...others].map(({ code }) => toISO2(code));
-    const phrases = lines.map(textOf).filter(text => PHRASE.test(text));
+    const phrases = lines
+      .filter(words => words.some(word => word.strength > GREY_TEXT))
+      .map(textOf)
+      .filter(text => PHRASE.test(text));
     const votes = phrases.map(text => detect(text, { only })).filter(Boolean);
     const votesFor = ({ code }: Language) => votes.filter(vote => vote === toISO2(code)).length;
     const [favourite] = others.toSorted((a, b) => votesFor(b) - votesFor(a));

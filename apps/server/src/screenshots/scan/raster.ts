@@ -36,6 +36,35 @@ export function toRaster({ data, width: stride }: Pixels, area: Box): Raster {
   return raster;
 }
 
+/** Averages each row down to `length` cells and turns the plane on its side, so twice scales it. */
+function squeeze(plane: Int16Array, stride: number, length: number): Int16Array {
+  const [rows, step] = [plane.length / stride, stride / length];
+  const turned = new Int16Array(rows * length);
+  for (let y = 0; y < rows; y += 1) {
+    for (let x = 0; x < length; x += 1) {
+      const [from, to] = [x * step, (x + 1) * step];
+      let total = 0;
+      for (let at = Math.floor(from); at < to; at += 1)
+        total += (plane[y * stride + at] ?? 0) * (Math.min(to, at + 1) - Math.max(from, at));
+      turned[x * rows + y] = Math.round(total / step);
+    }
+  }
+  return turned;
+}
+
+export function shrink(raster: Raster, scale: number): Raster {
+  const [width, height] = [Math.ceil(raster.width * scale), Math.ceil(raster.height * scale)];
+  const scaled = (plane: Int16Array) =>
+    squeeze(squeeze(plane, raster.width, width), raster.height, height);
+  return {
+    width,
+    height,
+    luma: scaled(raster.luma),
+    blue: scaled(raster.blue),
+    red: scaled(raster.red),
+  };
+}
+
 /** Where the outermost pixels of a box are in each plane. */
 export function rimOf(raster: Raster, box: Box): number[] {
   const { left, top, right, bottom } = clip(box, raster);

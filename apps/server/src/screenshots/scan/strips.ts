@@ -5,19 +5,23 @@ import {
   gapDown,
   grow,
   heightOf,
+  overlaps,
   sharesRow,
   widthOf,
   type Box,
 } from '../geometry';
 import { quantile, ratio } from '../statistics';
-import { AROUND_LINE, LETTER_PIXELS, onPlainGround, type Strip } from './letters';
+import { AROUND_LETTER, AROUND_LINE, LETTER_PIXELS, onPlainGround, type Strip } from './letters';
 import type { Mark } from './marks';
 import type { Raster } from './raster';
+import { textBandsOf } from './text-bands';
 
 /** In line heights. */
-const SPACE = { narrowest: 0.25, widest: 0.9 };
+const SPACE = { narrowest: 0.25, usual: 0.5, widest: 0.9 };
 const PUNCTUATION = { tallest: 0.5, reachAcross: 0.5, reachDown: 0.15 };
 const LOWER_BASELINE = 0.08;
+const SHORTEST_WORD = 1.3;
+const SHORTEST_CAPTION = 4;
 const MOST_GROWTH = 1.45;
 /** Between a line and its next letter. */
 const LEAST_RATIO = {
@@ -71,17 +75,32 @@ function chain(letters: Strip[]): Strip[] {
   return strips;
 }
 
-/** Gives each line that a tall mark spans its own slice of it. */
-function shareOut(tall: Strip, strips: Strip[]): Strip[] {
+/**
+ * Gives each line that runs into a tall mark its own slice of it. Joined whole, an emoji that
+ * touches the line above would stretch its line over both.
+ */
+function slicesOf(tall: Strip, strips: Strip[]): Strip[] {
   const beside = strips.filter(
     strip =>
       sharesRow(strip, tall) &&
-      gapAcross(strip, tall) < heightOf(strip) * SPACE.widest &&
-      widthOf(strip) > heightOf(strip)
+      gapAcross(strip, tall) < heightOf(strip) * SPACE.usual &&
+      ratio(strip.sharpness, tall.sharpness) > LEAST_RATIO.sharpness &&
+      !contains(grow(tall, 2), strip)
   );
-  const spansTwo = beside.some(a => beside.some(b => gapDown(a, b) >= 0));
-  return spansTwo ? beside.map(({ top, bottom }) => ({ ...tall, top, bottom })) : [tall];
+  const touchesNextLine = strips.some(
+    strip => isLong(strip) && !sharesRow(strip, tall) && overlaps(grow(strip, 3), tall)
+  );
+  const isLargeType =
+    !touchesNextLine && beside.some(strip => heightOf(tall) < heightOf(strip) * MOST_GROWTH);
+  return isLargeType
+    ? [tall]
+    : beside
+        .filter(strip => widthOf(strip) > heightOf(strip))
+        .map(({ top, bottom }) => ({ ...tall, top, bottom }));
 }
+
+/** A long line has proved itself, so it may lie on a photo. */
+const isLong = (strip: Strip) => widthOf(strip) > heightOf(strip) * SHORTEST_CAPTION;
 
 /** Of two strips in one place the outer is kept, unless it is only a faint outline. */
 function yieldsTo(strip: Strip, other: Strip): boolean {
@@ -89,22 +108,47 @@ function yieldsTo(strip: Strip, other: Strip): boolean {
   if (!contains(grow(outer, heightOf(inner) * SPACE.narrowest), inner)) return false;
   const isFaint = outer.sharpness < inner.sharpness * LEAST_RATIO.sharpnessOfNewWord;
   const surrounds = contains(outer, grow(inner, heightOf(inner) * SPACE.narrowest));
-  return strip === (isFaint && surrounds ? outer : inner);
+  // A line of text also surrounds a sharper emoji, but is far longer.
+  const fits =
+    widthOf(inner) > heightOf(inner) * SHORTEST_WORD && widthOf(inner) > widthOf(outer) / 3;
+  return strip === (isFaint && surrounds && fits ? outer : inner);
 }
 
-/** Joins letters into lines. */
-export function findStrips(raster: Raster, letters: Strip[], marks: Mark[]): Strip[] {
-  const tallest = quantile(letters.map(heightOf), TWO_LINES.mostLetters) * TWO_LINES.times;
-  const parts = chain(letters.filter(letter => heightOf(letter) <= tallest));
-  const tall = letters.filter(letter => heightOf(letter) > tallest);
-  const strips = chain(chain([...parts, ...tall.flatMap(letter => shareOut(letter, parts))]));
-  const specks = marks.filter(mark => heightOf(mark) < 2 * LETTER_PIXELS.shortest);
-  for (const speck of specks.sort(fromLeft)) {
+/** Adds dots, commas and accents, but not the small letters of the line above or below. */
+function addPunctuation(strips: Strip[], marks: Mark[]) {
+  const words = strips.filter(strip => widthOf(strip) > heightOf(strip) * SHORTEST_WORD);
+  const specks = marks
+    .filter(mark => heightOf(mark) < 2 * LETTER_PIXELS.shortest)
+    .filter(mark => !words.some(strip => contains(strip, mark)))
+    .sort(fromLeft);
+  // There and back, so that a row of dots is followed from either end of a line.
+  for (const speck of [...specks, ...specks.toReversed()]) {
     const near = strips.filter(candidate => punctuates(candidate, speck));
     const [nearest] = near.sort((a, b) => gapDown(a, speck) - gapDown(b, speck));
     if (nearest) Object.assign(nearest, enclose([nearest, speck]));
   }
-  return strips
-    .flatMap(strip => onPlainGround(raster, strip, AROUND_LINE))
+}
+
+/** Joins letters into lines. */
+export function findStrips(raster: Raster, letters: Strip[], marks: Mark[]): Strip[] {
+  const sharpest = quantile(
+    letters.map(letter => letter.sharpness),
+    TWO_LINES.mostLetters
+  );
+  const heights = letters
+    .filter(letter => letter.sharpness > sharpest * LEAST_RATIO.sharpness)
+    .map(heightOf);
+  const tallest = quantile(heights, TWO_LINES.mostLetters) * TWO_LINES.times;
+  const parts = chain(letters.filter(letter => heightOf(letter) <= tallest));
+  const tall = letters.filter(letter => heightOf(letter) > tallest);
+  const slices = tall.map(letter => slicesOf(letter, parts));
+  // Avatars and outlines stay out of the lines beside them.
+  const apart = tall.filter((_, at) => slices[at]?.length === 0);
+  const strips = chain(chain([...parts, ...slices.flat()]));
+  addPunctuation(strips, marks);
+  return [...strips, ...chain(apart)]
+    .filter(strip => heightOf(strip) <= tallest || widthOf(strip) > heightOf(strip) * SHORTEST_WORD)
+    .flatMap(strip => textBandsOf(raster, strip))
+    .flatMap(strip => onPlainGround(raster, strip, isLong(strip) ? AROUND_LETTER : AROUND_LINE))
     .filter((strip, _, all) => !all.some(other => other !== strip && yieldsTo(strip, other)));
 }

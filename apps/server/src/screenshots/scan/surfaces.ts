@@ -23,11 +23,15 @@ type Heading = keyof Box;
  */
 export function createSurfaceFinder(raster: Raster, ink: Box[]) {
   const { width, height } = raster;
-  const inked = new Uint8Array(width * height);
-  for (const box of ink) {
-    const { left, top, right, bottom } = clip(grow(box, INK_CLEARANCE), raster);
-    for (let y = top; y < bottom; y += 1) inked.fill(1, y * width + left, y * width + right);
+  function maskOfInk(margin: number) {
+    const mask = new Uint8Array(width * height);
+    for (const box of ink) {
+      const { left, top, right, bottom } = clip(grow(box, margin), raster);
+      for (let y = top; y < bottom; y += 1) mask.fill(1, y * width + left, y * width + right);
+    }
+    return mask;
   }
+  const [inked, nearInk] = [maskOfInk(INK_CLEARANCE), maskOfInk(INK_CLEARANCE + NOISE.inkReach)];
 
   function reach(text: Box, ground: Colour, heading: Heading): number {
     const isAcross = heading === 'left' || heading === 'right';
@@ -58,8 +62,9 @@ export function createSurfaceFinder(raster: Raster, ink: Box[]) {
         continue;
       }
       sinceInk += 1;
+      const nearing = trails.filter(trail => nearInk[trail.at(-1) ?? 0]).length;
       const noise =
-        sinceInk > NOISE.inkReach
+        sinceInk > NOISE.inkReach && nearing < trails.length / 2
           ? 0
           : NOISE.nearInk + (isAcross ? 0 : passedOver * STEEPEST_GRADIENT);
       const change = (plane: Int16Array, start: number, stride: number) => {
