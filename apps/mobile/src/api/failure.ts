@@ -20,11 +20,13 @@ interface FailureDetails {
   limit?: LimitName;
   /** For a refusal, or a screenshot with nothing in it. */
   response?: Partial<GenerationResponse>;
-  /** Holds none of the user's text. */
-  cause?: unknown;
+  /** For the device's log, which takes only these fields. */
+  cause?: { name: string; code?: string };
 }
 
 export class GenerationFailure extends Error {
+  override readonly name = 'GenerationFailure';
+
   constructor(
     readonly reason: FailureReason,
     readonly details: FailureDetails = {}
@@ -59,6 +61,6 @@ export function failureFrom(
   return new GenerationFailure(BY_STATUS[status] ?? BY_CODE[error?.code ?? ''] ?? 'server', {
     retryAfter: retryAfter ?? (status === 429 ? USUAL_WAIT_SECONDS : undefined),
     limit,
-    cause: { status, code: error?.code, requestId },
+    cause: { name: `HTTP ${status}`, code: [error?.code, requestId].filter(Boolean).join(' ') },
   });
 }

@@ -9,7 +9,7 @@ import {
   type GenerationResponse,
   type SuggestionLine,
 } from '@wingline/contracts';
-import axios, { type AxiosError, type AxiosProgressEvent } from 'axios';
+import axios, { type AxiosError } from 'axios';
 
 import { failureFrom, GenerationFailure } from './failure';
 
@@ -25,8 +25,11 @@ export type GenerateClient = (
   options: GenerateOptions
 ) => Promise<GenerationResponse>;
 
-const textSoFar = ({ event }: AxiosProgressEvent) =>
-  (event as { target?: { responseText?: string } } | undefined)?.target?.responseText ?? '';
+/** The XMLHttpRequest under a call. */
+interface Transport {
+  responseText: string;
+  addEventListener(type: 'progress', listener: () => void): void;
+}
 
 const linesIn = (text: string): SuggestionLine[] =>
   text.split('\n').flatMap(line => suggestionLineSchema.safeParse(parseJson(line)).data ?? []);
@@ -37,7 +40,7 @@ function readAnswer(request: GenerationRequest, status: number, body: string): G
   if (status !== 200 || problem.error) throw failureFrom(status, problem);
 
   const response = generationResponseSchema.safeParse(lastLine).data;
-  if (!response) throw new GenerationFailure('connection', { cause: 'The answer was cut off.' });
+  if (!response) throw new GenerationFailure('connection', { cause: { name: 'IncompleteAnswer' } });
   if (response.refused) throw new GenerationFailure('refused', { response });
   if (response.noConversation) {
     throw new GenerationFailure(request.kind === 'reply' ? 'noConversation' : 'noProfile', {
@@ -64,23 +67,37 @@ export function createGenerateClient(baseURL: string): GenerateClient {
     signal.addEventListener('abort', stop);
     if (signal.aborted) stop();
 
+    let transport: Transport | undefined;
+    const passOn = (text = '') => onLines?.(linesIn(text));
+
+    // Axios reports progress only three times a second, which would hold cards back.
+    function follow({ event }: { event?: { target?: Transport } }) {
+      if (transport) return;
+      transport = event?.target;
+      transport?.addEventListener('progress', () => passOn(transport?.responseText));
+      passOn(transport?.responseText);
+    }
+
     const { status, data } = await http
       .post<string>('/generate', request, {
         signal: call.signal,
-        onDownloadProgress: progress =>
-          call.signal.aborted || onLines?.(linesIn(textSoFar(progress))),
+        onDownloadProgress: follow,
       })
       // Axios's own error holds the request, and so the chat.
-      .catch(({ code }: AxiosError) => {
+      .catch(({ name, code }: AxiosError) => {
         const timedOut = call.signal.aborted && !signal.aborted;
-        throw new GenerationFailure(timedOut ? 'timeout' : 'connection', { cause: { code } });
+        throw new GenerationFailure(timedOut ? 'timeout' : 'connection', { cause: { name, code } });
       })
       .finally(() => {
         clearTimeout(timer);
         signal.removeEventListener('abort', stop);
-        // Progress is throttled, so an event can trail the end of the call.
-        stop();
       });
-    return readAnswer(request, status, data);
+    try {
+      return readAnswer(request, status, data);
+    } catch (failure) {
+      // Cards can come in the same packet as the fault that ends their stream.
+      if (!(failure as GenerationFailure).details.response) passOn(data);
+      throw failure;
+    }
   };
 }

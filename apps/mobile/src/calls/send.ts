@@ -5,7 +5,7 @@ import {
   type GenerationResponse,
 } from '@wingline/contracts';
 
-import { GenerationFailure, type FailureReason } from '../api';
+import { GenerationFailure } from '../api';
 import type { Services } from '../state';
 import type { Arrived } from './call';
 
@@ -15,14 +15,12 @@ export type Send = (
   forget?: () => Promise<unknown>
 ) => Promise<GenerationResponse>;
 
-const WITHDRAWS_CARDS: FailureReason[] = ['refused', 'noConversation', 'noProfile'];
-
 export const refusalForAge = (reason: string) =>
   new GenerationFailure('refused', { response: { underage: true, reason } });
 
 /** The way every request leaves the phone. Cards that came before a failure count as its answer. */
 export function createSend(
-  { store, device, generate, connection, now }: Services,
+  { store, device, generate, connection, feedback, now }: Services,
   signal: AbortSignal,
   onArrived: (arrived: Arrived) => void
 ): Send {
@@ -51,8 +49,10 @@ export function createSend(
       connection.setState({ allowance: remaining === undefined ? null : { remaining, at: now() } });
       return response;
     } catch (error) {
-      const stands = error instanceof GenerationFailure && !WITHDRAWS_CARDS.includes(error.reason);
-      if (arrived && stands) return { ...arrived, transcript: null, requestId: '' };
+      // A refusal is an answer, and so is finding no chat. Either withdraws the cards.
+      if (!(error instanceof GenerationFailure) || error.details.response) throw error;
+      if (!signal.aborted && !error.details.retryAfter) feedback.report(error);
+      if (arrived) return { ...arrived, transcript: null, requestId: '' };
       throw error;
     }
   };

@@ -55,12 +55,14 @@ const tidy = (text: string | null) => text?.trim() || null;
 
 export function toInput(draft: Draft, screenshots: readonly Screenshot[]): SessionInput {
   const fromScreenshot = screenshots.length > 0;
+  const messages = draft.inputMode === 'text' ? toMessages(draft.messages) : [];
+  const profileText = fromScreenshot ? null : tidy(draft.profileText);
   return inputOf({
     ...draft,
     inputMode: fromScreenshot ? 'screenshot' : draft.kind === 'reply' ? 'text' : null,
-    messages: draft.inputMode === 'text' ? toMessages(draft.messages) : [],
-    theirName: fromScreenshot ? null : draft.theirName,
-    profileText: fromScreenshot ? null : tidy(draft.profileText),
+    messages,
+    profileText,
+    theirName: messages.length > 0 || profileText ? draft.theirName : null,
     context: tidy(draft.context),
     lookingFor: tidy(draft.lookingFor),
     currentBio: tidy(draft.currentBio),

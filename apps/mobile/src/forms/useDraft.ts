@@ -4,7 +4,7 @@ import { createStore, useStore } from 'zustand';
 
 import { useServices, type Services } from '../state';
 import type { Draft } from '../storage';
-import { blankDraft, worthKeeping } from './drafts';
+import { blankDraft, hasText, worthKeeping } from './drafts';
 
 /** A form's state. Every change is stored, so it outlives the screen and the app. */
 export function createDraftForm(
@@ -14,7 +14,9 @@ export function createDraftForm(
 ) {
   const { drafts, settings } = store.state.getState();
   const start = prefilled ?? drafts[kind] ?? blankDraft(kind, settings.defaultTone);
-  const state = createStore<Draft>(() => ({ ...start, roundId: start.roundId ?? newId() }));
+  // Choices alone carry over to the next chat, which is no second attempt at the last one.
+  const roundId = (hasText(start) && start.roundId) || newId();
+  const state = createStore<Draft>(() => ({ ...start, roundId }));
 
   function update(change: Partial<Draft> | ((draft: Draft) => Partial<Draft>)): void {
     state.setState(change);

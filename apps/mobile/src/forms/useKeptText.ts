@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useSaveSoon } from './useSaveSoon';
 
 /** Text that shows as it is typed, and is stored a moment later. */
 export function useKeptText(stored: string, save: (text: string) => unknown) {
   const saver = useSaveSoon();
+  // The second tap of a double tap can land before the field has emptied.
+  const sending = useRef(false);
   const [text, setText] = useState(stored);
   const [lastStored, setLastStored] = useState(stored);
   if (stored !== lastStored) {
@@ -20,9 +22,13 @@ export function useKeptText(stored: string, save: (text: string) => unknown) {
 
   /** Empties the field for as long as `send` takes, and puts the text back if that fails. */
   async function submit(send: (text: string) => Promise<boolean>) {
+    if (sending.current) return;
+    sending.current = true;
     saver.flush();
     setText('');
-    if (!(await send(text.trim()))) setText(since => [text, since].filter(Boolean).join(' '));
+    const wasAnswered = await send(text.trim());
+    sending.current = false;
+    if (!wasAnswered) setText(since => [text, since].filter(Boolean).join(' '));
   }
 
   return { text, type, submit };

@@ -16,10 +16,10 @@ export const FILE_PROBLEMS: Record<NonNullable<SharedContent['problem']>, string
 };
 
 /** With no match to hold the chat, the session's own lines become the next form's first rows. */
-function carriedOn(session: Session | undefined): Partial<Draft> {
-  if (!session || session.matchId) return {};
+function carriedOn(session: Session): Partial<Draft> {
+  if (session.matchId) return {};
   const sent = session.suggestions
-    .filter(line => line.sent)
+    .filter(line => line.sent || line.id === session.copiedLineId)
     .map(line => ({ sender: 'me' as const, text: wordingOf(session, line) }));
   return {
     messages: [...fitChat([...session.messages, ...sent]).messages, EMPTY_ROW],
@@ -65,14 +65,14 @@ export function useQuickReply(matchId: string | null = null) {
     openForm({ draft: draftWith({ inputMode: 'text', ...fields }), pastedText });
 
   async function paste() {
-    const text = await device.readClipboard().catch(() => '');
+    const text = (await device.readClipboard().catch(feedback.report)) ?? '';
     if (isBlank(text)) feedback.warn('There is no text on the clipboard. Copy the chat first.');
     else type({}, text);
   }
 
   return {
     type: () => type(),
-    carryOn: (session: Session | undefined) => type(carriedOn(session)),
+    carryOn: (session: Session) => type(carriedOn(session)),
     screenshot: () => void screenshot('gallery'),
     paste: () => void paste(),
     /** Writes from the match's stored chat alone. */

@@ -3,7 +3,7 @@ import { isSameMessage, LIMITS, takeCharacters } from '@wingline/contracts';
 import { changeLine, sessionsWith } from '../sessions';
 import type { Services } from '../state';
 import { wordingOf, type Match, type Session } from '../storage';
-import type { Recognition } from './recognise';
+import { matchIdIn, matchIdsIn, type Recognition } from './recognise';
 
 export function changeMatch(
   { store, feedback }: Services,
@@ -15,27 +15,28 @@ export function changeMatch(
 
 /** The match to file a chat under, made first if it is new. Null until that is known. */
 export async function matchFor({ store, feedback }: Services, recognition: Recognition, app = '') {
-  if (recognition.is !== 'new') return 'matchId' in recognition ? recognition.matchId : null;
+  if (recognition.is !== 'new') return matchIdIn(recognition);
   const name = takeCharacters(recognition.name, LIMITS.matchNameChars);
   // The replies are worth showing even if the match can't be stored.
   const match = await store.createMatch({ name, app, madeByApp: true }).catch(feedback.report);
   return match?.id ?? null;
 }
 
-/** Marks whoever a refused chat is with. In doubt that is a new match, never a namesake. */
-export async function markUnderage(
-  services: Services,
-  recognition: Recognition
-): Promise<Recognition> {
-  const name = recognition.is === 'unsure' ? recognition.name : null;
-  const matchId = await matchFor(services, name ? { is: 'new', name } : recognition);
-  if (!matchId) return recognition;
-  await changeMatch(services, matchId, () => ({ underage: true }));
-  return { is: 'chosen', matchId };
+/** Marks whoever a refused chat is with. On a name alone that is a new match, never a namesake. */
+export async function markUnderage(services: Services, recognition: Recognition) {
+  const ids = matchIdsIn(recognition);
+  const { matches } = services.store.state.getState();
+  const marked = matches.find(({ id, underage }) => underage && ids.includes(id));
+  if (marked) return marked.id;
+
+  const name = 'name' in recognition ? recognition.name : null;
+  const matchId = name ? await matchFor(services, { is: 'new', name }) : ids[0];
+  if (matchId) await changeMatch(services, matchId, () => ({ underage: true }));
+  return matchId ?? null;
 }
 
 /** What a later look at the chat says about the line that was copied from an earlier one. */
-export function settledBy(earlier: Session, { messages }: Pick<Session, 'messages'>): Session {
+function settledBy(earlier: Session, { messages }: Pick<Session, 'messages'>): Session {
   const answered = earlier.messages.at(-1)?.text;
   const at = messages.findLastIndex(
     ({ text }) => answered !== undefined && isSameMessage(text, answered)
@@ -59,10 +60,8 @@ export async function settleSentLines(
   session: Session
 ): Promise<void> {
   if (!session.matchId) return;
-  for (const { id, copiedLineId } of sessionsWith(
-    store.state.getState().sessions,
-    session.matchId
-  )) {
+  const { sessions } = store.state.getState();
+  for (const { id, copiedLineId } of sessionsWith(sessions, session.matchId)) {
     if (!copiedLineId || id === session.id) continue;
     await store.updateSession(id, earlier => settledBy(earlier, session)).catch(feedback.report);
   }

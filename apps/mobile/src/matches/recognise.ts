@@ -44,6 +44,14 @@ export function recognise(
   return name ? { is: 'new', name } : { is: 'unknown' };
 }
 
+/** The user's own word on who it is, which may be no one. */
+export const chosenAs = (matchId: string | null): Recognition =>
+  matchId ? { is: 'chosen', matchId } : { is: 'unknown' };
+
+/** The stored match that it surely is. */
+export const matchIdIn = (recognition: Recognition): string | null =>
+  'matchId' in recognition ? recognition.matchId : null;
+
 /** Everyone it is or may be. */
 export function matchIdsIn(recognition: Recognition): string[] {
   if (recognition.is === 'unsure') return recognition.matchIds;

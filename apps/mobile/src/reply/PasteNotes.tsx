@@ -1,79 +1,105 @@
 import { LIMITS } from '@wingline/contracts';
-import { Banner, Button, ChipGroup, Section } from '@wingline/design';
+import { Banner, Button, ChipGroup, layout, Section, Text } from '@wingline/design';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useDraft, type DraftForm } from '../forms';
 import { countOf, excerpt } from '../sessions';
 import { chooseSpeaker, NEITHER, speakersIn } from './pasting';
-import type { Pasting } from './usePaste';
+import type { LastPaste, Pasting } from './usePaste';
 
 const SHOWN_CHARS = { first: 120, all: LIMITS.chatChars };
+const UNDO = { label: 'Undo, and keep every line', title: 'Undo' };
 
-interface PasteNotesProps {
-  form: DraftForm;
-  pasting: Pasting;
+interface LastPasteProps {
+  last: LastPaste;
+  onRead: (as: LastPaste['readAs']) => void;
+}
+
+function LeftOut({ last: { paste, cut }, onRead }: LastPasteProps) {
+  const [shown, setShown] = useState(SHOWN_CHARS.first);
+  const lines = paste.leftOut.slice(0, SHOWN_CHARS.all).join(' · ');
+  const older = countOf(cut, 'older message was', 'older messages were');
+  return (
+    <>
+      {cut > 0 && (
+        <Banner
+          look="info"
+          title={`${older} left out to fit ${countOf(LIMITS.chatChars, 'character')}`}
+        />
+      )}
+      {lines !== '' && (
+        <Banner
+          look="info"
+          title={`Left out ${countOf(paste.leftOut.length, 'line')}`}
+          detail={excerpt(lines, shown)}
+        >
+          <Button {...UNDO} onPress={() => onRead('plainLines')} />
+          {shown < Math.min(lines.length, SHOWN_CHARS.all) && (
+            <Button look="secondary" label="Show more" onPress={() => setShown(SHOWN_CHARS.all)} />
+          )}
+        </Banner>
+      )}
+    </>
+  );
+}
+
+function otherReading({ readAs, paste, wasTrimmed }: LastPaste) {
+  if (readAs !== 'chat')
+    return { note: 'Kept as pasted', label: 'Read it as a chat', as: 'chat' } as const;
+  if (paste.namesAreGuessed)
+    return {
+      note: 'Labels read as names',
+      label: "These aren't names",
+      as: 'withoutNames',
+    } as const;
+  const isUnlisted = wasTrimmed && paste.leftOut.length === 0;
+  return isUnlisted
+    ? ({ note: 'Times and labels were taken out', ...UNDO, as: 'plainLines' } as const)
+    : null;
+}
+
+/** Says how the paste was read, where one tap can read it another way. */
+function OtherReading({ last, onRead }: LastPasteProps) {
+  const other = otherReading(last);
+  if (!other) return null;
+  const { note, as, ...button } = other;
+  return (
+    <View style={layout.row}>
+      <Text variant="detail" color="muted" style={layout.fill}>
+        {note}
+      </Text>
+      <Button {...button} look="link" onPress={() => onRead(as)} style={layout.shrink} />
+    </View>
+  );
 }
 
 /** What the reader did with a paste, and what it has to ask. */
-export function PasteNotes({ form, pasting }: PasteNotesProps) {
-  const { last } = pasting;
+export function PasteNotes({ form, pasting }: { form: DraftForm; pasting: Pasting }) {
+  const { last, readAgain } = pasting;
   const speakers = useDraft(
     form,
     useShallow(draft => speakersIn(draft.messages))
   );
   const mySpeaker = useDraft(form, draft => draft.mySpeaker);
-  const [shown, setShown] = useState(SHOWN_CHARS.first);
-  const leftOut = last?.paste.leftOut.join(' · ') ?? '';
+  const onRead = (as: LastPaste['readAs']) => last && void readAgain(last, as);
 
   return (
     <>
-      {!!last?.cut && (
-        <Banner
-          look="info"
-          title={`${countOf(last.cut, 'older message was', 'older messages were')} left out to fit ${countOf(LIMITS.chatChars, 'character')}`}
-        />
-      )}
-      {last && leftOut !== '' && (
-        <Banner
-          look="info"
-          title={`Left out ${countOf(last.paste.leftOut.length, 'line')}`}
-          detail={excerpt(leftOut, shown)}
-        >
-          <Button
-            label="Undo, and keep every line"
-            title="Undo"
-            onPress={() => void pasting.readAsPlainLines(last)}
-          />
-          {shown < Math.min(leftOut.length, SHOWN_CHARS.all) && (
-            <Button look="secondary" label="Show more" onPress={() => setShown(SHOWN_CHARS.all)} />
-          )}
-        </Banner>
-      )}
+      {last && <LeftOut last={last} onRead={onRead} />}
       {speakers.length > 0 && (
-        <Section
-          title="Which one is you?"
-          action={
-            last?.paste.namesAreGuessed && (
-              <Button
-                look="link"
-                label="These aren't names"
-                onPress={() => void pasting.readWithoutNames(last)}
-              />
-            )
-          }
-        >
+        <Section title="Which one is you?">
           <ChipGroup<string | null>
             label="Which one is you?"
             options={[...speakers, NEITHER]}
             titleOf={name => name || (speakers.length > 2 ? 'None of them' : 'Neither')}
             value={mySpeaker}
-            onChange={name =>
-              form.update(({ messages }) => chooseSpeaker(messages, name ?? NEITHER))
-            }
+            onChange={name => form.update(draft => chooseSpeaker(draft, name ?? NEITHER))}
           />
         </Section>
       )}
+      {last && <OtherReading last={last} onRead={onRead} />}
     </>
   );
 }

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { FIELD_CAPACITY } from '../components/chat/MessageRow';
 import { MessageRows } from '../components/chat/MessageRows';
 import { useDraft, type DraftForm } from '../forms';
+import { isBulkPaste, splitEdit } from './fieldEdits';
 import { PasteNotes } from './PasteNotes';
-import { isBulkPaste, splitEdit } from './pasting';
+import { withRows } from './pasting';
 import type { Pasting } from './usePaste';
 import { endsWithMe } from './validation';
 
@@ -68,11 +69,11 @@ function Rows({ form, pasting, onPasteBox }: TypedChatProps & { onPasteBox: () =
     const { messages } = form.state.getState();
     const row = messages[index];
     if (!row || !isBulkPaste(row.text, text)) return false;
-    const { inserted, kept } = splitEdit(row.text, text);
+    const { pasted, kept } = splitEdit(row.text, text);
     form.update({
       messages: messages.map(other => (other === row ? { ...row, text: kept } : other)),
     });
-    void addFromField(inserted, row.sender);
+    void addFromField(pasted, { index, sender: row.sender });
     return true;
   }
 
@@ -82,7 +83,7 @@ function Rows({ form, pasting, onPasteBox }: TypedChatProps & { onPasteBox: () =
       takePaste={takePaste}
       editRows={edit => {
         forget();
-        form.update(({ messages }) => ({ messages: edit(messages) }));
+        form.update(({ messages }) => withRows(edit(messages)));
       }}
     >
       <Button

@@ -1,137 +1,97 @@
 import type { Goal } from '@wingline/contracts';
-import { Button, layout, space } from '@wingline/design';
-import { StyleSheet, View } from 'react-native';
+import { Button } from '@wingline/design';
 
-import { goalLabel } from '../sessions';
-import { useStored } from '../state';
-import { chatUpTo, type Match, type Session } from '../storage';
+import { AgeMark } from '../matches/AgeMark';
+import { goalLabel, type BatchDetails } from '../sessions';
+import { useMatch } from '../state';
 import { CoachRead } from './CoachRead';
 import { Filing } from './Filing';
 import { LastLines, OwnWords } from './LastLines';
 import { Question } from './Question';
 import { ResultCards } from './ResultCards';
 import type { ResultsView } from './resultsView';
-import { GoalPicker, SetPager, Unfolder } from './Steering';
+import { Steering } from './Steering';
 import { useResults, useResultsState } from './useResults';
 import { CheckResult, Warning } from './Warnings';
-import { WhatIRead } from './WhatIRead';
+import { ReadingDoubts, WhatIRead } from './WhatIRead';
+
+/** Not a goodbye, a warning or anything else that the user has a purpose for. */
+const isSmallTalk = ({ goal, caution, check, intent }: BatchDetails) =>
+  (goal ?? 'keepGoing') === 'keepGoing' && !caution && !check && !intent;
 
 interface ConversationProps {
   view: ResultsView;
-  session: Session | undefined;
-  match: Match | undefined;
   canAsk: boolean;
 }
 
 /** Top to bottom in the order that things arrive, so that nothing moves under a finger. */
-export function Conversation({ session, match, canAsk, ...props }: ConversationProps) {
-  const { submission, start, change, dispatch } = useResults();
-  const { input } = submission;
+export function Conversation({ view, canAsk }: ConversationProps) {
+  const { session, batch, number, choices } = view;
+  const { start, dismissCaution } = useResults();
   const showsReading = useResultsState(state => state.showsReading);
-  const chatCameLate = useResultsState(state => state.chatCameLate);
-  const anyMarked = useStored(state => state.matches.some(({ underage }) => underage));
+  const cameLate = useResultsState(state => !!state.reading.cameLate);
+  const match = useMatch(session.matchId);
+  if (match?.underage) return <AgeMark match={match} />;
 
-  const fromScreenshot = input.inputMode === 'screenshot';
-  // Until it is known who is in a screenshot, it could be someone who was marked as under 18.
-  const isHeld = fromScreenshot && !session && anyMarked;
-  const view = isHeld
-    ? { ...props.view, cards: props.view.cards.map(() => null), batch: undefined }
-    : props.view;
-  const { batch, number, choices, messages } = view;
-  const isWhole = session && number !== undefined;
   const again = () => void start({ choices });
+  const aimFor = (goal: Goal) =>
+    void start({ choices: { ...choices, goal, intent: null, ownMessage: null } });
 
-  async function dismiss() {
-    await change(latest => ({ ...latest, dismissedCaution: batch?.caution ?? null }));
-    again();
-  }
-
-  const isReply = input.kind === 'reply';
-  const goal = choices.goal ?? 'keepGoing';
-  const aimFor = (chosen: Goal) =>
-    void start({ choices: { ...choices, goal: chosen, intent: null, ownMessage: null } });
-  const isNamed = Boolean(match ?? view.theirName ?? input.matchId);
-  const filing = session && input.kind !== 'bio' && (
-    <Filing session={session} canAsk={canAsk} onRedo={again} />
-  );
+  const { caution, check, question } = batch ?? {};
+  const isReply = session.kind === 'reply';
+  const isNamed = Boolean(match ?? session.theirName);
+  const doubts = session.inputMode === 'screenshot' && <ReadingDoubts session={session} />;
+  const filing = session.kind !== 'bio' && <Filing view={view} canAsk={canAsk} onRedo={again} />;
 
   return (
     <>
-      <View style={styles.controls}>
-        {isReply && <GoalPicker goal={goal} disabled={!canAsk} onChoose={aimFor} />}
-        {fromScreenshot && (
-          <Unfolder
-            label="What I read"
-            aria-expanded={showsReading}
-            disabled={!isWhole}
-            onPress={() => dispatch({ type: 'toggledReading' })}
-          />
-        )}
-      </View>
-      {fromScreenshot && <WhatIRead read={isWhole ? session : undefined} last={messages.at(-1)} />}
-      {isReply && !showsReading && (
-        <LastLines
-          messages={
-            match && !fromScreenshot && !messages[0] ? chatUpTo(match, session ?? input) : messages
-          }
-          late={fromScreenshot && (messages[0] ? chatCameLate : !isWhole)}
-          translation={batch?.translation}
-        />
-      )}
+      <Steering view={view} canAsk={canAsk} onGoal={aimFor} />
+      {!cameLate && doubts}
+      {showsReading && <WhatIRead session={session} />}
+      {isReply && !showsReading && <LastLines view={view} match={match} cameLate={cameLate} />}
       <OwnWords
-        choices={batch ? { ...batch, ownMessage: batch.check?.message ?? null } : choices}
+        text={
+          batch && number
+            ? (check?.message ?? batch.intent)
+            : (choices.ownMessage ?? choices.intent)
+        }
       />
-      {batch?.caution && (
+      {caution && (
         <Warning
-          caution={batch.caution}
-          reason={batch.reason}
+          caution={caution}
+          reason={batch?.reason ?? null}
           disabled={!canAsk}
-          onDismiss={() => void dismiss()}
+          onDismiss={() => void dismissCaution(caution, { choices })}
         />
       )}
-      {batch?.check && <CheckResult check={batch.check} />}
-      {!!batch?.question && (
+      {check && <CheckResult check={check} />}
+      {!!question && (
         <Question
-          question={batch.question}
-          answer={batch.answer}
-          batch={number}
+          key={question}
+          question={question}
+          view={view}
           canAsk={canAsk}
           onRewrite={again}
         />
       )}
       <ResultCards view={view} canAsk={canAsk} />
-      {isWhole && (
+      {batch && number !== undefined && (
         <>
-          {session.batches.length > 1 && <SetPager batches={session.batches} shown={number} />}
+          {cameLate && doubts}
           {isNamed && filing}
-          {batch?.coach && <CoachRead coach={batch.coach} underWarning={!!batch.caution} />}
-          {isReply &&
-            goal === 'keepGoing' &&
-            !batch?.caution &&
-            !batch?.check &&
-            !batch?.intent && (
-              <Button
-                look="secondary"
-                icon="shuffle"
-                label={goalLabel('newTopic')}
-                disabled={!canAsk}
-                onPress={() => aimFor('newTopic')}
-              />
-            )}
+          {batch.coach && <CoachRead coach={batch.coach} underWarning={!!caution} />}
+          {isReply && isSmallTalk(batch) && (
+            <Button
+              look="secondary"
+              icon="shuffle"
+              label={goalLabel('newTopic')}
+              disabled={!canAsk}
+              onPress={() => aimFor('newTopic')}
+            />
+          )}
           {!isNamed && filing}
         </>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: {
-    ...layout.wrap,
-    rowGap: 0,
-    columnGap: space.xl,
-    justifyContent: 'center',
-    marginTop: -space.xs,
-    marginBottom: -space.sm,
-  },
-});

@@ -1,104 +1,108 @@
-import { Button, Callout, layout, Text } from '@wingline/design';
+import { Button, Callout, layout, Row, RowGroup, Text } from '@wingline/design';
 import { View } from 'react-native';
 
-import { describeMatch, matchFor, matchIdsIn, settleSentLines, type Recognition } from '../matches';
+import { chosenAs, describeMatch, type Recognition } from '../matches';
 import { MatchPicker } from '../matches/MatchPicker';
-import { useMatch, useServices, useStoredList } from '../state';
+import { excerpt } from '../sessions';
+import { useMatch, useStoredList } from '../state';
 import type { Match, Session } from '../storage';
+import type { ResultsView } from './resultsView';
 import { useResults, useResultsState } from './useResults';
+
+const REMINDER_CHARS = 60;
 
 /** Whether anything is remembered of a match that did not come from this session. */
 function hasMemory({ chat, facts, profile, notes }: Match, { id }: Session): boolean {
-  const parts = [...chat, ...facts, ...(profile ? [profile] : [])];
+  const parts = [
+    ...chat,
+    ...facts.filter(({ removed }) => !removed),
+    ...(profile ? [profile] : []),
+  ];
   return notes !== '' || parts.some(({ sources }) => !sources.includes(id));
 }
 
-interface FilingProps {
-  session: Session;
-  canAsk: boolean;
-  onRedo: () => void;
-}
-
-/** Says who the chat was filed under, or asks. */
-export function Filing({ session, canAsk, onRedo }: FilingProps) {
-  const services = useServices();
-  const { change, dispatch } = useResults();
-  const recognition = useResultsState(state => state.recognition);
-  const rememberedId = useResultsState(state => state.rememberedId);
-  const match = useMatch(session.matchId);
-  const ids = recognition ? matchIdsIn(recognition) : [];
-  const candidates = useStoredList(state => state.matches.filter(({ id }) => ids.includes(id)));
-
-  async function file(under: Recognition) {
-    dispatch({ type: 'recognised', recognition: under });
-    const matchId = await matchFor(services, under);
-    await change(latest => ({ ...latest, matchId }));
-    await settleSentLines(services, { ...session, matchId });
-  }
-
-  const usedWrongMemory = rememberedId !== null && rememberedId !== session.matchId;
-  const missedMemory = match && rememberedId !== match.id && hasMemory(match, session);
-  const redo = (usedWrongMemory || missedMemory) && (
-    <Button
-      look="soft"
-      icon="sparkles-outline"
-      label={
-        missedMemory ? `Redo with what I remember of ${match.name}` : 'Redo for this chat alone'
-      }
-      disabled={!canAsk}
-      onPress={onRedo}
-    />
+function WhichMatch({ name, differs, matchIds }: Extract<Recognition, { is: 'unsure' }>) {
+  const { fileUnder } = useResults();
+  const candidates = useStoredList(state =>
+    state.matches.filter(({ id }) => matchIds.includes(id))
   );
-
-  if (match) {
-    if (session.messages.length === 0 && !session.profileText) return null;
-    return (
-      <>
-        <View style={layout.row}>
-          <Text variant="detail" color="muted" style={layout.fill}>
-            {recognition?.is === 'new'
-              ? `Saved ${match.name} as a new match`
-              : `Added to your chat with ${match.name}`}
-          </Text>
-          <Button look="link" label="Undo" onPress={() => void file({ is: 'unknown' })} />
-        </View>
-        {redo}
-      </>
-    );
-  }
-
-  if (recognition?.is !== 'unsure') {
-    return (
-      <>
-        <MatchPicker
-          matchId={null}
-          suggestedName={session.theirName}
-          onChange={matchId => matchId && void file({ is: 'chosen', matchId })}
-        />
-        {redo}
-      </>
-    );
-  }
-  const { name, differs } = recognition;
   return (
     <Callout
       icon="help-circle-outline"
       title={differs || !name ? 'Who is this chat with?' : `Is this the same ${name}?`}
       detail={differs ? 'It looks like someone else, so nothing has been added yet.' : null}
     >
-      {candidates.map(candidate => (
-        <Button
-          key={candidate.id}
-          look="soft"
-          label={`${candidate.name} · ${describeMatch(candidate)}`}
-          onPress={() => void file({ is: 'chosen', matchId: candidate.id })}
+      <RowGroup>
+        {candidates.map(match => (
+          <Row
+            key={match.id}
+            label={`${match.name} · ${describeMatch(match)}`}
+            detail={excerpt(match.chat.at(-1)?.text ?? match.notes, REMINDER_CHARS)}
+            onPress={() => void fileUnder(chosenAs(match.id))}
+          />
+        ))}
+        <Row
+          label={name ? `${name}, someone new` : 'Someone else'}
+          onPress={() => void fileUnder(name ? { is: 'new', name } : chosenAs(null))}
         />
-      ))}
-      <Button
-        look="secondary"
-        label={name ? `${name}, someone new` : 'Someone else'}
-        onPress={() => void file(name ? { is: 'new', name } : { is: 'unknown' })}
-      />
+      </RowGroup>
     </Callout>
+  );
+}
+
+function WhereItWent({ session }: { session: Session }) {
+  const { fileUnder } = useResults();
+  const recognition = useResultsState(state => state.recognition);
+  const match = useMatch(session.matchId);
+  const choose = (matchId: string | null) => void fileUnder(chosenAs(matchId));
+
+  if (!match && recognition?.is === 'unsure') return <WhichMatch {...recognition} />;
+  if (!match)
+    return <MatchPicker matchId={null} suggestedName={session.theirName} onChange={choose} />;
+  if (session.messages.length === 0 && !session.profileText && !session.theirName) return null;
+  return (
+    <View style={layout.row}>
+      <Text variant="detail" color="muted" style={layout.fill}>
+        {recognition?.is === 'new'
+          ? `Saved ${match.name} as a new match`
+          : `Added to your chat with ${match.name}`}
+      </Text>
+      <Button look="link" label="Undo" onPress={() => choose(null)} />
+    </View>
+  );
+}
+
+interface FilingProps {
+  view: ResultsView;
+  canAsk: boolean;
+  onRedo: () => void;
+}
+
+/** Says who the chat was filed under, or asks, and offers cards written with the right memory. */
+export function Filing({ view: { session, number = 0 }, canAsk, onRedo }: FilingProps) {
+  const memoryUsed = useResultsState(state => state.memoryUsed[number]);
+  const isAsking = useResultsState(state => state.recognition?.is === 'unsure');
+  const match = useMatch(session.matchId);
+
+  const isOutdated = !isAsking && memoryUsed !== undefined && memoryUsed !== session.matchId;
+  const redo =
+    isOutdated &&
+    (match && hasMemory(match, session)
+      ? `Redo with what I remember of ${match.name}`
+      : memoryUsed && 'Redo for this chat alone');
+
+  return (
+    <>
+      <WhereItWent session={session} />
+      {!!redo && (
+        <Button
+          look="soft"
+          icon="sparkles-outline"
+          label={redo}
+          disabled={!canAsk}
+          onPress={onRedo}
+        />
+      )}
+    </>
   );
 }

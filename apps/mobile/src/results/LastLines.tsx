@@ -1,44 +1,54 @@
-import type { ReadMessage } from '@wingline/contracts';
 import { Reserved, size, space, Text, usePaints } from '@wingline/design';
 import { StyleSheet } from 'react-native';
 
 import { MessageBubble } from '../components/chat/ChatBubbles';
-import type { BatchDetails, Choices } from '../sessions';
+import { isUnread } from '../sessions';
+import { chatUpTo, type Match } from '../storage';
+import type { ResultsView } from './resultsView';
 
 // The line before the last is shown while the two leave the cards in sight.
 const ROOM_FOR_TWO = 90;
 const MOST_LINES = 6;
-const READING = { sender: 'them', text: 'Reading the chat…' } as const;
 const TWO_LINES = { sender: 'them', text: '.\n.' } as const;
 
 interface LastLinesProps {
-  messages: readonly ReadMessage[];
-  /** The chat is still to come, or came after the cards, so it keeps to a fixed height. */
-  late: boolean;
-  translation: BatchDetails['translation'] | undefined;
+  view: ResultsView;
+  match: Match | undefined;
+  cameLate: boolean;
 }
 
-export function LastLines({ messages, late, translation }: LastLinesProps) {
+/** The end of the chat. One that may come after the cards keeps to a fixed height. */
+export function LastLines({ view: { session, batch, number }, match, cameLate }: LastLinesProps) {
   const { edge } = usePaints();
-  const said = messages.filter(message => message.text.trim());
-  const [previous, last = late ? READING : undefined] = [said.at(-2), said.at(-1)];
-  if (!last) return null;
-
-  const meaning = !!translation?.lastMessage && (
+  const isAwaited = isUnread(session);
+  const chat =
+    match && !isAwaited && !session.messages[0] ? chatUpTo(match, session) : session.messages;
+  const [previous, last] = [chat.at(-2), chat.at(-1)];
+  const theirs = chat.findLast(({ sender }) => sender === 'them');
+  const meaning = !!batch?.translation?.lastMessage && (
     <Text variant="detail" color="muted" style={[styles.meaning, edge.line]}>
-      {translation.lastMessage}
+      {batch.translation.lastMessage}
     </Text>
   );
-  const theirs = said.findLast(({ sender }) => sender === 'them') ?? READING;
-  if (late) {
+
+  if (isAwaited || cameLate) {
+    const text =
+      number === undefined
+        ? 'Reading the chat…'
+        : "The chat's words didn't come. Regenerate to read it again.";
     return (
       <Reserved like={<MessageBubble message={TWO_LINES}>{meaning}</MessageBubble>}>
-        <MessageBubble message={meaning ? theirs : last} mostLines={2}>
+        <MessageBubble
+          message={(meaning && theirs) || (last ?? { sender: 'them', text })}
+          mostLines={2}
+          style={isAwaited && [styles.outlined, edge.line]}
+        >
           {meaning}
         </MessageBubble>
       </Reserved>
     );
   }
+  if (!last) return null;
 
   const fits = previous && previous.text.length + last.text.length <= ROOM_FOR_TWO;
   const before = meaning ? theirs !== last && theirs : fits && previous;
@@ -50,20 +60,16 @@ export function LastLines({ messages, late, translation }: LastLinesProps) {
 }
 
 /** What the user asked to have checked or worded, drawn as a message that has not been sent. */
-export function OwnWords({ choices: { ownMessage, intent } }: { choices: Choices }) {
-  const { fill, edge } = usePaints();
-  const text = ownMessage ?? intent;
+export function OwnWords({ text }: { text: string | null }) {
+  const { edge } = usePaints();
   return (
     !!text && (
-      <MessageBubble
-        message={{ sender: 'me', text }}
-        style={[styles.unsent, fill.background, edge.muted]}
-      />
+      <MessageBubble message={{ sender: 'me', text }} style={[styles.outlined, edge.muted]} />
     )
   );
 }
 
 const styles = StyleSheet.create({
   meaning: { marginTop: space.sm, paddingTop: space.sm, borderTopWidth: size.line },
-  unsent: { borderStyle: 'dashed' },
+  outlined: { borderStyle: 'dashed', backgroundColor: 'transparent' },
 });

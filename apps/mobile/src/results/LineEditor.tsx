@@ -9,8 +9,8 @@ import { FooterNotes } from '../components/form/FooterNotes';
 import { TextEditor } from '../components/form/TextEditor';
 import { copyLine } from '../components/suggestions/CopyButton';
 import { capitalise, rewordedTo, type Card, type Choices } from '../sessions';
-import { buildRequest, findMatch } from './askModel';
-import type { ResultsHandle } from './useResults';
+import type { ResultsHandle } from './actions';
+import { buildRequest } from './askModel';
 
 // A sheet is drawn outside the screen, where the screen's context does not reach.
 interface LineEditorProps {
@@ -29,8 +29,10 @@ interface RewriteToolsProps extends Pick<LineEditorProps, 'results' | 'choices'>
 function RewriteTools({ results, choices, text, setText }: RewriteToolsProps) {
   const [last, setLast] = useState<{ from: string; to: string } | null>(null);
   const { call, start } = useCall(async (rewrite: { text: string; change: Rewrite }, send) => {
-    const input = results.session() ?? results.submission.input;
-    const request = buildRequest(results, input, findMatch(results, input.matchId), choices);
+    const session = results.session();
+    if (!session) return;
+    // The line itself says what the user means by now.
+    const request = buildRequest(results, session, { ...choices, intent: null, ownMessage: null });
     const [to = rewrite.text] = (await send({ ...request, rewrite, avoid: undefined })).suggestions;
     setLast({ from: rewrite.text, to });
     setText(current => (current === rewrite.text ? to : current));

@@ -3,9 +3,10 @@ import { Row, RowGroup, Text } from '@wingline/design';
 import { useState } from 'react';
 
 import { Sheet } from '../components/frame/Sheet';
-import type { Card, Choices } from '../sessions';
+import type { Card } from '../sessions';
 import { LineEditor } from './LineEditor';
-import { useResults, useShownSession } from './useResults';
+import type { ResultsView } from './resultsView';
+import { useResults } from './useResults';
 
 const TITLES = { menu: 'This suggestion', edit: 'Make it yours', report: 'Report this suggestion' };
 
@@ -18,16 +19,17 @@ const REASON_LABELS: Record<ReportReason, string> = {
 
 interface LineSheetProps {
   card: Card;
-  answer: string;
-  choices: Choices;
+  view: ResultsView;
   onClosed: () => void;
 }
 
-export function LineSheet({ card, answer, choices, onClosed }: LineSheetProps) {
+export function LineSheet({ card, view: { session, batch, choices }, onClosed }: LineSheetProps) {
   const results = useResults();
-  const saved = useShownSession()?.suggestions.find(({ id }) => id === card.id);
-  const wording = card.text.split(BLANK).join(answer.trim() || BLANK);
+  const saved = session.suggestions.find(({ id }) => id === card.id);
+  const wording = card.text.split(BLANK).join(batch?.answer.trim() || BLANK);
   const [page, setPage] = useState<keyof typeof TITLES>('menu');
+  // As it was when the sheet opened, so that a double tap does not undo itself.
+  const [wasSent] = useState(card.sent);
 
   const menu = (close: () => void) => (
     <>
@@ -42,12 +44,12 @@ export function LineSheet({ card, answer, choices, onClosed }: LineSheetProps) {
         {results.submission.input.kind !== 'bio' && (
           <Row
             icon="paper-plane-outline"
-            label={card.sent ? "I didn't send this" : 'I sent this'}
-            detail={card.sent ? undefined : 'Carry on from here when they answer'}
+            label={wasSent ? "I didn't send this" : 'I sent this'}
+            detail={wasSent ? undefined : 'Carry on from here when they answer'}
             trailing={null}
             disabled={wording.includes(BLANK)}
             onPress={() => {
-              void results.changeCard(card, { sent: !card.sent });
+              void results.changeCard(card, { sent: !wasSent });
               close();
             }}
           />

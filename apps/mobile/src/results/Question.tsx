@@ -3,26 +3,24 @@ import { Callout, Checkbox, RoundButton } from '@wingline/design';
 import { useState } from 'react';
 
 import { MessageBox } from '../components/form/MessageBox';
-import { withAnswer } from '../sessions';
 import { rememberAnswer } from '../settings';
 import { useServices } from '../state';
-import { bareQuestion } from './resultsView';
+import { bareQuestion, type ResultsView } from './resultsView';
 import { useResults } from './useResults';
 
 const ANSWER_CHARS = 100;
 
 interface QuestionProps {
   question: string;
-  answer: string;
-  /** Undefined until the batch is saved. */
-  batch: number | undefined;
+  view: ResultsView;
   canAsk: boolean;
   onRewrite: () => void;
 }
 
-export function Question({ question, answer, batch, canAsk, onRewrite }: QuestionProps) {
+export function Question({ question, view, canAsk, onRewrite }: QuestionProps) {
   const services = useServices();
-  const { dispatch, change } = useResults();
+  const { answerQuestion } = useResults();
+  const answer = view.batch?.answer ?? '';
   const [remembers, setRemembers] = useState(false);
 
   async function remember(on: boolean, text: string) {
@@ -32,8 +30,7 @@ export function Question({ question, answer, batch, canAsk, onRewrite }: Questio
   }
 
   function type(text: string) {
-    dispatch({ type: 'answered', answer: text });
-    if (batch !== undefined) void change(session => withAnswer(session, batch, text));
+    void answerQuestion(view.number, text);
     if (remembers) void remember(true, text);
   }
 

@@ -14,7 +14,8 @@ interface ResultCardsProps {
   canAsk: boolean;
 }
 
-export function ResultCards({ view: { cards, batch, choices }, canAsk }: ResultCardsProps) {
+export function ResultCards({ view, canAsk }: ResultCardsProps) {
+  const { cards, batch, choices } = view;
   const { changeCard, start } = useResults();
   const [opened, setOpened] = useState<Card | null>(null);
   const answer = batch?.answer ?? '';
@@ -54,8 +55,7 @@ export function ResultCards({ view: { cards, batch, choices }, canAsk }: ResultC
       {opened && (
         <LineSheet
           card={cards.find(card => card?.position === opened.position) ?? opened}
-          answer={answer}
-          choices={choices}
+          view={view}
           onClosed={() => setOpened(null)}
         />
       )}

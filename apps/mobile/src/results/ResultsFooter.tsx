@@ -6,30 +6,25 @@ import { FooterNotes } from '../components/form/FooterNotes';
 import { MessageBox } from '../components/form/MessageBox';
 import { TonePicker } from '../components/form/TonePicker';
 import { useKeptText } from '../forms';
-import type { Choices } from '../sessions';
-import { useResults } from './useResults';
+import type { ResultsView } from './resultsView';
+import { UnsavedNotice } from './Setbacks';
+import { useResults, useResultsState } from './useResults';
 
 interface ResultsFooterProps {
-  choices: Choices;
-  pendingText: string;
-  /** Under a warning, the replies are plain whatever the tone. */
-  offersTones: boolean;
+  view: ResultsView;
   problem: string | null;
   canAsk: boolean;
 }
 
-export function ResultsFooter({
-  choices,
-  pendingText,
-  offersTones,
-  problem,
-  canAsk,
-}: ResultsFooterProps) {
-  const { start, change, submission } = useResults();
-  const { text, type, submit } = useKeptText(pendingText, typed =>
-    change(session => ({ ...session, pendingText: typed }))
+export function ResultsFooter({ view, problem, canAsk }: ResultsFooterProps) {
+  const { session, batch, choices } = view;
+  const { start, change } = useResults();
+  // Under a warning, the replies are plain whatever the tone.
+  const offersTones = useResultsState(state => !state.refused) && !batch?.caution;
+  const { text, type, submit } = useKeptText(session.pendingText, typed =>
+    change(latest => ({ ...latest, pendingText: typed }))
   );
-  const isReply = submission.input.kind === 'reply';
+  const isReply = session.kind === 'reply';
   const hasText = text.trim() !== '';
   const fitsIntent = fitsIn(text, LIMITS.intentChars);
   const max = isReply ? LIMITS.messageChars : LIMITS.intentChars;
@@ -44,6 +39,7 @@ export function ResultsFooter({
 
   return (
     <>
+      <UnsavedNotice />
       <FooterNotes
         problem={
           onlyChecks ? `Shorten it to ${LIMITS.intentChars} characters to have it worded` : problem

@@ -1,70 +1,62 @@
 import { Banner, Button } from '@wingline/design';
+import { useEffect, type ReactNode } from 'react';
 
 import { FailureNotice } from '../components/FailureNotice';
-import { matchIdsIn } from '../matches';
 import { useAppNavigation } from '../routes';
-import { useStored } from '../state';
+import type { Session } from '../storage';
+import { AgeStop } from './AgeStop';
 import { useResults, useResultsState } from './useResults';
+import { WhatIRead } from './WhatIRead';
 
-/** What went wrong with the last request, and what can be done about it. */
-export function ResultsFailure({ alone }: { alone: boolean }) {
+/** What went wrong with the last request. A screenshot with no chat in it leads to Type mode. */
+export function ResultsFailure(props: { alone?: boolean; children?: ReactNode }) {
   const navigation = useAppNavigation();
-  const { start, dispatch } = useResults();
+  const { start, submission } = useResults();
+  const { matchId } = submission.input;
   const call = useResultsState(state => state.call);
-  const recognition = useResultsState(state => state.recognition);
-  const ids = recognition ? matchIdsIn(recognition) : [];
-  const marked = useStored(state =>
-    state.matches.find(match => match.underage && ids.includes(match.id))
-  );
-  if (call.status !== 'failed') return null;
 
+  useEffect(() => {
+    if (call.status !== 'failed' || call.failure.reason !== 'noConversation') return;
+    const setback = call.failure.details.response?.unreadScript ? 'unreadScript' : 'noConversation';
+    navigation.popTo('Reply', { setback, matchId }, { merge: true });
+  }, [navigation, call, matchId]);
+
+  return <FailureNotice {...props} call={call} onRetry={start} />;
+}
+
+export function FailureAlone({ session }: { session: Session }) {
+  const navigation = useAppNavigation();
+  const isCorrected = useResultsState(state => state.corrections !== null);
+  const ageStop = useResultsState(state => state.ageStop);
   const cameFromForm = navigation
     .getState()
-    .routes.some(({ name }) => ['Reply', 'Opener', 'Bio'].includes(name));
+    .routes.some(({ name }) => name.toLowerCase() === session.kind);
   return (
-    <FailureNotice call={call} alone={alone} onRetry={start}>
-      {alone && (
-        <>
-          {marked && (
-            <Button
-              look="soft"
-              label={`Open ${marked.name}`}
-              onPress={() => navigation.navigate('Match', { matchId: marked.id })}
-            />
-          )}
-          {marked && recognition?.is === 'unsure' && (
-            <Button
-              look="secondary"
-              label={`This is a different ${marked.name}`}
-              onPress={() => {
-                dispatch({ type: 'ruledOut', matchId: marked.id });
-                void start(call.ask);
-              }}
-            />
-          )}
-          <Button
-            label={cameFromForm ? 'Edit input' : 'Go back'}
-            look="secondary"
-            onPress={navigation.goBack}
-          />
-        </>
-      )}
-    </FailureNotice>
+    <>
+      {isCorrected && <WhatIRead session={session} />}
+      <ResultsFailure alone>
+        {ageStop && <AgeStop {...ageStop} />}
+        <Button
+          label={cameFromForm ? 'Edit input' : 'Go back'}
+          look="secondary"
+          onPress={navigation.goBack}
+        />
+      </ResultsFailure>
+    </>
   );
 }
 
 export function UnsavedNotice() {
-  const { save } = useResults();
-  const unsaved = useResultsState(state => state.unsaved);
+  const { saveAgain } = useResults();
+  const advice = useResultsState(state => state.saveAdvice);
+  if (!advice) return null;
   return (
-    unsaved && (
-      <Banner
-        look="danger"
-        title="Couldn't save to History"
-        detail={`You can still copy from here. ${unsaved.advice}`}
-      >
-        <Button label="Save again" onPress={() => void save(unsaved.session)} />
-      </Banner>
-    )
+    <Banner
+      look="danger"
+      title="Couldn't save to History"
+      detail={`You can still copy from here. ${advice}`}
+    >
+      <Button label="Save again" onPress={() => void saveAgain()} />
+    </Banner>
   );
 }

@@ -1,4 +1,4 @@
-import { GOALS, type Goal } from '@wingline/contracts';
+import { GOALS, LIMITS, type Goal } from '@wingline/contracts';
 import {
   Icon,
   IconButton,
@@ -15,11 +15,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Sheet } from '../components/frame/Sheet';
 import { goalLabel } from '../sessions';
-import type { Batch } from '../storage';
-import { useResults } from './useResults';
+import type { ResultsView } from './resultsView';
+import { useResults, useResultsState } from './useResults';
 
 /** A quiet control above the chat that opens something. */
-export function Unfolder(props: TouchableProps) {
+function Unfolder(props: TouchableProps) {
   return (
     <Touchable {...props} style={styles.unfolder}>
       <Text variant="detail" color="muted" style={layout.shrink}>
@@ -30,23 +30,26 @@ export function Unfolder(props: TouchableProps) {
   );
 }
 
-/** Leafs through the sets that have been written. */
-export function SetPager({ batches, shown }: { batches: readonly Batch[]; shown: number }) {
+/** Leafs through the sets. It stands above them, so it stays put however long each one is. */
+function SetPager({ view: { session, number } }: { view: ResultsView }) {
   const { dispatch } = useResults();
-  const at = batches.findIndex(({ number }) => number === shown);
-  const turnTo = (batch: Batch | undefined) => ({
-    disabled: !batch,
-    onPress: () => batch && dispatch({ type: 'paged', batch: batch.number }),
+  const { batches } = session;
+  const isArriving = number === undefined;
+  const count = isArriving ? Math.min(batches.length + 1, LIMITS.batches) : batches.length;
+  if (count < 2) return null;
+
+  const at = isArriving ? count - 1 : batches.findIndex(batch => batch.number === number);
+  const turnTo = (batch = 0) => ({
+    disabled: isArriving || !batch,
+    onPress: () => dispatch({ type: 'paged', batch }),
   });
   return (
     <View style={styles.pager}>
-      <IconButton label="Earlier set" icon="chevron-back" {...turnTo(batches[at - 1])} />
-      <Text
-        aria-live="polite"
-        variant="meta"
-        color="muted"
-      >{`Set ${at + 1} of ${batches.length}`}</Text>
-      <IconButton label="Later set" icon="chevron-forward" {...turnTo(batches[at + 1])} />
+      <IconButton label="Earlier set" icon="chevron-back" {...turnTo(batches[at - 1]?.number)} />
+      <Text aria-live="polite" variant="meta" color="muted">
+        {`Set ${at + 1} of ${count}`}
+      </Text>
+      <IconButton label="Later set" icon="chevron-forward" {...turnTo(batches[at + 1]?.number)} />
     </View>
   );
 }
@@ -57,7 +60,7 @@ interface GoalPickerProps {
   onChoose: (goal: Goal) => void;
 }
 
-export function GoalPicker({ goal, disabled, onChoose }: GoalPickerProps) {
+function GoalPicker({ goal, disabled, onChoose }: GoalPickerProps) {
   const [choosing, setChoosing] = useState(false);
   return (
     <>
@@ -89,7 +92,44 @@ export function GoalPicker({ goal, disabled, onChoose }: GoalPickerProps) {
   );
 }
 
+interface SteeringProps {
+  view: ResultsView;
+  canAsk: boolean;
+  onGoal: (goal: Goal) => void;
+}
+
+/** The quiet controls above the chat. */
+export function Steering({ view, canAsk, onGoal }: SteeringProps) {
+  const { session, number, choices } = view;
+  const { dispatch } = useResults();
+  const showsReading = useResultsState(state => state.showsReading);
+  return (
+    <View style={styles.controls}>
+      {session.kind === 'reply' && (
+        <GoalPicker goal={choices.goal ?? 'keepGoing'} disabled={!canAsk} onChoose={onGoal} />
+      )}
+      {session.inputMode === 'screenshot' && (
+        <Unfolder
+          label="What I read"
+          aria-expanded={showsReading}
+          disabled={number === undefined}
+          onPress={() => dispatch({ type: 'toggledReading' })}
+        />
+      )}
+      <SetPager view={view} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  controls: {
+    ...layout.wrap,
+    rowGap: 0,
+    columnGap: space.lg,
+    justifyContent: 'center',
+    marginTop: -space.xs,
+    marginBottom: -space.sm,
+  },
   unfolder: { ...layout.row, gap: space.xs, maxWidth: '100%' },
-  pager: { ...layout.row, justifyContent: 'center' },
+  pager: { ...layout.row, gap: 0 },
 });

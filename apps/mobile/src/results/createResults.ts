@@ -1,63 +1,52 @@
-import hash from '@emotion/hash';
 import { createStore } from 'zustand/vanilla';
 
-import { retireDraft } from '../forms';
 import type { Submission } from '../routes';
 import type { Services } from '../state';
 import type { Session } from '../storage';
 import { resultsReducer, startingState, type ResultsEvent } from './resultsState';
-
-/** The same for the same chat, profile or interests, whatever was chosen beside them. */
-function hashSource({ input, screenshots }: Submission): string {
-  if (screenshots.length > 0) return screenshots.flat().map(hash).join();
-  const { tone, goal, matchId, ownMessage, ...source } = input;
-  return hash(encodeURI(JSON.stringify(input.kind === 'reply' ? input.messages : source)));
-}
+import { sessionFor } from './sameForm';
 
 /** One visit to Results: its reducer, and the way from there to its session in the store. */
 export function createResults(services: Services, submission: Submission) {
   const { store, feedback } = services;
-  const sourceHash = hashSource(submission);
-  const find = (test: (session: Session) => boolean) => store.state.getState().sessions.find(test);
-
-  // Generating again from the same form carries on where it left off.
-  const earlier = find(
-    session => session.roundId === submission.input.roundId && session.sourceHash === sourceHash
-  );
-  const state = createStore(() => startingState(earlier?.id ?? null));
+  const state = createStore(() => startingState(sessionFor(services, submission)));
   const dispatch = (event: ResultsEvent) => state.setState(now => resultsReducer(now, event));
+  const stored = (id: string) => store.state.getState().sessions.find(one => one.id === id);
 
+  /** Undefined once it has been deleted. */
   function session(): Session | undefined {
     const { unsaved, sessionId } = state.getState();
-    return unsaved?.session ?? find(({ id }) => id === sessionId);
+    return unsaved ?? stored(sessionId);
   }
 
-  /** A write that fails leaves its session in the reducer, so that the cards stay on screen. */
-  async function keep(wanted: Session, write: Promise<unknown>): Promise<void> {
+  /** The reducer holds the session until the store has it. One with no cards is never stored. */
+  async function save(whole: Session): Promise<boolean> {
+    dispatch({ type: 'changed', session: whole });
+    if (whole.batches.length === 0) return false;
     try {
-      await write;
-      dispatch({ type: 'saved', sessionId: wanted.id });
+      // Just one of these writes, also when the save before this has yet to create the session.
+      await Promise.all([
+        store.updateSession(whole.id, () => whole),
+        !stored(whole.id) && store.createSession(whole, submission.screenshots),
+      ]);
+      dispatch({ type: 'saved', session: whole });
+      return true;
     } catch (error) {
-      return dispatch({ type: 'saveFailed', session: wanted, advice: feedback.adviseOn(error) });
+      dispatch({ type: 'saveFailed', advice: feedback.adviseOn(error) });
+      return false;
     }
-    void retireDraft(services, submission);
-  }
-
-  function save(whole: Session): Promise<void> {
-    const write = find(({ id }) => id === whole.id)
-      ? store.updateSession(whole.id, () => whole)
-      : store.createSession(whole, submission.screenshots);
-    return keep(whole, write);
   }
 
   async function change(edit: (session: Session) => Session): Promise<void> {
     const current = session();
-    if (!current) return;
-    if (state.getState().unsaved) return save(edit(current));
-    return keep(edit(current), store.updateSession(current.id, edit));
+    const edited = current && edit(current);
+    if (edited && edited !== current) await save(edited);
   }
 
-  return { services, submission, sourceHash, state, dispatch, session, save, change };
+  const findMatch = (id: string | null) =>
+    store.state.getState().matches.find(one => one.id === id);
+
+  return { services, submission, state, dispatch, session, save, change, findMatch };
 }
 
 export type Results = ReturnType<typeof createResults>;

@@ -1,7 +1,9 @@
+import { BLANK } from '@wingline/contracts';
+
 import { GenerationFailure } from '../api';
 import type { Send } from '../calls';
 import { addLines } from '../sessions';
-import { buildRequest, findMatch, linesIn } from './askModel';
+import { buildRequest, linesIn } from './askModel';
 import type { Results } from './createResults';
 import type { Ask } from './resultsState';
 
@@ -11,12 +13,14 @@ export async function replaceReported(results: Results, { choices, replaces }: A
   if (!session || !replaces) return;
   const { batch, position, requestId, reason } = replaces;
   const response = await send({
-    ...buildRequest(results, session, findMatch(results, session.matchId), choices),
+    ...buildRequest(results, session, choices),
     report: { requestId, reason },
   });
-  const line = linesIn(results, response).find(
-    ({ text }) => !session.suggestions.some(shown => shown.text === text)
-  );
+
+  const canFillBlank = session.batches.some(({ number, question }) => number === batch && question);
+  const line = linesIn(results, response)
+    .filter(({ text }) => canFillBlank || !text.includes(BLANK))
+    .find(({ text }) => !session.suggestions.some(shown => shown.text === text));
   if (!line) throw new GenerationFailure('server');
   await results.change(latest => addLines(latest, batch, [{ ...line, position }]));
 }

@@ -1,19 +1,23 @@
-import { LIMITS, takeCharacters, type ReadMessage } from '@wingline/contracts';
+import { LIMITS, takeCharacters } from '@wingline/contracts';
 
+import type { Arrived } from '../calls';
+import { matchIdsIn, recognise } from '../matches';
 import {
   choicesOf,
   describeBatch,
+  isUnread,
   linesOf,
+  readingIn,
   UNTOUCHED,
   wasReported,
   type BatchDetails,
   type Card,
   type Choices,
 } from '../sessions';
-import type { Session, SessionInput } from '../storage';
-import type { ResultsState } from './resultsState';
+import type { Match, Session } from '../storage';
+import type { Ask, ResultsState } from './resultsState';
 
-export interface ResultsView {
+interface ShownSet {
   /** Null is a place whose card is still being written. */
   cards: (Card | null)[];
   /** Undefined until the first card. */
@@ -22,19 +26,18 @@ export interface ResultsView {
   number: number | undefined;
   /** What the next request will ask for, unless the user changes it. */
   choices: Choices;
-  messages: readonly ReadMessage[];
-  theirName: string | null;
+}
+
+export interface ResultsView extends ShownSet {
+  /** With as much as has been read of its screenshots. */
+  session: Session;
 }
 
 /** The question alone, without a first sentence that may name the match. */
 export const bareQuestion = (question: string) =>
   question.split(/(?<=[.!。])\s+/).at(-1) ?? question;
 
-export function withAnswerAsIntent(
-  choices: Choices,
-  question: string | null,
-  answer: string
-): Choices {
+function withAnswerAsIntent(choices: Choices, { question, answer }: BatchDetails): Choices {
   if (!question || !answer.trim()) return choices;
   const intent = [`${bareQuestion(question)} ${answer.trim()}`, choices.intent]
     .filter(Boolean)
@@ -42,51 +45,64 @@ export function withAnswerAsIntent(
   return { ...choices, intent: takeCharacters(intent, LIMITS.intentChars) };
 }
 
+/** Whether a screenshot, as far as it has been read, could be of one of these matches. */
+function mayShow(seen: Session, matches: readonly Match[]): boolean {
+  return isUnread(seen) ? matches.length > 0 : matchIdsIn(recognise(seen, matches)).length > 0;
+}
+
+function arrivingSet(
+  { marks, answer }: ResultsState,
+  { choices }: Ask,
+  arrived: Arrived
+): ShownSet {
+  const cards = Array.from({ length: LIMITS.suggestions }, (_, position) => {
+    const text = arrived.suggestions[position];
+    return text ? { id: text, position, text, meaning: null, ...UNTOUCHED, ...marks[text] } : null;
+  });
+  const batch = cards[0] ? { ...describeBatch(choices, arrived), answer } : undefined;
+  return { cards, batch, number: undefined, choices };
+}
+
+function keptSet({ call, shownBatch, refused }: ResultsState, session: Session): ShownSet {
+  // A tone or goal that failed to arrive is still what the user wants.
+  const wanted = call.status !== 'idle' && {
+    tone: call.ask.choices.tone,
+    goal: call.ask.choices.goal,
+  };
+  const batch =
+    session.batches.find(({ number }) => number === shownBatch) ?? session.batches.at(-1);
+  if (!batch || refused) {
+    const { tone, goal } = wanted || session;
+    return {
+      cards: [],
+      batch: undefined,
+      number: undefined,
+      choices: { tone, goal, intent: null, ownMessage: null },
+    };
+  }
+
+  const cards: ShownSet['cards'] = linesOf(session, batch.number);
+  const place = call.status === 'running' ? call.ask.replaces : undefined;
+  if (place?.batch === batch.number && !cards.some(card => card?.position === place.position)) {
+    cards.splice(place.position, 0, null);
+  }
+  const choices = { ...withAnswerAsIntent(choicesOf(batch), batch), ...wanted };
+  return { cards, batch, number: batch.number, choices };
+}
+
+/** What Results draws. No card shows while it could be for one of `marked`, who may be under 18. */
 export function viewOf(
   state: ResultsState,
-  input: SessionInput,
-  session: Session | undefined
+  session: Session,
+  marked: readonly Match[]
 ): ResultsView {
-  const { call, marks, corrections } = state;
-  const arrived = call.status === 'running' ? call.arrived : undefined;
-  const ask = call.status === 'idle' ? undefined : call.ask;
-  const about = {
-    messages: corrections?.now.messages ?? arrived?.messages ?? (session ?? input).messages,
-    theirName: arrived?.match?.name ?? (session ?? input).theirName,
-  };
-
-  if (ask && arrived && !ask.replaces) {
-    const texts = arrived.suggestions.filter(text => !wasReported(session, text));
-    const cards = Array.from({ length: LIMITS.suggestions }, (_, position) => {
-      const text = texts[position];
-      return text
-        ? { id: text, position, text, meaning: null, ...UNTOUCHED, ...marks[text] }
-        : null;
-    });
-    const batch = texts[0]
-      ? { ...describeBatch(ask.choices, arrived), answer: state.answer ?? '' }
-      : undefined;
-    return { ...about, cards, batch, number: undefined, choices: ask.choices };
+  const { call, shownBatch } = state;
+  if (call.status !== 'running' || call.ask.replaces || shownBatch !== null) {
+    return { ...keptSet(state, session), session };
   }
 
-  const saved =
-    session?.batches.find(({ number }) => number === state.shownBatch) ?? session?.batches.at(-1);
-  if (!session || !saved) {
-    const choices = {
-      tone: input.tone,
-      goal: input.goal,
-      intent: null,
-      ownMessage: input.ownMessage,
-    };
-    return { ...about, cards: [], batch: undefined, number: undefined, choices };
-  }
-
-  const batch = state.answer === null ? saved : { ...saved, answer: state.answer };
-  const cards: ResultsView['cards'] = linesOf(session, saved.number);
-  if (arrived && ask?.replaces?.batch === saved.number)
-    cards.splice(ask.replaces.position, 0, null);
-  const standing = withAnswerAsIntent(choicesOf(saved), batch.question, batch.answer);
-  // A tone or goal that failed to arrive is still what the user wants.
-  const choices = ask ? { ...standing, tone: ask.choices.tone, goal: ask.choices.goal } : standing;
-  return { ...about, cards, batch, number: saved.number, choices };
+  const seen = isUnread(session) ? { ...session, ...readingIn(call.arrived) } : session;
+  const isHeld = isUnread(session) && mayShow(seen, marked);
+  const suggestions = call.arrived.suggestions.filter(text => !isHeld && !wasReported(seen, text));
+  return { ...arrivingSet(state, call.ask, { ...call.arrived, suggestions }), session: seen };
 }

@@ -8,6 +8,7 @@ import { DraftField } from '../components/form/LimitedField';
 import { ScreenshotPicker } from '../components/form/ScreenshotPicker';
 import { hasText, useDraft, useDraftForm, useScreenshots } from '../forms';
 import { DraftMatchPicker } from '../matches/DraftMatchPicker';
+import { SentCheck } from '../matches/SentCheck';
 import { ReplyExtras } from '../reply/ReplyExtras';
 import { TypedChat } from '../reply/TypedChat';
 import { usePaste } from '../reply/usePaste';
@@ -21,7 +22,7 @@ export function ReplyScreen({ route, navigation }: ScreenProps<'Reply'>) {
   const screenshots = useScreenshots(prefill?.screenshots, setback === 'denied');
   const pasting = usePaste(form);
   const mode = useDraft(form, draft => draft.inputMode);
-  const chat = useMatch(useDraft(form, draft => draft.matchId))?.chat;
+  const match = useMatch(useDraft(form, draft => draft.matchId));
   const typed = mode === 'text';
   const foundNoChat = setback === 'noConversation' || setback === 'unreadScript';
 
@@ -48,19 +49,22 @@ export function ReplyScreen({ route, navigation }: ScreenProps<'Reply'>) {
       detail={setback === 'unreadScript' ? UNREAD_SCRIPT : undefined}
     />
   );
-  const available = { screenshots: screenshots.items.length, remembered: chat?.length ?? 0 };
+  const available = { screenshots: screenshots.items.length, remembered: match?.chat.length ?? 0 };
 
   return (
     <FormFrame
       title="Reply to a chat"
       form={form}
       screenshots={typed ? undefined : screenshots}
-      problemWith={draft => replyProblem(draft, available)}
+      problemWith={draft =>
+        pasting.reading ? 'Reading the paste…' : replyProblem(draft, available)
+      }
       notice={notice}
       extras={<ReplyExtras form={form} />}
     >
       <DraftMatchPicker form={form} screenshots={screenshots} />
-      {!!chat?.length && <ChatBubbles messages={chat} shownAtFirst={2} />}
+      {!!match?.chat.length && <ChatBubbles messages={match.chat} shownAtFirst={2} />}
+      {match && typed && <SentCheck matchId={match.id} />}
       <SegmentedControl
         label="How to add the chat"
         options={['screenshot', 'text'] as const}

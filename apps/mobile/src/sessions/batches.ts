@@ -7,6 +7,7 @@ import {
 } from '@wingline/contracts';
 
 import type { Batch, Session, Suggestion } from '../storage';
+import { changeLine } from './lines';
 
 /** What the user asked of a batch. */
 export interface Choices {
@@ -63,7 +64,11 @@ export type NewLine = Omit<Suggestion, 'sessionId' | 'batch'>;
 
 export function addLines(session: Session, batch: number, lines: readonly NewLine[]): Session {
   const added = lines.map(line => ({ ...line, sessionId: session.id, batch }));
-  return { ...session, suggestions: [...session.suggestions, ...added] };
+  // A line can be copied or sent while its set is still arriving.
+  return added.reduce((marked, { id, copied, sent }) => changeLine(marked, id, { copied, sent }), {
+    ...session,
+    suggestions: [...session.suggestions, ...added],
+  });
 }
 
 export function addBatch(

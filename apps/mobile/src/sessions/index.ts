@@ -3,6 +3,7 @@ export * from './dates';
 export * from './labels';
 export * from './languages';
 export * from './lines';
+export * from './reading';
 export * from './requests';
 export * from './rows';
 export * from './sessions';

@@ -46,17 +46,15 @@ export function startSession(input: SessionInput, id: string, now: Date): Sessio
   };
 }
 
-/** What a screenshot held. */
-export type WhatWasRead = Pick<SessionInput, 'messages' | 'profileText'>;
-
 export const isRenamed = (session: Session) =>
   session.title !== titleFor(session, new Date(session.createdAt));
 
-/** A title that the user chose stays. */
-export function withReading(session: Session, { messages, profileText }: WhatWasRead): Session {
-  const read = { ...session, messages, profileText };
-  const title = isRenamed(session) ? session.title : titleFor(read, new Date(session.createdAt));
-  return { ...read, title, transcript: transcriptOf(read) };
+/** A title that the user chose stays. What was noted of a match does not follow it to another. */
+export function withInput(session: Session, change: Partial<SessionInput>): Session {
+  const next = { ...session, ...change };
+  const title = isRenamed(session) ? session.title : titleFor(next, new Date(session.createdAt));
+  const hasMoved = session.matchId !== null && session.matchId !== next.matchId;
+  return { ...next, title, transcript: transcriptOf(next), facts: hasMoved ? [] : session.facts };
 }
 
 /** Newest first. */

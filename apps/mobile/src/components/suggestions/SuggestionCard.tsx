@@ -8,8 +8,13 @@ import { useServices } from '../../state';
 import { CardFrame } from './CardFrame';
 import { CopyButton } from './CopyButton';
 
-// A translation can run longer than its original.
-const SPARE_ROOM = ' and some more';
+// A meaning can run longer than its original, and one character of these scripts becomes a short word.
+const MEANING_GROWTH = 1.25;
+const DENSE_CHARACTER = /[\u3040-\u9fff\uac00-\ud7af]/g;
+
+/** Text about as long as the meaning of `text` may be. */
+const roomForMeaning = (text: string) =>
+  ''.padEnd(text.replace(DENSE_CHARACTER, 'abc').length * MEANING_GROWTH, 'what it says ');
 
 interface SuggestionCardProps {
   card: Card;
@@ -50,7 +55,9 @@ export function SuggestionCard(props: SuggestionCardProps) {
         {after}
       </Text>
       {awaitsMeaning ? (
-        <Reserved like={<Text variant="detail">{card.text + SPARE_ROOM}</Text>}>{meaning}</Reserved>
+        <Reserved like={<Text variant="detail">{roomForMeaning(card.text)}</Text>}>
+          {meaning}
+        </Reserved>
       ) : (
         !!card.meaning && meaning
       )}

@@ -4,25 +4,23 @@ import { describe, expect, it } from 'vitest';
 import {
   addBatch,
   changeLine,
-  correctMessages,
   hasRoomForBatch,
   startSession,
-  titleFor,
+  UNTOUCHED,
+  withInput,
 } from '../../src/sessions';
-import { buildInput, buildSession, newTestId, TEST_TIME } from '../support';
+import { buildBatch, buildInput, buildSession, newTestId } from '../support';
 
 const NOW = new Date(2026, 0, 4, 12);
-const batch = (tone = 'funny') => ({
-  tone,
-  requestId: 'request',
-  createdAt: TEST_TIME,
-  lines: ['a', 'b', 'c'].map(text => ({ id: newTestId(), text })),
-});
-const withBatches = count =>
-  Array.from({ length: count }, () => batch()).reduce(
-    addBatch,
-    startSession(buildInput(), newTestId(), NOW)
+const withBatch = (session, tone = 'funny') =>
+  addBatch(
+    session,
+    buildBatch({ tone }),
+    [...'abc'].map(text => ({ ...UNTOUCHED, id: newTestId(), text }))
   );
+const withBatches = count =>
+  count ? withBatch(withBatches(count - 1)) : startSession(buildInput(), newTestId(), NOW);
+const titleFor = input => startSession(input, newTestId(), NOW).title;
 
 describe('titles', () => {
   it('come from their last message, on one line', () => {
@@ -31,39 +29,39 @@ describe('titles', () => {
       { sender: 'them', text: 'second\nline' },
       { sender: 'me', text: 'mine' },
     ];
-    expect(titleFor(buildInput({ messages }), NOW)).toBe('second line');
+    expect(titleFor(buildInput({ messages }))).toBe('second line');
   });
 
   it('stop at 60 characters without splitting an emoji', () => {
     const context = `${'a'.repeat(59)}👩‍👩‍👧 and more`;
-    expect(titleFor(buildInput({ kind: 'opener', context }), NOW)).toBe(`${'a'.repeat(59)}👩‍👩‍👧`);
+    expect(titleFor(buildInput({ kind: 'opener', context }))).toBe(`${'a'.repeat(59)}👩‍👩‍👧`);
   });
 
   it('fall back to the kind and the date', () => {
-    expect(titleFor(buildInput({ kind: 'bio', messages: [] }), NOW)).toBe('Bio · 4 Jan');
+    expect(titleFor(buildInput({ kind: 'bio', messages: [] }))).toBe('Bio · 4 Jan');
   });
 
   it('follow a correction unless the user chose them', () => {
-    const fixed = [{ sender: 'them', text: 'fixed' }];
-    expect(correctMessages(buildSession(), fixed)).toMatchObject({
+    const fixed = { messages: [{ sender: 'them', text: 'fixed' }] };
+    expect(withInput(buildSession({ inputMode: 'screenshot' }), fixed)).toMatchObject({
       title: 'fixed',
       transcript: 'Them: fixed',
     });
-    expect(correctMessages(buildSession({ title: 'Mine' }), fixed).title).toBe('Mine');
+    expect(withInput(buildSession({ title: 'Mine' }), fixed).title).toBe('Mine');
   });
 });
 
 describe('batches', () => {
-  it.each(['favourite', 'edited', 'sent'])('the oldest goes, unless a line of it is %s', mark => {
-    const full = withBatches(5);
-    const next = addBatch(
-      changeLine(full, full.suggestions[0].id, { [mark]: true }),
-      batch('witty')
-    );
-    expect(next.batches.map(({ number }) => number)).toEqual([1, 3, 4, 5, 6]);
-    expect(next.suggestions).toHaveLength(15);
-    expect(next.tone).toBe('witty');
-  });
+  it.each(['favourite', 'edited', 'sent', 'copied'])(
+    'the oldest goes, unless a line of it is %s',
+    mark => {
+      const full = withBatches(5);
+      const next = withBatch(changeLine(full, full.suggestions[0].id, { [mark]: true }), 'witty');
+      expect(next.batches.map(({ number }) => number)).toEqual([1, 3, 4, 5, 6]);
+      expect(next.suggestions).toHaveLength(15);
+      expect(next.tone).toBe('witty');
+    }
+  );
 
   it('never exceed five or lose a favourite', () => {
     const property = fc.property(
@@ -76,7 +74,7 @@ describe('batches', () => {
             starred.push(session.suggestions[star % session.suggestions.length].id);
             session = changeLine(session, starred.at(-1), { favourite: true });
           }
-          if (hasRoomForBatch(session)) session = addBatch(session, batch());
+          if (hasRoomForBatch(session)) session = withBatch(session);
         }
         expect(session.batches.length).toBeLessThanOrEqual(5);
         expect(session.suggestions.map(line => line.id)).toEqual(expect.arrayContaining(starred));
