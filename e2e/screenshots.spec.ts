@@ -73,7 +73,7 @@ test('an opener is written from a profile, and regenerated from its text', async
   expect(imageBase64).toBeUndefined();
   expect(profileText.length).toBeGreaterThan(40);
   await app.tap(/^What I read/);
-  await expect(app.text(profileText)).toBeVisible();
+  await expect(app.field('Their profile')).toHaveValue(profileText);
 });
 
 test('a file that is not an image is named as the cause', async ({ app }) => {
@@ -94,7 +94,7 @@ test('a kept screenshot is reused, and switching keeping off offers to delete it
   await app.open('Settings');
   await app.toggle('Keep screenshots in history').click();
   await app.usePanel('Share a chat screenshot');
-  await app.generate();
+  await expect(app.button('Regenerate')).toBeEnabled({ timeout: 30_000 });
   await app.openLatestSession();
   await expect(page.getByRole('img', { name: /screenshot/ })).toHaveCount(1);
   await app.tap('Reuse input');
@@ -106,4 +106,16 @@ test('a kept screenshot is reused, and switching keeping off offers to delete it
   await expect.poll(() => readStored(page, 'wingline-images')).toEqual([]);
   await app.goTo('History');
   await expect(app.sessions).toHaveCount(1);
+});
+
+test('a photo with no chat in it does not stay selected', async ({ app }) => {
+  await app.setServer({ behaviour: 'no-chat' });
+  await app.chooseFiles('Screenshot', sample('landscape.png'));
+  await app.tab('Screenshot').click();
+  await app.pick('landscape.png');
+  await app.tap('Generate');
+  await expect(app.field('Message 1')).toBeVisible();
+  await expect(app.text("Couldn't find a conversation")).toBeVisible();
+  await app.tab('Screenshot').click();
+  await expect(app.text('Add a screenshot of the chat')).toBeVisible();
 });

@@ -2,12 +2,16 @@ import { test as base, expect } from '@playwright/test';
 
 import { driveApp, type App } from './app';
 import { servePreview, type Preview } from './preview';
+import { scriptServer, type ScriptedServer } from './scripted-server';
 
 // Chromium itself logs each request that a test makes fail.
 const FAILED_REQUEST = /^Failed to load resource/;
 
 /** Every test also checks that the console stays clean and that no other address is contacted. */
-export const test = base.extend<{ freshApp: App; app: App }, { preview: Preview }>({
+export const test = base.extend<
+  { freshApp: App; app: App; server: ScriptedServer },
+  { preview: Preview }
+>({
   preview: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
     async ({}, use) => {
@@ -41,6 +45,12 @@ export const test = base.extend<{ freshApp: App; app: App }, { preview: Preview 
   app: async ({ freshApp }, use) => {
     await freshApp.launch();
     await use(freshApp);
+  },
+
+  server: async ({ page }, use) => {
+    const server = await scriptServer(page);
+    await use(server);
+    server.close();
   },
 });
 

@@ -16,3 +16,23 @@ export async function rowsShown(app) {
     text,
   }));
 }
+
+export const them = text => ({ sender: 'them', text });
+export const me = text => ({ sender: 'me', text });
+
+/** What a reader finds in two screenshots of different people. */
+export const SAMS_CHAT = {
+  match: { name: 'Sam', app: 'Hinge', facts: ['Plays drums'] },
+  messages: [
+    them('our band is playing the Lexington on Friday'),
+    me('I will bring earplugs and a banner'),
+    them('so how was the gig, honestly?'),
+  ],
+};
+export const NOORS_CHAT = {
+  match: { name: 'Noor', app: 'Bumble' },
+  messages: [them('my sourdough starter exploded overnight')],
+};
+
+/** Picks a screenshot with the Screenshot button, without waiting for the answer. */
+export const sendScreenshot = app => app.chooseFiles('Screenshot', sample('chat.png'));
