@@ -2,8 +2,10 @@ import { LIMITS, type GenerationResponse } from '@wingline/contracts';
 
 import type { Send } from '../calls';
 import {
+  choicesOf,
   imagesOf,
   isUnread,
+  linesOf,
   requestFor,
   UNTOUCHED,
   wasReported,
@@ -14,19 +16,27 @@ import type { Session } from '../storage';
 import type { Results } from './createResults';
 import { replacedBy, withoutSessions } from './sameForm';
 
+/** Lines not to repeat, bar any written with another match's memory, which they may quote. */
+function linesShown({ state }: Results, session: Session, { intent, ownMessage }: Choices) {
+  const { memoryUsed } = state.getState();
+  return session.batches
+    .filter(({ number }) => memoryUsed[number] === null || memoryUsed[number] === session.matchId)
+    .filter(batch => batch.intent === intent && choicesOf(batch).ownMessage === ownMessage)
+    .flatMap(({ number }) => linesOf(session, number).map(({ text }) => text))
+    .slice(-LIMITS.avoidedLines);
+}
+
 /** The request for a session, with the memory of its match and of no other. */
 export function buildRequest(
-  { services, submission, state, findMatch }: Results,
+  results: Results,
   session: Session,
-  { tone, goal, intent, ownMessage }: Choices
+  choices: Choices
 ): Parameters<Send>[0] {
+  const { services, submission, findMatch } = results;
+  const { tone, goal, intent, ownMessage } = choices;
   const match = findMatch(session.matchId);
   const remembered = match && withoutSessions(match, replacedBy(services, session, match.id));
-  const { memoryUsed } = state.getState();
-  // A line that was written with another match's memory may quote it.
-  const shown = session.suggestions
-    .filter(({ batch }) => memoryUsed[batch] === null || memoryUsed[batch] === session.matchId)
-    .slice(-LIMITS.avoidedLines);
+  const shown = linesShown(results, session, choices);
   return {
     ...requestFor(session, remembered, services.store.state.getState().settings.aboutMe),
     ...(isUnread(session) && imagesOf(submission.screenshots)),
@@ -35,7 +45,7 @@ export function buildRequest(
     intent: intent ?? undefined,
     draft: ownMessage ?? undefined,
     dismissedCaution: session.dismissedCaution ?? undefined,
-    avoid: shown.length > 0 ? shown.map(({ text }) => text) : undefined,
+    avoid: shown.length > 0 ? shown : undefined,
   };
 }
 

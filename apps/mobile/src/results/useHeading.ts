@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import type { HeaderProps } from '../components/frame/Header';
 import { daysWaiting, LONG_WAIT_DAYS } from '../matches';
 import { useAppNavigation } from '../routes';
@@ -7,10 +9,13 @@ import type { Match, SessionInput } from '../storage';
 import type { ResultsView } from './resultsView';
 import { useResultsState } from './useResults';
 
+// On a narrower phone, an app that is named late would wrap the line and move the cards.
+const ROOM_FOR_APP = 360;
+
 export const resultsTitle = (input: SessionInput) =>
   input.kind === 'reply' ? 'Your replies' : `Your ${kindLabel(input).toLowerCase()}s`;
 
-/** The line under their name: their app, and the most telling thing about the chat. */
+/** The most telling thing about the chat. */
 function describeChat(
   { batch, session }: ResultsView,
   match: Match | undefined,
@@ -18,24 +23,24 @@ function describeChat(
 ): string {
   const waited = match ? daysWaiting(match, now) : 0;
   const count = (match?.chat ?? session.messages).length;
-  const state = batch?.translation
-    ? languageName(batch.translation.language)
-    : waited >= LONG_WAIT_DAYS
-      ? `no answer for ${waited} days`
-      : count > 0 && countOf(count, 'message');
-  return [match?.app, state].filter(Boolean).join(' · ') || 'New match';
+  if (batch?.translation) return languageName(batch.translation.language);
+  if (waited >= LONG_WAIT_DAYS) return `no answer for ${waited} days`;
+  return count > 0 ? countOf(count, 'message') : 'New match';
 }
 
 /** The header of Results: who the chat is with, where that is known. */
 export function useHeading(view: ResultsView): HeaderProps {
   const navigation = useAppNavigation();
   const now = useNow();
+  const { width, fontScale } = useWindowDimensions();
   const match = useMatch(view.session.matchId);
   const isUnsure = useResultsState(({ recognition }) => recognition?.is === 'unsure');
 
   const name = match?.name ?? view.session.theirName;
   if (!name) return { title: resultsTitle(view.session) };
-  const detail = isUnsure && !match ? 'Which match?' : describeChat(view, match, now);
+  const app = width / fontScale >= ROOM_FOR_APP && match?.app;
+  const about = isUnsure && !match ? 'Which match?' : describeChat(view, match, now);
+  const detail = app ? `${app} · ${about}` : about;
   const onPress = match && (() => navigation.navigate('Match', { matchId: match.id }));
   return { title: name, person: { detail, onPress } };
 }
