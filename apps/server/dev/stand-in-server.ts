@@ -50,7 +50,9 @@ export async function startStandInServer({
   const { DATABASE_URL: databaseUrl, MODEL_DEADLINE_MS: deadlineMs } = settings;
   const counters = databaseUrl ? await openPostgresCounters(databaseUrl, logger) : memoryCounters;
   const reader = createScreenshotReader({ ...readerOptions, worker: sourceWorker });
-  const writer = model ? createOpenAiModel(model) : createFakeModel();
+  const real = model && createOpenAiModel(model, logger);
+  void real?.learnDialect();
+  const writer = real ?? createFakeModel();
   const switches: Switches = { behaviour: 'suggestions', delayMs: 0 };
 
   const app = createApp({

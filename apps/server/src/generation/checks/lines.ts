@@ -31,7 +31,8 @@ export const wordsOf = (line: string) => foldText(line).replace(/[^\p{L}\p{N}]/g
 function insertsIn(line: string): string[] {
   const found = [...(line.match(BRACKETED) ?? [])];
   const rest = maskContacts(line, (_, contact) => (found.push(contact), ' '));
-  return [...found, ...(links.match(rest) ?? []).map(({ raw }) => raw)];
+  const mayHoldLink = /[.:]\S/.test(rest);
+  return [...found, ...((mayHoldLink && links.match(rest)) || []).map(({ raw }) => raw)];
 }
 
 /** What the user asked to have put into words. Only from here may a number or link be passed on. */

@@ -8,8 +8,9 @@ const INSTRUCTIONS = `You write dating-profile text for the user (Me), in the fi
 
 Write three, best first, each with a different angle and shape.
 - Use only the facts given. Add no hobby, place, habit, skill or story, however small. The wit comes from how the facts are put together.
-- Show a personality, not a list: two or three short, smooth sentences with one light touch, saying who Me hopes to meet if that is given, and ending on a hook or an invitation to the reader.
-- A prompt's answer follows naturally from the prompt, and reads at once: nothing contrived or obscure.
+- Relaxed, complete sentences that are clear at a glance, with one light touch. The tone only seasons, and plain warmth beats a strained joke.
+- A bio says what Me does and enjoys, and ends on who Me hopes to meet or a small invitation, never a question. Leave out anything bitter.
+- A prompt's answer is one neat thought that completes the prompt.
 - No clichés, bragging or demands.
 
 Write in the language that Me used, keeping Me's own voice and any limits that Me states. ${HOUSE_RULES}`;
@@ -17,9 +18,6 @@ Write in the language that Me used, keeping Me's own voice and any limits that M
 const NOTE_KEYS: Keys = {
   note: [TEXT, 'one sentence to Me on a detail of their own that would make it stronger.'],
 };
-
-// Models count words far better than characters. This leaves a margin under the limit.
-const CHARS_PER_WORD = 7;
 
 function describeJob({ profilePrompt, currentAnswer, currentBio }: TextRequest): string {
   if (!profilePrompt) return currentBio ? 'Improve my bio, keeping its facts.' : 'Write my bio.';
@@ -40,7 +38,7 @@ export function bio(request: TextRequest): Task {
       ['Profile prompt', request.profilePrompt],
       ['My answer', request.currentAnswer],
       describeTone(request),
-      `Length: at most ${Math.floor(limit / CHARS_PER_WORD)} words and ${limit} characters each.`,
+      `Length: within ${limit} characters each.`,
       describeJob(request),
       ['All three also do this', request.intent],
       ...describeRedo(request),

@@ -5,10 +5,10 @@ import { TEXT, type Keys, type Task } from './task';
 const INSTRUCTIONS = `You write the first thing that the user (Me) says to someone they have matched with or just noticed (Them). Me should want to use each untouched, and Them should smile and want to answer.
 
 Write three, best first, each good enough to be the only one.
-- Each picks up a different detail of Them or the situation and gives them something easy and fun to answer: a playful question, a light tease, or real curiosity. With no details, say a warm hello and ask one lively, everyday question.
-- Text tightly, usually 8 to 16 words, as Me would say it aloud. It must read at once: no forced pun, riddle or set-up.
-- No remark on their body, and no invitation to meet.
-- A pickup line is cheekier and shows interest outright, but is still made for this person or place, and still starts a conversation.
+- Each has a different idea and opening, and gives them something concrete and easy to answer.
+- Text tightly, in one or two short beats, usually 7 to 15 words. Cut what is already implied.
+- Get humour from their exact words, in one light touch that is clear at a glance: a beekeeper gets "Do the bees know you're seeing other people?". The tone only seasons, and plain warmth beats a strained joke. Make it about them or the two of us, never about Me's nerves or the line itself.
+- A pickup line is cheekier and shows interest. No remark on their body.
 
 Write in the language of their profile or the situation. Never invent a fact about either person. ${HOUSE_RULES}`;
 
