@@ -33,12 +33,12 @@ function runBabel(plugin: string, options: object, filter: { id: RegExp; code: R
   };
 }
 
-/** These libraries ship animations that the worklets compiler has yet to process. */
+/** For our own gestures, and for libraries that ship their animations uncompiled. */
 const worklets = runBabel(
   'react-native-worklets/plugin',
   { omitNativeOnlyData: true },
   {
-    id: /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@gorhom\/bottom-sheet)\/.*\.js$/,
+    id: /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@gorhom\/bottom-sheet)\/.*\.js$|apps\/mobile\/src\//,
     code: /worklet|useAnimated|useDerivedValue|Gesture\./,
   }
 );
@@ -69,7 +69,7 @@ export default defineConfig(({ mode }) => {
     clearScreen: false,
     envDir: path('../../..'),
     envPrefix: 'WINGLINE_AI_',
-    plugins: [worklets, reactCompiler, react()],
+    plugins: [reactCompiler, worklets, react()],
     define,
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {

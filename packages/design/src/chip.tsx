@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
@@ -40,30 +40,41 @@ export interface ChoiceProps<Value> {
   onChange: (option: Value) => void;
 }
 
+type ChoiceChipProps<Value> = ChipProps & { option: Value } & Pick<ChoiceProps<Value>, 'onChange'>;
+
+// Its own component, so that only the chips whose state changed are drawn again.
+function Choice<Value>({ label, option, selected, disabled, onChange }: ChoiceChipProps<Value>) {
+  return (
+    <Chip
+      role="radio"
+      label={label}
+      aria-checked={selected}
+      selected={selected}
+      disabled={disabled}
+      onPress={() => onChange(option)}
+    />
+  );
+}
+
 /** One choice among several. `scrolls` keeps the chips on one line, out to the screen's edges. */
 export function ChipGroup<Value>(
   props: ChoiceProps<Value> & { scrolls?: boolean; disabled?: boolean }
 ) {
   const { label, options, titleOf, value, onChange, scrolls, disabled } = props;
   const scroller = useRef<ScrollView>(null);
-  const inLaterHalf = options.indexOf(value) >= options.length / 2;
-  const reveal = useCallback(() => {
-    if (inLaterHalf) scroller.current?.scrollToEnd();
-    else scroller.current?.scrollTo({ x: 0 });
-  }, [inLaterHalf]);
-  useEffect(reveal, [reveal]);
+  // Only the first choice needs bringing into view: any later one is under the user's finger.
+  const [startsLate] = useState(options.indexOf(value) >= options.length / 2);
 
   const chips = (
     <View role="radiogroup" aria-label={label} style={scrolls ? styles.line : layout.wrap}>
       {options.map(option => (
-        <Chip
+        <Choice
           key={String(option)}
-          role="radio"
           label={titleOf(option)}
-          aria-checked={option === value}
+          option={option}
           selected={option === value}
           disabled={disabled}
-          onPress={() => onChange(option)}
+          onChange={onChange}
         />
       ))}
     </View>
@@ -74,7 +85,7 @@ export function ChipGroup<Value>(
       ref={scroller}
       horizontal
       tabIndex={disabled ? 0 : undefined}
-      onContentSizeChange={reveal}
+      onContentSizeChange={startsLate ? () => scroller.current?.scrollToEnd() : undefined}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}

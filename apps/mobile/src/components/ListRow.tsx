@@ -14,14 +14,25 @@ interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'> {
   prompt?: string;
   when?: string;
   trailing?: ReactNode;
+  /** What `trailing` means, for a screen reader. */
+  state?: string;
 }
 
 /** A chat or a match in a list. */
-export function ListRow({ leading, title, detail, prompt, when, trailing, ...rest }: ListRowProps) {
+export function ListRow({
+  leading,
+  title,
+  detail,
+  prompt,
+  when,
+  trailing,
+  state,
+  ...rest
+}: ListRowProps) {
   return (
     <Touchable
       {...rest}
-      label={[title, detail, prompt, when].filter(Boolean).join(', ')}
+      label={[title, detail, prompt, when, state].filter(Boolean).join(', ')}
       style={styles.row}
     >
       {leading}

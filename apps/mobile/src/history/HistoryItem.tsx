@@ -1,5 +1,4 @@
 import { layout, space, Text } from '@wingline/design';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CopyButton } from '../components/suggestions/CopyButton';
@@ -17,11 +16,7 @@ interface HistoryItemProps {
   showsFavourites: boolean;
 }
 
-export const HistoryItem = memo(function HistoryItem({
-  session,
-  query,
-  showsFavourites,
-}: HistoryItemProps) {
+export function HistoryItem({ session, query, showsFavourites }: HistoryItemProps) {
   const services = useServices();
   const navigation = useAppNavigation();
   const askToDelete = () => confirmDeleteSession(services, session);
@@ -53,7 +48,7 @@ export const HistoryItem = memo(function HistoryItem({
       )}
     </SwipeToDelete>
   );
-});
+}
 
 const styles = StyleSheet.create({
   favourite: { ...layout.row, gap: space.md, padding: space.md, paddingTop: 0 },

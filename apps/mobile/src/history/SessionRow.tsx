@@ -37,7 +37,7 @@ export function SessionRow({ session, when, query = '', onPress, onDelete }: Ses
       detail={rowDetail(session, query, DETAIL_CHARS)}
       when={when}
       trailing={starred && <Icon name="star" color="favourite" size="xs" />}
-      accessibilityHint={starred ? 'Has a favourite' : undefined}
+      state={starred ? 'has a favourite' : undefined}
       accessibilityActions={onDelete && DELETE_ACTION}
       onAccessibilityAction={onDelete}
       onPress={onPress}

@@ -1,16 +1,16 @@
-import { Icon, size, space, Text, usePaints } from '@wingline/design';
+import { duration, Icon, size, space, Text, usePaints } from '@wingline/design';
 import {
   createContext,
-  memo,
   useContext,
   useEffect,
-  useRef,
+  useEffectEvent,
   useState,
   type ReactNode,
-  type RefObject,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 interface SwipeToDeleteProps {
   /** Resolves to whether the row was deleted. */
@@ -19,65 +19,93 @@ interface SwipeToDeleteProps {
   children: (swiping: boolean) => ReactNode;
 }
 
-// Swipeable is slow to render, so the row reaches it through context and it need not render again.
-const RowContext = createContext<SwipeToDeleteProps['children']>(() => null);
+const WIDTH = size.swipeAction;
 
-function RowSlot({ swiping }: { swiping: boolean }) {
-  return useContext(RowContext)(swiping);
+// A gesture is slow to set up, so the row reaches it through context and it is set up only once.
+const RowContext = createContext<SwipeToDeleteProps | null>(null);
+
+type Phase = 'still' | 'dragging' | 'open' | 'closing';
+
+function Row({ phase, onSettled }: { phase: Phase; onSettled: (deleted: boolean) => void }) {
+  const row = useContext(RowContext);
+  const ask = useEffectEvent(() => row?.onDelete().then(onSettled));
+  useEffect(() => {
+    if (phase === 'open') void ask();
+  }, [phase]);
+  return row?.children(phase !== 'still');
 }
 
-const Track = memo(function Track({ latest }: { latest: RefObject<() => Promise<boolean>> }) {
+function Track() {
   const { fill } = usePaints();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const [swiping, setSwiping] = useState(false);
+  const [phase, setPhase] = useState<Phase>('still');
+  const offset = useSharedValue(0);
+  const motion = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }), [offset]);
 
-  async function settle() {
-    const deleted = await latest.current();
-    swipeable.current?.[deleted ? 'reset' : 'close']();
-    setSwiping(false);
+  useEffect(() => {
+    if (phase !== 'closing') return;
+    offset.set(withTiming(0, { duration: duration.base }));
+    const timer = setTimeout(() => setPhase('still'), duration.base);
+    return () => clearTimeout(timer);
+  }, [offset, phase]);
+
+  const pan = Gesture.Pan()
+    .activeOffsetX(-space.md)
+    .failOffsetY([-space.md, space.md])
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(setPhase, 'dragging');
+    })
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      offset.set(Math.max(-WIDTH, Math.min(0, translationX)));
+    })
+    .onEnd(({ translationX }, finished) => {
+      'worklet';
+      const opens = finished && translationX < -WIDTH / 2;
+      if (opens) offset.set(withTiming(-WIDTH));
+      scheduleOnRN(setPhase, opens ? 'open' : 'closing');
+    });
+
+  function settle(deleted: boolean) {
+    // The next row takes a deleted one's place, and must not be seen sliding in.
+    if (deleted) offset.set(0);
+    setPhase('closing');
   }
 
-  const action = (
-    <View aria-hidden style={[styles.action, swiping && fill.danger]}>
-      {swiping && <Icon name="trash-outline" color="onAccent" />}
-      {swiping && (
-        <Text variant="meta" color="onAccent">
-          Delete
-        </Text>
+  return (
+    <View>
+      {phase !== 'still' && (
+        <View aria-hidden style={[styles.action, fill.danger]}>
+          <Icon name="trash-outline" color="onAccent" />
+          <Text variant="meta" color="onAccent">
+            Delete
+          </Text>
+        </View>
       )}
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={[fill.surface, motion]}>
+          <Row phase={phase} onSettled={settle} />
+        </Animated.View>
+      </GestureDetector>
     </View>
   );
+}
 
+export function SwipeToDelete(props: SwipeToDeleteProps) {
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      childrenContainerStyle={fill.surface}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableWillOpen={() => void settle()}
-      onSwipeableClose={() => setSwiping(false)}
-      renderRightActions={() => action}
-    >
-      <RowSlot swiping={swiping} />
-    </Swipeable>
-  );
-});
-
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
-  const latest = useRef(onDelete);
-  useEffect(() => {
-    latest.current = onDelete;
-  });
-  return (
-    <RowContext value={children}>
-      <Track latest={latest} />
+    <RowContext value={props}>
+      <Track />
     </RowContext>
   );
 }
 
 const styles = StyleSheet.create({
   action: {
-    width: size.swipeAction,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,

@@ -29,7 +29,7 @@ function NothingToShow({ isEmpty, onClear }: { isEmpty: boolean; onClear: () => 
 }
 
 function HistoryPage() {
-  const { filter, narrow, found, applied, isEmpty } = useHistory(useStoredOnScreen('sessions'));
+  const { filter, narrow, found, isEmpty } = useHistory(useStoredOnScreen('sessions'));
   const [filtering, setFiltering] = useState(false);
   const narrowed = Boolean(filter.tone ?? filter.matchId);
 
@@ -76,7 +76,7 @@ function HistoryPage() {
         <StorageNotices />
       </TabTitle>
       {found.length > 0 ? (
-        <HistoryList sessions={found} filter={applied} />
+        <HistoryList sessions={found} filter={filter} />
       ) : (
         <NothingToShow isEmpty={isEmpty} onClear={() => narrow(NO_FILTER)} />
       )}
