@@ -172,3 +172,21 @@ test('a large import that fails halfway leaves matches true, and can be finished
   );
   expect((await send(there, here)).matches[0].chat).toEqual(stateOf(there.store).matches[0].chat);
 });
+
+test('a profile answer that is newer in the file replaces the one here, which Undo keeps', async () => {
+  const [old, fresh] = [await phoneWith(), await phoneWith()];
+  const write = ({ store }, text) =>
+    store.updateProfile('hinge', profile => ({
+      ...profile,
+      entries: [{ id: text, prompt: 'Sunday', text, advice: null }],
+    }));
+  await write(old, 'Chilling');
+  fresh.phone.passDays(1);
+  await write(fresh, 'Sanding a chair');
+
+  await importInto(fresh.store, await exportOf(old.store));
+  await importInto(old.store, await exportOf(fresh.store));
+  expect(stateOf(old.store).profiles.hinge.entries).toMatchObject([
+    { text: 'Sanding a chair', before: { text: 'Chilling' } },
+  ]);
+});

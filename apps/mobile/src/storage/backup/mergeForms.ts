@@ -1,5 +1,3 @@
-import { LIMITS } from '@wingline/contracts';
-
 import { isIdentical } from '../filing/readings';
 import type { Practice, Profile } from '../records/coaching';
 import type { Entry } from '../records/entries';
@@ -7,7 +5,7 @@ import type { Draft } from '../records/session';
 import { DEFAULT_SETTINGS, type Preferences, type Settings } from '../records/settings';
 import { isEqual } from '../records/stamps';
 
-// Here the file only fills what this phone has left empty.
+// Here the file fills what this phone has left empty, and discards nothing.
 
 export type Form = Entry<'draft' | 'practice' | 'profile'>;
 
@@ -37,10 +35,17 @@ function mergePractice(mine: Practice, theirs: Practice): Practice {
 
 function mergeProfile(mine: Profile, theirs: Profile): Profile {
   const entries = [...mine.entries];
-  for (const entry of theirs.entries.filter(({ text }) => text.trim())) {
-    const twin = mine.entries.find(({ id, prompt }) => id === entry.id || prompt === entry.prompt);
-    if (!twin && entries.length < LIMITS.profileEntries) entries.push(entry);
-    if (twin && !twin.text.trim()) entries[mine.entries.indexOf(twin)] = { ...entry, id: twin.id };
+  const ids = new Set(theirs.entries.map(({ id }) => id));
+  for (const entry of theirs.entries) {
+    const twin =
+      entries.find(({ id }) => id === entry.id) ??
+      entries.find(({ id, prompt }) => !ids.has(id) && prompt === entry.prompt);
+    if (!twin) entries.push(entry);
+    if (!twin || !entry.text || entry.text === twin.text) continue;
+    const { text, advice } = twin;
+    // Newer words take the entry's place, and Undo brings back this phone's.
+    if (!text || theirs.updatedAt > mine.updatedAt)
+      entries[entries.indexOf(twin)] = text ? { ...entry, before: { text, advice } } : entry;
   }
   const longer = mine.answers.length < theirs.answers.length ? theirs.answers : mine.answers;
   return {

@@ -32,7 +32,7 @@ const entrySchema = z.object({
   prompt: text,
   text,
   advice: orNull(adviceSchema),
-  /** What a rewrite replaced, for Undo. */
+  /** What a rewrite or an import replaced, for Undo. */
   before: z.object({ text, advice: orNull(adviceSchema) }).optional(),
 });
 
