@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { readStored, writeStored } from './support/browser-storage';
+import { readStored, uninstall, writeStored } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 import { bubblesOn, person, restartWith, savedChat, starred, them } from './support/seeding';
 
@@ -41,7 +41,7 @@ test('an export carries history, drafts and About me to a new phone, but not the
   const file = await exportFile(app);
   expect(String(file)).not.toMatch(/installId|appLock/);
 
-  await page.evaluate(() => void indexedDB.deleteDatabase('wingline'));
+  await uninstall(page);
   await app.launch();
   await app.open('Settings');
   await importFile(app, file);

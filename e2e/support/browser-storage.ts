@@ -25,3 +25,11 @@ export function writeStored(page: Page, rows: Record<string, string>) {
     await new Promise(resolve => (write.oncomplete = resolve));
   }, JSON.stringify(rows));
 }
+
+/** Closes the app and removes all that it stored. */
+export async function uninstall(page: Page) {
+  const { origin } = new URL(page.url());
+  await page.goto('about:blank');
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+}

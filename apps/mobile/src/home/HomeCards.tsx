@@ -10,12 +10,16 @@ import {
   usePaints,
   type IconName,
 } from '@wingline/design';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { QuickButtons } from '../components/QuickButtons';
 import { useQuickReply } from '../forms';
-import { useAppNavigation } from '../routes';
 import { KIND_ICONS } from '../history/SessionRow';
+import { useAppNavigation } from '../routes';
+
+// On a narrower phone, the cards keep to their rows only with less padding.
+const ROOMY_WIDTH = 350;
+const useNarrowStyle = () => useWindowDimensions().width < ROOMY_WIDTH && styles.narrow;
 
 interface SmallCardProps {
   icon: IconName;
@@ -24,9 +28,14 @@ interface SmallCardProps {
 }
 
 function SmallCard({ icon, title, onPress }: SmallCardProps) {
+  const narrow = useNarrowStyle();
   return (
-    <Touchable label={title.replace('\n', ' ')} onPress={onPress} style={styles.small}>
-      <Panel style={styles.smallPanel}>
+    <Touchable
+      label={title.replace('\n', ' ')}
+      onPress={onPress}
+      style={[styles.small, !narrow && styles.third]}
+    >
+      <Panel style={[styles.smallPanel, narrow]}>
         <IconTile name={icon} />
         <Text variant="label">{title}</Text>
       </Panel>
@@ -39,7 +48,7 @@ export function HomeCards() {
   const quick = useQuickReply();
   return (
     <View style={layout.tight}>
-      <View style={[styles.main, usePaints().fill.accent]}>
+      <View style={[styles.main, usePaints().fill.accent, useNarrowStyle()]}>
         <Touchable
           label="Reply to a chat"
           onPress={() => navigation.navigate('Reply')}
@@ -76,6 +85,8 @@ export function HomeCards() {
 const styles = StyleSheet.create({
   main: { gap: space.sm, padding: space.lg, paddingTop: space.sm, borderRadius: radius.panel },
   row: { ...layout.wrap, alignItems: 'stretch' },
-  small: { flexGrow: 1, minWidth: '31%', borderRadius: radius.panel },
+  small: { flexGrow: 1, borderRadius: radius.panel },
+  third: { minWidth: '31%' },
+  narrow: { paddingHorizontal: space.sm },
   smallPanel: { flexGrow: 1, gap: space.sm, padding: space.md },
 });

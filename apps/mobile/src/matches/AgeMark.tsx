@@ -20,7 +20,7 @@ export function AgeMark({ match }: { match: Match }) {
     <Callout
       color="danger"
       icon="hand-left-outline"
-      title="Someone in this chat seems to be under 18"
+      title="Someone in this chat seems to be under&nbsp;18"
       detail={`Wingline won't write to ${match.name}. If it's true, stop talking and report the profile.`}
     >
       <Button look="secondary" label="That was misread" onPress={() => void lift()} />

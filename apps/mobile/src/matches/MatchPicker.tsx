@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Avatar } from '../components/Avatar';
 import { Sheet } from '../components/frame/Sheet';
 import { useSheet } from '../components/frame/sheetContext';
-import { excerpt } from '../sessions';
+import { capitalise, excerpt } from '../sessions';
 import { useMatch, useStored } from '../state';
 import type { Match } from '../storage';
 import { MatchForm } from './MatchForm';
@@ -33,7 +33,7 @@ export function MatchChoices({ matches, chosenId, onChoose }: MatchChoicesProps)
               role="radio"
               aria-checked={match.id === chosenId}
               label={match.name}
-              detail={`${describeMatch(match)}\n${excerpt(lastLineOf(match), LAST_LINE_CHARS)}`}
+              detail={`${capitalise(describeMatch(match))}\n${excerpt(lastLineOf(match), LAST_LINE_CHARS)}`}
               leading={<Avatar name={match.name} />}
               trailing={match.id === chosenId && <Icon name="checkmark" color="accent" />}
               onPress={() => onChoose(match)}

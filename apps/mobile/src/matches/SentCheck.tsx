@@ -1,7 +1,7 @@
 import { LIMITS } from '@wingline/contracts';
-import { Button, duration, layout, Panel, Text } from '@wingline/design';
+import { Button, duration, layout, Panel, space, Text } from '@wingline/design';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../components/Avatar';
 import { MessageBubble } from '../components/chat/ChatBubbles';
@@ -35,7 +35,7 @@ export function SentCheck({ matchId }: { matchId?: string }) {
     setTimeout(() => setResting(false), duration.slow);
     return feedback.saved(store.updateSession(session.id, edit));
   };
-  const answer = { disabled: resting, style: layout.share };
+  const answer = { disabled: resting, style: styles.answer };
   const sent = (text: string) =>
     change(latest =>
       changeLine(latest, line.id, { ...(text !== copied && rewordedTo(text)), sent: true })
@@ -77,3 +77,7 @@ export function SentCheck({ matchId }: { matchId?: string }) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  answer: { ...layout.share, minWidth: '25%', paddingHorizontal: space.sm },
+});

@@ -3,12 +3,20 @@ import { Chip, IconButton, layout, TextField } from '@wingline/design';
 import { View } from 'react-native';
 
 import { useDraft, type DraftForm } from '../forms';
+import { useServices } from '../state';
 import { addInterests, interestIdeas, interestProblem, typeInterests } from './interests';
 
 export function InterestsField({ form }: { form: DraftForm }) {
+  const { feedback } = useServices();
   const { update } = form;
   const interests = useDraft(form, draft => draft.interests);
   const pendingText = useDraft(form, draft => draft.pendingText);
+
+  function type(text: string) {
+    // More than a whole chat went into the wrong field, and would stall the screen.
+    if (text.length > LIMITS.chatChars) feedback.warn('That is too long for a list of interests.');
+    else update(draft => typeInterests(draft, text));
+  }
 
   return (
     <View style={layout.tight}>
@@ -21,7 +29,7 @@ export function InterestsField({ form }: { form: DraftForm }) {
         counter={`${interests.length}/${LIMITS.interests}`}
         error={interestProblem({ interests, pendingText }) ?? undefined}
         value={pendingText}
-        onChangeText={text => update(draft => typeInterests(draft, text))}
+        onChangeText={type}
         trailing={
           <IconButton
             label="Add interest"

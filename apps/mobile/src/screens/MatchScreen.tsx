@@ -16,7 +16,7 @@ import { LongWait } from '../matches/LongWait';
 import { MatchSheet, type MatchPage } from '../matches/MatchSheet';
 import { SentCheck } from '../matches/SentCheck';
 import type { ScreenProps } from '../routes';
-import { sessionsWith } from '../sessions';
+import { capitalise, sessionsWith } from '../sessions';
 import { useMatch, useNow, useStoredList } from '../state';
 
 const SESSIONS_AT_FIRST = 3;
@@ -40,7 +40,7 @@ export function MatchScreen({ route, navigation }: ScreenProps<'Match'>) {
   return (
     <Screen
       title={match.name}
-      person={{ detail: match.archived ? 'Archived' : describeMatch(match) }}
+      person={{ detail: match.archived ? 'Archived' : capitalise(describeMatch(match)) }}
       actions={
         <IconButton
           label="More options"
@@ -69,7 +69,7 @@ export function MatchScreen({ route, navigation }: ScreenProps<'Match'>) {
         {chat.length > 0 ? (
           <ChatBubbles messages={chat} shownAtFirst={6} />
         ) : (
-          <Text color="muted">Nothing yet.</Text>
+          <Text color="muted">Nothing yet.{!underage && ' Add a screenshot, or paste it.'}</Text>
         )}
       </Section>
       {sessions.length > 0 && (

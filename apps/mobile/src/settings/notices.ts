@@ -48,7 +48,7 @@ export const privacyPoints = (provider: string): NoticePoint[] => [
     icon: 'server-outline',
     title: 'What our server keeps',
     detail:
-      'No chats, images or suggestions. To apply hourly limits it counts requests by install ID and by a scrambled form of your network address. Its logs hold a request ID, an outcome and a time. A report adds one to a count for its reason.',
+      'No chats, images or suggestions. To apply hourly limits it counts requests by install ID and by a scrambled form of your network address. Its logs hold a request ID, the kind of request, an outcome and a time. A report adds one to a count for its reason.',
   },
   {
     icon: 'phone-portrait-outline',

@@ -1,5 +1,5 @@
 import { fitsIn, LIMITS } from '@wingline/contracts';
-import { Button, ChipGroup, IconButton, layout, Section, Text } from '@wingline/design';
+import { Button, ChipGroup, IconButton, layout, Section, Text, TextField } from '@wingline/design';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -15,7 +15,6 @@ import { changeMatch } from '../filing';
 import { daysUntil, parseTime, startOf, upcomingDate, whenLabel } from './plannedDate';
 
 const WEEK = 7;
-const TIME_CHARS = 10;
 
 /** The body of a sheet that plans, moves or calls off a date. */
 export function DateForm({ match }: { match: Match }) {
@@ -62,9 +61,10 @@ export function DateForm({ match }: { match: Match }) {
           onChange={day => setTyped({ ...typed, day })}
         />
       </Section>
-      <LimitedField
+      <TextField
         label="Time"
-        max={TIME_CHARS}
+        as={services.device.SheetTextInput}
+        counter=""
         autoCapitalize="none"
         error={time ? undefined : 'Write it like 7:30 pm or 19:30'}
         value={typed.time}
