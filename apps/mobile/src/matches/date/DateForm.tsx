@@ -64,7 +64,6 @@ export function DateForm({ match }: { match: Match }) {
       <TextField
         label="Time"
         as={services.device.SheetTextInput}
-        counter=""
         autoCapitalize="none"
         error={time ? undefined : 'Write it like 7:30 pm or 19:30'}
         value={typed.time}
