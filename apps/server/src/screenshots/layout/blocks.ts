@@ -15,7 +15,7 @@ const sees = (a: Run, b: Run) => overlaps(a.surface, b) && sharesRow(a.surface, 
 /** Lines on one surface, or with no room for two bubbles' padding between them. */
 function belongTogether(a: Run, b: Run): boolean {
   const size = Math.min(a.size, b.size);
-  if (colourDistance(a.ground, b.ground) > (sharesRow(a, b) ? 20 : 45)) return false;
+  if (colourDistance(a.ground, b.ground) > (sharesRow(a, b) ? 7 : 45)) return false;
   if (Math.abs(a.left - b.left) < 2 * size && gapDown(a, b) < size * LINE_GAP) return true;
   if (sharesRow(a, b) && overlaps(a.surface, b.surface) && b.left - a.right < 3 * size) return true;
   return !a.isOnPage && sees(a, b) && sees(b, a);

@@ -17,8 +17,7 @@ function readPage(page: Page) {
   const blocks = thread.blocks.filter(block => !unread.includes(block));
   const figures = thread.figures.filter(figure => !unread.some(block => overlaps(block, figure)));
   const read = { ...thread, blocks, figures };
-  const speech = findSpeech(read);
-  const named = readNamedChat(read);
+  const [speech, named] = [findSpeech(read), readNamedChat(read)];
   const hasBubbles = speech.some(block => block.isBubble && isWordy(block));
   const isNamed = named.some(({ sender }) => sender === 'me' || !hasBubbles);
   const found = isNamed ? named : readSidedChat(read, speech);

@@ -6,7 +6,7 @@ import { isCut, runsIn, shareColour, type Block } from './blocks';
 import { findPictures } from './pictures';
 import { isSmaller, isSure } from './runs';
 import type { Thread } from './thread';
-import { isSentence, isStamp, isWordy } from './wording';
+import { isStamp, isWordy } from './wording';
 
 /** Their side may leave room for an avatar. */
 const USUAL_MARGIN = { them: 24, me: 11 };
@@ -37,12 +37,13 @@ function withSender(block: Block, speech: Block[]) {
 function isConversation(messages: Block[], { blocks, body, hasField }: Thread): boolean {
   const sided = messages.filter(block => offCentre(block) > LEAN.centred || widthOf(block) < 80);
   if (hasField) return sided.length > 0;
-  const bubbles = sided.filter(block => block.isBubble);
+  const isAnswered = (a: Block) => sided.filter(b => Math.abs(a.left - b.left) > 25).length > 1;
+  const turns = sided.filter(block => block.isBubble || isAnswered(block));
   const isCard = (block: Block) => isSmaller(body, block, 0.8) && offCentre(block) > LEAN.slight;
   const prose = blocks.filter(block => !isSmaller(block, body) && !isCard(block));
-  if (textOf(bubbles).length <= textOf(prose).length * 0.4) return false;
-  if (new Set(bubbles.map(nearer)).size > 1) return true;
-  return bubbles.some(isSentence) || runsIn(blocks).some(isStamp);
+  if (textOf(turns).length <= textOf(prose).length * 0.4) return false;
+  if (new Set(turns.map(nearer)).size > 1) return true;
+  return turns.some(block => block.text.split(' ').length > 2) || runsIn(blocks).some(isStamp);
 }
 
 /** Reads the usual layout, with their messages on the left and the user's on the right. */

@@ -68,5 +68,5 @@ export function findUnread({ blocks, body, figures }: Thread): Block[] {
     .filter(block => !figures.some(figure => figure.variety > 0.5 && overlaps(figure, block)));
   const isClear = (block: Block) => isSentence(block) && block.confidence > 0.9;
   if (texts.length > 1 && areJunk(texts, 2)) return blocks.filter(block => !isClear(block));
-  return texts.filter(b => b.isBubble && b.confidence < 0.45 && areJunk([b], 4));
+  return texts.filter(b => b.isBubble && b.confidence < 0.45 && b.size > 3 && areJunk([b], 4));
 }

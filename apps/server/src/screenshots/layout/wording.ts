@@ -14,7 +14,7 @@ export const VOICE_NOTE_LENGTH = /(?:^|\s)(?:0:?|0?[0-5]:)\d\d?\b(?! ?[ap]m)/i;
 export const HINT = /^(?:\S+ ){0,3}\W?(?:i?me[sn]sa[gj]|nachricht|type |send a)|^aa$/i;
 /** What apps say in a bubble, in type as large and dark as a person's. */
 export const NOTICE =
-  /^(?:\S+ )?liked \S+ (?:photo|answer|prompt|video)|^start the chat|^double.tap to/i;
+  /^(?:\S+ )?liked \S+ (?:photo|answer|prompt|video)|^start the chat|^double.tap to|^(?:send|gif)$/i;
 export const BAR_LABEL =
   /^(?:chats?|(?:edit )?profile?|perfil|i?messages?|matches|online|typing|back|done|[\d +()-]{7,})$/i;
 export const NAME = /^\p{Lu}[\p{L}'.-]+(?: \p{Lu}[\p{L}'.-]*){0,2}$/u;
