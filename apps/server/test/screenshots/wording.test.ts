@@ -30,6 +30,8 @@ it.each([
   ['| know, and | agree', 'I know, and I agree'],
   ["l'm sure I'l go", "I'm sure I'll go"],
   ["lt's all well", "It's all well"],
+  ["I'min, don'tgo", "I'm in, don't go"],
+  ["I'mma go", "I'mma go"],
   ["l'hiver", "l'hiver"],
 ])('mends "%s"', (read, mended) => {
   expect(mendLookAlikes(read)).toBe(mended);

@@ -16,9 +16,8 @@ function placeholderFor(figure: Figure, { blocks }: Thread): string | false {
   if (isPhoto(figure))
     return words.every(text => text.bottom < figure.bottom - 2) && PLACEHOLDERS.photo;
   if (words.length > 0 || heightOf(figure) < 7 || heightOf(figure) > 22) return false;
-  const hasLength = inside.some(block => VOICE_NOTE_LENGTH.test(block.text));
-  if (widthOf(figure) > 40) return hasLength && PLACEHOLDERS.voiceNote;
-  return figure.isColourful && PLACEHOLDERS.emoji;
+  if (widthOf(figure) <= 40) return figure.isColourful && PLACEHOLDERS.emoji;
+  return inside.some(block => VOICE_NOTE_LENGTH.test(block.text)) && PLACEHOLDERS.voiceNote;
 }
 
 /** Messages with no words: shapes that stand where a bubble would, on a row of their own. */

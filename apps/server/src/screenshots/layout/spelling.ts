@@ -1,4 +1,4 @@
-/** In sans-serif type a capital I, a small L and a bar are one shape. */
+/** In sans-serif type a capital I, a small L and a bar are one shape, and spaces are narrow. */
 const LOOK_ALIKES: [RegExp, string][] = [
   [/(?<=^|\s)[|lI1[]?['’][lI|1]{1,3}(?=\s|$)/g, "I'll"],
   [/(?<=^|\s)[|l1[](?=['’](?:m|d|ve)\b)/g, 'I'],
@@ -7,6 +7,7 @@ const LOOK_ALIKES: [RegExp, string][] = [
   [/(?<=\p{Ll})\|/gu, 'l'],
   [/\|(?=\p{L})/gu, 'I'],
   [/^‘(?=[A-Z][^'’]*$)/g, ''],
+  [/(?<=\bI['’](?:m|ve|ll)|n['’]t)(?!ma\b)(?=[a-z]{2})/g, ' '],
   [/[‘’]/g, "'"],
 ];
 

@@ -12,7 +12,8 @@ export interface Strip extends Box {
 export const LETTER_PIXELS = { shortest: 8, tallest: 72 };
 /** Far more than a screen of small print has. It bounds the work on noise or a busy photo. */
 const MOST_LETTERS = 4000;
-const LEAST_DENSITY = 0.22;
+/** Low enough for the outer edge of a large "O". */
+const LEAST_DENSITY = 0.18;
 /** A faint mark this long is a divider or a bubble's shadow. */
 const RULE = { sharpness: 70, aspect: 9 };
 /** This `share` of the pixels at this `distance` lie within `tolerance` × sharpness of one luma. */
