@@ -20,7 +20,7 @@ const HEAP_LIMITS = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 256 }
 const IDLE_THREAD_MS = 60_000;
 const RETRY_AFTER_SECONDS = 10;
 
-export type ScanPool = Pick<Piscina<Pixels, Page>, 'run' | 'destroy'>;
+type ScanPool = Pick<Piscina<Pixels, Page>, 'run' | 'destroy'>;
 
 /** The file that a thread runs, and the options that Node needs to load it. */
 export interface OcrWorker {

@@ -1,6 +1,6 @@
 import type { Box } from '../geometry';
 
-export interface Patch extends Box {
+interface Patch extends Box {
   /** Its highest value. */
   peak: number;
   /** How many cells it has. */
