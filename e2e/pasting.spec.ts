@@ -88,6 +88,15 @@ for (const lines of [
   });
 }
 
+test('labels that are not names can still be put back after a restart', async ({ app, page }) => {
+  await app.paste('Dune: loved it\nBarbie: cried twice');
+  await expect.poll(async () => String(await readStored(page, 'wingline'))).toContain('Barbie');
+  await page.reload();
+  await app.open('Reply to a chat');
+  await app.tap("These aren't names");
+  await expectRows(app, ['Dune: loved it', 'Barbie: cried twice'].map(them));
+});
+
 test('a long export keeps the newest messages and says how many were left out', async ({ app }) => {
   const texts = Array.from({ length: 5000 }, (_, index) => `message ${index}`.padEnd(40, '!'));
   await app.paste(texts.join('\n'));

@@ -18,6 +18,12 @@ export type Send = (
 export const refusalForAge = (reason: string) =>
   new GenerationFailure('refused', { response: { underage: true, reason } });
 
+/** The answer that refused a request, if that is what went wrong. */
+export const refusalIn = (error: unknown) =>
+  error instanceof GenerationFailure && error.reason === 'refused'
+    ? (error.details.response ?? {})
+    : undefined;
+
 /** The way every request leaves the phone. Cards that came before a failure count as its answer. */
 export function createSend(
   { store, device, generate, connection, feedback, now }: Services,
@@ -59,7 +65,7 @@ export function createSend(
 
   return (fields, forget) =>
     ask(fields).catch(async (error: unknown) => {
-      if (error instanceof GenerationFailure && error.reason === 'refused') await forget?.();
+      if (refusalIn(error)) await forget?.();
       throw error;
     });
 }

@@ -6,10 +6,11 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useDraft, type DraftForm } from '../forms';
 import { countOf, excerpt } from '../sessions';
-import { chooseSpeaker, NEITHER, speakersIn } from './pasting';
+import { chooseSpeaker, NEITHER, speakersIn, withLabelsAsText } from './pasting';
 import type { LastPaste, Pasting } from './usePaste';
 
 const SHOWN_CHARS = { first: 120, all: LIMITS.chatChars };
+const NOT_NAMES = "These aren't names";
 const UNDO = { label: 'Undo, and keep every line', title: 'Undo' };
 
 interface LastPasteProps {
@@ -51,7 +52,7 @@ function otherReading({ readAs, paste, wasTrimmed }: LastPaste) {
   if (paste.namesAreGuessed)
     return {
       note: 'Labels read as names',
-      label: "These aren't names",
+      label: NOT_NAMES,
       as: 'withoutNames',
     } as const;
   const isUnlisted = wasTrimmed && paste.leftOut.length === 0;
@@ -77,13 +78,20 @@ function OtherReading({ last, onRead }: LastPasteProps) {
 
 /** What the reader did with a paste, and what it has to ask. */
 export function PasteNotes({ form, pasting }: { form: DraftForm; pasting: Pasting }) {
-  const { last, readAgain } = pasting;
+  const { last, readAgain, forget } = pasting;
   const speakers = useDraft(
     form,
     useShallow(draft => speakersIn(draft.messages))
   );
   const mySpeaker = useDraft(form, draft => draft.mySpeaker);
+  // Names in the latest paste are undone by reading it again. Older ones have only their rows.
+  const hasOlderNames = !mySpeaker && !last?.paste.messages.some(({ speaker }) => speaker);
   const onRead = (as: LastPaste['readAs']) => last && void readAgain(last, as);
+
+  function keepLabels() {
+    forget();
+    form.update(withLabelsAsText);
+  }
 
   return (
     <>
@@ -97,6 +105,7 @@ export function PasteNotes({ form, pasting }: { form: DraftForm; pasting: Pastin
             value={mySpeaker}
             onChange={name => form.update(draft => chooseSpeaker(draft, name ?? NEITHER))}
           />
+          {hasOlderNames && <Button look="link" label={NOT_NAMES} onPress={keepLabels} />}
         </Section>
       )}
       {last && <OtherReading last={last} onRead={onRead} />}

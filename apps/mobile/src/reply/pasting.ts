@@ -36,6 +36,15 @@ export function chooseSpeaker({ messages, theirName }: PastedChat, mySpeaker: st
   };
 }
 
+/** Gives each row its label back, for labels that were not names after all. */
+export const withLabelsAsText = ({ messages }: PastedChat): PastedChat => ({
+  mySpeaker: null,
+  theirName: null,
+  messages: messages.map(({ speaker, ...row }) =>
+    speaker ? { ...row, text: `${speaker}: ${row.text}` } : row
+  ),
+});
+
 /** Rows as the user edited them. Once a chat has gone, its name must not label the next. */
 export const withRows = (messages: Rows): Partial<PastedChat> =>
   filled(messages).length > 0

@@ -1,4 +1,4 @@
-import { Button } from '@wingline/design';
+import { Button, Text } from '@wingline/design';
 
 import { describeMatch, namesAgree } from '../matches';
 import { useAppNavigation } from '../routes';
@@ -20,14 +20,20 @@ function Namesakes({ marked }: { marked: Match }) {
     }
   }
 
-  return namesakes.map(match => (
-    <Button
-      key={match.id}
-      look="soft"
-      label={`It's ${match.name} · ${describeMatch(match)}`}
-      onPress={() => void moveMarkTo(match.id)}
-    />
-  ));
+  if (namesakes.length === 0) return null;
+  return (
+    <>
+      <Text variant="strong" centered>{`Is this a ${marked.name} you already have?`}</Text>
+      {namesakes.map(match => (
+        <Button
+          key={match.id}
+          look="soft"
+          label={`It's ${match.name} · ${describeMatch(match)}`}
+          onPress={() => void moveMarkTo(match.id)}
+        />
+      ))}
+    </>
+  );
 }
 
 /** What the user can do when an age mark has stopped a request. */

@@ -10,7 +10,7 @@ import { TextEditor } from '../components/form/TextEditor';
 import { copyLine } from '../components/suggestions/CopyButton';
 import { capitalise, rewordedTo, type Card, type Choices } from '../sessions';
 import type { ResultsHandle } from './actions';
-import { buildRequest } from './askModel';
+import { askForLine } from './askModel';
 
 // A sheet is drawn outside the screen, where the screen's context does not reach.
 interface LineEditorProps {
@@ -29,11 +29,10 @@ interface RewriteToolsProps extends Pick<LineEditorProps, 'results' | 'choices'>
 function RewriteTools({ results, choices, text, setText }: RewriteToolsProps) {
   const [last, setLast] = useState<{ from: string; to: string } | null>(null);
   const { call, start } = useCall(async (rewrite: { text: string; change: Rewrite }, send) => {
-    const session = results.session();
-    if (!session) return;
     // The line itself says what the user means by now.
-    const request = buildRequest(results, session, { ...choices, intent: null, ownMessage: null });
-    const [to = rewrite.text] = (await send({ ...request, rewrite, avoid: undefined })).suggestions;
+    const plain = { ...choices, intent: null, ownMessage: null };
+    const response = await askForLine(results, send, { choices: plain, rewrite, avoid: undefined });
+    const to = response?.suggestions[0] ?? rewrite.text;
     setLast({ from: rewrite.text, to });
     setText(current => (current === rewrite.text ? to : current));
   });

@@ -1,6 +1,6 @@
-import { LIMITS, type GenerationResponse } from '@wingline/contracts';
+import { LIMITS, type GenerationRequest, type GenerationResponse } from '@wingline/contracts';
 
-import type { Send } from '../calls';
+import { refusalIn, type Send } from '../calls';
 import {
   choicesOf,
   imagesOf,
@@ -15,6 +15,7 @@ import {
 import type { Session } from '../storage';
 import type { Results } from './createResults';
 import { replacedBy, withoutSessions } from './sameForm';
+import { markForAge } from './whoItIs';
 
 /** Lines not to repeat, bar any written with another match's memory, which they may quote. */
 function linesShown({ state }: Results, session: Session, { intent, ownMessage }: Choices) {
@@ -23,6 +24,7 @@ function linesShown({ state }: Results, session: Session, { intent, ownMessage }
     .filter(({ number }) => memoryUsed[number] === null || memoryUsed[number] === session.matchId)
     .filter(batch => batch.intent === intent && choicesOf(batch).ownMessage === ownMessage)
     .flatMap(({ number }) => linesOf(session, number).map(({ text }) => text))
+    .filter(text => text !== ownMessage)
     .slice(-LIMITS.avoidedLines);
 }
 
@@ -47,6 +49,25 @@ export function buildRequest(
     dismissedCaution: session.dismissedCaution ?? undefined,
     avoid: shown.length > 0 ? shown : undefined,
   };
+}
+
+/** Asks for one line in place of another: a rewrite, or the replacement for a report. */
+export async function askForLine(
+  results: Results,
+  send: Send,
+  {
+    choices,
+    ...fields
+  }: Pick<GenerationRequest, 'report' | 'rewrite' | 'avoid'> & { choices: Choices }
+): Promise<GenerationResponse | undefined> {
+  const session = results.session();
+  if (!session) return undefined;
+  try {
+    return await send({ ...buildRequest(results, session, choices), ...fields });
+  } catch (error) {
+    if (refusalIn(error)?.underage) await markForAge(results, session);
+    throw error;
+  }
 }
 
 /** A response's suggestions, with whatever the user did to them as they arrived. */

@@ -3,19 +3,17 @@ import { BLANK } from '@wingline/contracts';
 import { GenerationFailure } from '../api';
 import type { Send } from '../calls';
 import { addLines } from '../sessions';
-import { buildRequest, linesIn } from './askModel';
+import { askForLine, linesIn } from './askModel';
 import type { Results } from './createResults';
 import type { Ask } from './resultsState';
 
 /** Fills the place of a line that has already been removed, so its text cannot travel. */
 export async function replaceReported(results: Results, { choices, replaces }: Ask, send: Send) {
-  const session = results.session();
-  if (!session || !replaces) return;
+  if (!replaces) return;
   const { batch, position, requestId, reason } = replaces;
-  const response = await send({
-    ...buildRequest(results, session, choices),
-    report: { requestId, reason },
-  });
+  const response = await askForLine(results, send, { choices, report: { requestId, reason } });
+  const session = results.session();
+  if (!response || !session) return;
 
   const canFillBlank = session.batches.some(({ number, question }) => number === batch && question);
   const line = linesIn(results, response)

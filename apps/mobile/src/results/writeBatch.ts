@@ -1,7 +1,6 @@
 import type { GenerationResponse } from '@wingline/contracts';
 
-import { GenerationFailure } from '../api';
-import type { Send } from '../calls';
+import { refusalIn, type Send } from '../calls';
 import { retireDraft } from '../forms/drafts';
 import { matchFor, matchIdIn, settleSentLines } from '../matches';
 import { isUnread, readingIn, tidyReading, withInput, type Choices } from '../sessions';
@@ -88,12 +87,11 @@ export async function writeBatch(results: Results, ask: Ask, send: Send): Promis
     if (await keepBatch(results, session, { choices, response, memoryUsed }))
       await tidyUp(results, session);
   } catch (error) {
-    if (!(error instanceof GenerationFailure) || error.reason !== 'refused') throw error;
-    const { response = {} } = error.details;
-    if (response.underage && !results.state.getState().ageStop) {
-      await markForAge(results, withInput(asked, takeReading(results, asked, response)));
+    const refusal = refusalIn(error);
+    if (refusal?.underage && !results.state.getState().ageStop) {
+      await markForAge(results, withInput(asked, takeReading(results, asked, refusal)));
     }
-    await withdraw(results, choices);
+    if (refusal) await withdraw(results, choices);
     throw error;
   }
 }

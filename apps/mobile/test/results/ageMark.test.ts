@@ -90,6 +90,15 @@ it('marks the match whose chat it is, not the one that it was picked under', asy
   expect(app.stored().matches.filter(({ underage }) => underage)).toMatchObject([{ id: sam }]);
 });
 
+it('marks the match when the replacement for a report is refused for age', async () => {
+  const app = await openApp();
+  const results = await app.screenshot('Sam', SCHOOL);
+  void results.report(results.view().cards[0], 'sexual');
+  await app.refuse({ underage: true });
+  expect(results.texts()).toEqual([]);
+  expect(app.stored().matches).toMatchObject([{ underage: true }]);
+});
+
 it('refuses on the phone when an age comes before 120 pasted lines', async () => {
   const app = await openApp();
   const lines = Array.from(
