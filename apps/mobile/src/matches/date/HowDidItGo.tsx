@@ -29,7 +29,7 @@ export function HowDidItGo({ match }: { match: Match }) {
       <View style={layout.wrap}>
         <Button label="I'd go again" {...writing('afterDate')} />
         <Button look="secondary" label="Not for me" {...writing('letDown')} />
-        <Button look="quiet" label="Skip" onPress={settle} />
+        <Button look="quiet" label="Skip" onPress={settle} style={layout.share} />
       </View>
     </Callout>
   );
