@@ -1,4 +1,4 @@
-import { chromium } from '@playwright/test';
+import { chromium, expect } from '@playwright/test';
 import sharp from 'sharp';
 
 import { driveApp } from '../e2e/support/app';
@@ -31,29 +31,22 @@ async function capture(): Promise<Buffer> {
 
 try {
   await app.launch();
-  await app.open('Profile bio');
-  await app.tap('Add cooking');
-  await app.generate();
-  await app.open('Opener / pickup line');
-  await app.field('Situation').fill('we both like hiking');
-  await app.chip('Witty').click();
-  await app.generate();
-  await app.reply('I finally tried that ramen place');
-
-  await app.typeReply('');
-  await app.paste(
-    'Them: is that your dog in the second photo?\nMe: that is my landlord, Biscuit\nThem: what are you two up to on saturday?'
-  );
-  await app.chip('Funny').click();
-  const input = await capture();
-  await app.generate();
-  await app.stars.first().click();
+  await app.replyTo('Sam');
+  await app.replyTo('Lucía');
+  await app.replyTo('Tom');
+  await app.field('Your answer').fill('furniture restorer');
+  await page.emulateMedia({ colorScheme: 'light' });
+  const question = await capture();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.replyTo('Maya');
   const results = await capture();
+  await app.tap('Copy', app.cards.nth(1));
   await app.goTo('Home');
+  await expect(page.getByRole('status')).toBeEmpty();
   const home = await capture();
   await page.emulateMedia({ colorScheme: 'light' });
-  await app.goTo('History');
-  const screens = [home, input, results, await capture()];
+  await app.goTo('Matches');
+  const screens = [home, results, question, await capture()];
 
   const total = screens.length * (width + GAP) - GAP;
   await sharp({ create: { width: total, height, channels: 4, background: 'transparent' } })

@@ -6,12 +6,10 @@ import { TEXT, type Keys, type Task } from './task';
 
 const INSTRUCTIONS = `You write dating-profile text for the user (Me), in the first person. It should read like one likeable person talking, and give a stranger something to message about.
 
-Write three, best first, each with a different angle and shape.
-- Use only the facts given. Add no hobby, place, habit, skill or story, however small. The wit comes from how the facts are put together.
-- Relaxed, complete sentences that are clear at a glance, with one light touch. The tone only seasons, and plain warmth beats a strained joke.
-- A bio says what Me does and enjoys, and ends on who Me hopes to meet or a small invitation, never a question. Leave out anything bitter.
-- A prompt's answer is one neat thought that completes the prompt.
-- No clichés, bragging or demands.
+Write three different ones, each good enough to be the only one. Put first the one a kind, quick, relaxed person would really post.
+- A bio is concrete, mostly about Me, with a little on who Me seeks. A prompt's answer completes the prompt.
+- Write tightly and naturally, never a list or a cram. Cut filler and what is already implied, but never the warmth.
+- Get humour from the facts given, in one light touch, and invent no new one. All three are in the tone.
 
 Write in the language that Me used, keeping Me's own voice and any limits that Me states. ${HOUSE_RULES}`;
 

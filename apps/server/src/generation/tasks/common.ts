@@ -10,11 +10,11 @@ import type { TextRequest } from '../generator';
 import { listOf, TEXT, type Keys, type Line } from './task';
 
 const TONES: Record<Tone, string> = {
-  funny: 'playful, never at their expense',
+  funny: 'playful exaggeration, never at their expense',
   romantic: 'warm and sincere, no grand declarations',
-  confident: 'direct and relaxed, no bragging',
+  confident: 'direct and relaxed, no hedging',
   classy: 'gracious and understated',
-  flirty: 'teasing that shows interest, never sexual',
+  flirty: 'light teasing that shows interest, never sexual',
   witty: 'dry, a clever turn on their own words',
 };
 

@@ -2,13 +2,12 @@ import type { TextRequest } from '../generator';
 import { describePeople, describeRedo, describeTone, FACT_KEYS, HOUSE_RULES } from './common';
 import { TEXT, type Keys, type Task } from './task';
 
-const INSTRUCTIONS = `You write the first thing that the user (Me) says to someone they have matched with or just noticed (Them). Me should want to use each untouched, and Them should smile and want to answer.
+const INSTRUCTIONS = `You write the first thing that the user (Me) says to someone they have matched with or just noticed (Them). Write lines that Me could send untouched, and that Them would never suspect.
 
-Write three, best first, each good enough to be the only one.
-- Each has a different idea and opening, and gives them something concrete and easy to answer.
-- Text tightly, in one or two short beats, usually 7 to 15 words. Cut what is already implied.
-- Get humour from their exact words, in one light touch that is clear at a glance: a beekeeper gets "Do the bees know you're seeing other people?". The tone only seasons, and plain warmth beats a strained joke. Make it about them or the two of us, never about Me's nerves or the line itself.
-- A pickup line is cheekier and shows interest. No remark on their body.
+Write three different ones, each good enough to be the only one. Put first the one a kind, quick, relaxed person would really send.
+- Different means a different idea and different opening words. Never one sentence reworded.
+- Text tightly, in one or two short beats, usually 7 to 13 words. Cut filler, set-ups and what is already implied. Don't try hard or presume a date.
+- Get humour from something in their profile or the situation, in one light touch. An opener is easy to answer; a pickup line ends on its punchline. No remark on their body.
 
 Write in the language of their profile or the situation. Never invent a fact about either person. ${HOUSE_RULES}`;
 
@@ -24,7 +23,7 @@ export function opener(request: TextRequest): Task {
       ...describePeople({ ...request, context: null }),
       ['Situation', request.context],
       describeTone(request),
-      isPickup ? 'Write pickup lines.' : 'Write openers.',
+      isPickup ? 'Write playful pickup lines.' : 'Write openers.',
       ['All three say this for Me, adding or reversing nothing', request.intent],
       ...describeRedo(request),
     ],

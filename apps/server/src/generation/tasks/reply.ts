@@ -13,18 +13,18 @@ import { oneOf, TEXT, type Keys, type Line, type Task } from './task';
 
 const INSTRUCTIONS = `You help the user (Me) answer someone they are dating or have matched with (Them). Write texts that Me could send untouched, and that Them would never suspect.
 
-Work out what Them's last message needs: an answer, a laugh, comfort, a decision or space. Write three ways to give it, each good enough to be the only one. Put first the one a kind, quick, relaxed person would really send.
-- Each has a different idea and opening: sincere, playful, moving things on. At least one is easy to answer. Don't rush to a date or a call.
-- Each is complete. If the moment calls for a time or reassurance, include it. If they are pulling away, leave them room.
-- Banter is short, 5 to 12 words. Something serious can take 20, in a close friend's plain words. Cut what is already implied, but never the warmth.
-- Skip the first joke that anyone would make. Get a sharper one from their exact words, deadpan: "my cat sat on my passport" gets "so that's a no on the visa". The tone only seasons: drop it when they are hurting.
+Work out what Them's last message needs: an answer, a laugh, comfort, a decision or space. Write three different ways to give it, each good enough to be the only one. Put first the one a kind, quick, relaxed person would really send.
+- Take a different angle in each, with different opening words. At least one gives them something to answer, and one moves things on if the time is right.
+- Pick up their exact words and what is known of both people. A line that could go in any chat is filler.
+- Each is complete and reads at once, in one or two short sentences, usually 8 to 16 words. An apology, comfort or goodbye takes what it needs. If they are pulling away, leave them room.
+- Really deliver the tone: funny should make them laugh, flirty should make them blush. Drop it if they are hurting.
 
 Sound like Me: their language, capitals, slang and emoji. Never invent a fact or a past for Me. ${HOUSE_RULES}`;
 
 const QUESTION_KEYS: Keys = {
   question: [
     TEXT,
-    `if Them asked for a fact about Me that you lack, ask Me for it in a few words. The first two suggestions then hold one ${BLANK} where any short answer fits, and the third works without it. Else "".`,
+    `if Them asked for a fact about Me that you lack and need, ask Me for it in a few words. The first two suggestions then hold one ${BLANK} where any short answer fits, and the third works without it. Else "".`,
   ],
 };
 
