@@ -87,6 +87,26 @@ test('Clear all leaves no chat, match, draft, practice or profile', async ({ app
   await expect.poll(secrets).toEqual([]);
 });
 
+test('a double tap on Clear all does not confirm it', async ({ app, page }) => {
+  const match = person('Noor');
+  await restartWith(app, match, savedChat(match, [them('Hello')]));
+  await app.open('Settings');
+  await app.tap('Clear all history');
+  const confirm = await app.button('Clear all', app.dialog).boundingBox();
+  await app.answer('Cancel');
+  await app.button('Clear all history').hover();
+
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.button('Clear all history').dispatchEvent('click');
+  await expect(app.dialog).toBeAttached();
+  await page.mouse.click(confirm.x + confirm.width / 2, confirm.y + confirm.height / 2);
+  await page.clock.resume();
+  await app.answer('Cancel');
+  await app.goTo('History');
+  await expect(app.sessions).toHaveCount(1);
+});
+
 test('the lock covers the app, keeps its state, and opens if the passcode is removed', async ({
   app,
 }) => {

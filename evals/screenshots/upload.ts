@@ -1,7 +1,7 @@
 import { LIMITS } from '@wingline/contracts';
 import sharp from 'sharp';
 
-import { planBands } from '../../apps/mobile/src/forms/screenshots';
+import { planBands } from '../../apps/mobile/src/forms/bands';
 
 /** The JPEGs that the app would send for this file: one, or the pieces of a tall capture. */
 export async function asUploaded(file: string): Promise<Buffer[]> {

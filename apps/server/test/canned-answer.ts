@@ -46,7 +46,8 @@ function partsFor(input: string, keys: string[]): Parts {
     ? undefined
     : pick<Parts>(answers.samples, latest);
   const isUnused = (line: string) => !input.includes(line) || latest.includes(line);
-  const isAsWritten = sample?.suggestions.every(isUnused) && !/Goal:|Only rewrite/.test(orders);
+  const isAsWritten =
+    sample?.suggestions.every(isUnused) && !/Goal:|Only rewrite|Suggest /.test(orders);
   if (sample && isAsWritten) return sample;
   const fitting = sample?.verdict ? lines.firm.boundary : linesFor(orders);
   const suggestions = [...new Set(fitting)].filter(isUnused).slice(0, LIMITS.suggestions);

@@ -30,21 +30,23 @@ export function Row(props: RowProps) {
     >
       {leading}
       {icon && <Icon name={icon} size="sm" color={destructive ? 'danger' : 'muted'} />}
-      <View style={styles.words}>
-        <Text variant="strong" color={destructive ? 'danger' : 'text'}>
-          {label}
-        </Text>
-        {!!detail && (
-          <Text variant="detail" color="muted">
-            {detail}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <Text variant="strong" color={destructive ? 'danger' : 'text'}>
+            {label}
+          </Text>
+          {!!detail && (
+            <Text variant="detail" color="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {!!value && (
+          <Text variant="detail" color="muted" numberOfLines={1}>
+            {value}
           </Text>
         )}
       </View>
-      {!!value && (
-        <Text variant="detail" color="muted" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing === undefined ? <Icon name="chevron-forward" size="sm" /> : trailing}
     </Touchable>
   );
@@ -106,7 +108,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
   },
   words: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '40%' },
+  // A value with no room beside the label goes under it.
+  middle: { ...layout.wrap, ...layout.fill, alignItems: 'center', rowGap: 0 },
   track: {
     width: size.touch,
     padding: space.xs,

@@ -37,7 +37,17 @@ export function ListRow({
     >
       {leading}
       <View style={layout.fill}>
-        <Text variant="strong">{title}</Text>
+        <View style={layout.row}>
+          <Text variant="strong" style={layout.fill}>
+            {title}
+          </Text>
+          {trailing}
+          {!!when && (
+            <Text variant="meta" color="muted">
+              {when}
+            </Text>
+          )}
+        </View>
         <Text color="muted">{detail}</Text>
         {!!prompt && (
           <Text variant="meta" color="accent">
@@ -45,12 +55,6 @@ export function ListRow({
           </Text>
         )}
       </View>
-      {trailing}
-      {!!when && (
-        <Text variant="meta" color="muted">
-          {when}
-        </Text>
-      )}
     </Touchable>
   );
 }

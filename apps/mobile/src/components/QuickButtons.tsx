@@ -1,4 +1,4 @@
-import { Button, layout } from '@wingline/design';
+import { Button, layout, space } from '@wingline/design';
 import { StyleSheet, View } from 'react-native';
 
 import { useOnline } from '../state';
@@ -36,5 +36,5 @@ export function QuickButtons({ onScreenshot, onPaste, onAccent }: QuickButtonsPr
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, minWidth: '45%' },
+  half: { flexGrow: 1, minWidth: '40%', paddingHorizontal: space.sm },
 });

@@ -1,26 +1,12 @@
 import { decodedBytes, LIMITS } from '@wingline/contracts';
 
-import type { Band, PhotoSource } from '../native';
-import type { Screenshot } from '../storage';
 import { IMAGE_TOO_LARGE } from '../calls';
+import type { PhotoSource } from '../native';
+import type { Screenshot } from '../storage';
+import { planBands } from './bands';
 
-// Heights in widths. The tallest phone screens stay whole; a scrolling capture is cut.
-const TALLEST_WHOLE = 2.6;
-const PIECE_HEIGHT = 2;
-const PIECE_OVERLAP = 0.15;
 // Leaves room in a request for everything that is not an image.
 const IMAGE_SHARE_OF_REQUEST = 0.95;
-
-/** Overlapping bands that cover a tall capture, or one `undefined` for the whole image. */
-export function planBands(width: number, height: number): (Band | undefined)[] {
-  if (height <= Math.max(width * TALLEST_WHOLE, LIMITS.imageSide)) return [undefined];
-  const bandHeight = Math.max(width * PIECE_HEIGHT, LIMITS.imageSide);
-  const steps = Math.ceil((height - bandHeight) / (bandHeight * (1 - PIECE_OVERLAP)));
-  return Array.from({ length: steps + 1 }, (_, index) => ({
-    top: Math.round((index * (height - bandHeight)) / steps),
-    height: bandHeight,
-  }));
-}
 
 type Prepared = { screenshot: Screenshot } | { problem: string };
 

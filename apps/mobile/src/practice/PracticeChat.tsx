@@ -43,7 +43,7 @@ export function PracticeChat({ practice, call }: { practice: Practice; call: Cal
   const { feedback } = practice;
   const turns: Practice['turns'] = [...opening, ...practice.turns];
   if (call.status === 'running' && call.ask.text) {
-    const [reply = `${partner} is typing…`] = call.arrived.suggestions;
+    const reply = call.arrived.suggestions[0] ?? `${partner} is typing…`;
     // For a moment the turn is both stored and still in flight.
     if (turns.at(-1)?.text !== reply || turns.at(-2)?.text !== call.ask.text) {
       turns.push({ sender: 'me', text: call.ask.text }, { sender: 'them', text: reply });

@@ -38,7 +38,7 @@ export function Question({ question, view, canAsk, onRewrite }: QuestionProps) {
     <Callout title={question}>
       <MessageBox
         label="Your answer"
-        placeholder="Your answer fills the blanks"
+        placeholder="Your answer"
         multiline={false}
         autoCapitalize="none"
         max={ANSWER_CHARS}

@@ -1,5 +1,3 @@
-import { useWindowDimensions } from 'react-native';
-
 import type { HeaderProps } from '../components/frame/Header';
 import { daysWaiting, LONG_WAIT_DAYS } from '../matches';
 import { useAppNavigation } from '../routes';
@@ -8,9 +6,6 @@ import { useMatch, useNow } from '../state';
 import type { Match, SessionInput } from '../storage';
 import type { ResultsView } from './resultsView';
 import { useResultsState } from './useResults';
-
-// On a narrower phone, an app that is named late would wrap the line and move the cards.
-const ROOM_FOR_APP = 360;
 
 export const resultsTitle = (input: SessionInput) =>
   input.kind === 'reply' ? 'Your replies' : `Your ${kindLabel(input).toLowerCase()}s`;
@@ -32,15 +27,13 @@ function describeChat(
 export function useHeading(view: ResultsView): HeaderProps {
   const navigation = useAppNavigation();
   const now = useNow();
-  const { width, fontScale } = useWindowDimensions();
   const match = useMatch(view.session.matchId);
   const isUnsure = useResultsState(({ recognition }) => recognition?.is === 'unsure');
 
   const name = match?.name ?? view.session.theirName;
   if (!name) return { title: resultsTitle(view.session) };
-  const app = width / fontScale >= ROOM_FOR_APP && match?.app;
   const about = isUnsure && !match ? 'Which match?' : describeChat(view, match, now);
-  const detail = app ? `${app} · ${about}` : about;
+  const detail = match?.app ? `${match.app} · ${about}` : about;
   const onPress = match && (() => navigation.navigate('Match', { matchId: match.id }));
   return { title: name, person: { detail, onPress } };
 }

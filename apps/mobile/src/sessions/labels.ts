@@ -31,7 +31,8 @@ export function kindLabel({ kind, openerKind }: Pick<SessionInput, 'kind' | 'ope
 }
 
 export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count < 1000 ? count : count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  // Grouped here because the first use of Intl holds the screen for a frame or two.
+  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;
 }
 
 /** The start of a text on one line, cut between words where there are any. */

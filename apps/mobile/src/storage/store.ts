@@ -1,7 +1,7 @@
 import type { Kind, ProfileApp, Scene } from '@wingline/contracts';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { ImageFolder, KeyValueStore } from '../native';
+import type { ImageFolder, KeyValueStore } from '../native/persistence';
 import type { Practice, Profile } from './records/coaching';
 import type { Match } from './records/match';
 import type { Draft, Screenshot, Session } from './records/session';

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { planBands, prepareScreenshots } from '../../src/forms/screenshots';
+import { planBands } from '../../src/forms/bands';
+import { prepareScreenshots } from '../../src/forms/screenshots';
 
 const photos = {
   async open(uri) {

@@ -18,16 +18,17 @@ import { useServices } from '../../state';
 export function DialogHost() {
   const question = useStore(useServices().feedback.state, state => state.question);
   const colors = useColors();
-  const [shields, setShields] = useState(false);
-  if (question && !shields) setShields(true);
+  const [settled, setSettled] = useState(question);
   useEffect(() => {
-    if (question) return;
-    const timer = setTimeout(() => setShields(false), duration.slow);
+    const timer = setTimeout(() => setSettled(question), duration.slow);
     return () => clearTimeout(timer);
   }, [question]);
 
-  // It stays for a moment, unseen, so that the second tap of a double tap lands on nothing.
-  if (!question) return shields && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  // For a moment after it opens or closes, the second tap of a double tap lands on nothing.
+  const shield = question !== settled && (
+    <View collapsable={false} style={StyleSheet.absoluteFill} />
+  );
+  if (!question) return shield;
 
   const { title, detail, answers, decline = 'Cancel', settle } = question;
   return (
@@ -59,6 +60,7 @@ export function DialogHost() {
           </Panel>
         </Appear>
       </ScrollView>
+      {shield}
     </Modal>
   );
 }

@@ -20,7 +20,7 @@ function Person({ name, detail, onPress }: { name: string } & NonNullable<Header
         <Text role="heading" variant="subheading" numberOfLines={1}>
           {name}
         </Text>
-        <Text variant="detail" color="muted" numberOfLines={2}>
+        <Text variant="detail" color="muted" numberOfLines={1}>
           {detail}
         </Text>
       </View>
@@ -36,7 +36,7 @@ function Person({ name, detail, onPress }: { name: string } & NonNullable<Header
 
 export function Header({ title, person, actions }: HeaderProps) {
   const navigation = useAppNavigation();
-  const side = [styles.side, !person && { flexGrow: 1, flexBasis: size.touch * (actions ? 2 : 1) }];
+  const side = [styles.side, !person && { flexGrow: 1, minWidth: size.touch * (actions ? 2 : 1) }];
   return (
     <View style={[styles.bar, styles.inset]}>
       <View style={side}>

@@ -1,4 +1,4 @@
-import type { ImageFolder } from '../../native';
+import type { ImageFolder } from '../../native/persistence';
 import { chunksOf, type Pace } from '../pace';
 import type { Screenshot, Session } from '../records/session';
 

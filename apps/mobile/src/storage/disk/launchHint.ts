@@ -1,7 +1,7 @@
 import { parseJson } from '@wingline/contracts';
 import { z } from 'zod';
 
-import type { KeyValueStore } from '../../native';
+import type { KeyValueStore } from '../../native/persistence';
 import { LAUNCH_HINT_KEY, matchKey, sessionKey } from '../keys';
 import type { Mirror } from './mirror';
 

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../native';
+import type { KeyValueStore } from '../../native/persistence';
 import { isHistoryKey, matchKey, pageKey } from '../keys';
 import { chunksOf, type Pace } from '../pace';
 import type { Mirror } from './mirror';

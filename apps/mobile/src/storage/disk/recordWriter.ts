@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import type { KeyValueStore } from '../../native';
+import type { KeyValueStore } from '../../native/persistence';
 import { setAsideKey } from '../keys';
 import { chunksOf, type Pace } from '../pace';
 import { checked, type Entry, keyOf, MAX_ROW_CHARS, toText } from '../records/entries';
