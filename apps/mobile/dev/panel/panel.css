@@ -9,17 +9,16 @@
 .badge {
   position: absolute;
   top: 0;
-  left: 50%;
+  left: 0;
   margin: 0;
   padding: 0 8px;
-  border-radius: 0 0 8px 8px;
+  border-radius: 0 0 8px;
   background: #fbbf24;
   color: #101418;
   font:
-    10px/14px Inter-SemiBold,
+    10px/12px Inter-SemiBold,
     sans-serif;
   pointer-events: none;
-  transform: translateX(-50%);
 }
 
 .panel {

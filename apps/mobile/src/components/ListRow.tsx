@@ -37,8 +37,8 @@ export function ListRow({
     >
       {leading}
       <View style={layout.fill}>
-        <View style={layout.row}>
-          <Text variant="strong" style={layout.fill}>
+        <View style={styles.top}>
+          <Text variant="strong" style={styles.title}>
             {title}
           </Text>
           {trailing}
@@ -61,4 +61,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { ...layout.row, gap: space.md, padding: space.md, borderRadius: radius.panel },
+  top: { ...layout.wrap, rowGap: 0 },
+  title: { ...layout.shrink, flexGrow: 1 },
 });

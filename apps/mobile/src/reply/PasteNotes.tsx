@@ -71,7 +71,7 @@ function OtherReading({ last, onRead }: LastPasteProps) {
       <Text variant="detail" color="muted" style={layout.fill}>
         {note}
       </Text>
-      <Button {...button} look="link" onPress={() => onRead(as)} style={layout.shrink} />
+      <Button {...button} look="link" onPress={() => onRead(as)} />
     </View>
   );
 }

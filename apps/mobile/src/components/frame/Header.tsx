@@ -36,11 +36,15 @@ function Person({ name, detail, onPress }: { name: string } & NonNullable<Header
 
 export function Header({ title, person, actions }: HeaderProps) {
   const navigation = useAppNavigation();
-  const side = [styles.side, !person && { flexGrow: 1, minWidth: size.touch * (actions ? 2 : 1) }];
+  // Equal sides centre the title, until an action needs more room.
+  const side = !person && styles.side;
+  const room = [styles.room, !person && { minWidth: size.touch * (actions ? 2 : 1) }];
   return (
     <View style={[styles.bar, styles.inset]}>
       <View style={side}>
-        <IconButton label="Back" icon="chevron-back" color="text" onPress={navigation.goBack} />
+        <View style={room}>
+          <IconButton label="Back" icon="chevron-back" color="text" onPress={navigation.goBack} />
+        </View>
       </View>
       {person ? (
         <Person name={title} {...person} />
@@ -49,7 +53,9 @@ export function Header({ title, person, actions }: HeaderProps) {
           {title}
         </Text>
       )}
-      <View style={[side, styles.end]}>{actions}</View>
+      <View style={side}>
+        <View style={[room, styles.end]}>{actions}</View>
+      </View>
     </View>
   );
 }
@@ -89,7 +95,8 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.header },
   tab: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
   inset: { paddingHorizontal: space.sm },
-  side: { flexDirection: 'row' },
+  side: { flexGrow: 1 },
+  room: { flexDirection: 'row' },
   person: { ...layout.row, ...layout.fill, marginEnd: space.sm },
   end: { justifyContent: 'flex-end' },
   hanging: { flexDirection: 'row', marginEnd: -space.md },
