@@ -21,12 +21,3 @@ export function joinChats<Row extends Message>(...parts: (readonly Row[])[]): Ro
 /** Allows for misreads, typos, shorthand and a few words more or less, but no word for another. */
 export const isSameMessage = (a: string, b: string): boolean =>
   likenessOf(readWording(a), readWording(b)) >= LIKENESS.close;
-
-/** How many messages end `earlier` and also start `later`. */
-export function countOverlap(earlier: readonly Message[], later: readonly Message[]): number {
-  const repeats = ({ sender, text }: Message, at: number) =>
-    later[at]?.sender === sender && isSameMessage(later[at].text, text);
-  let size = Math.min(earlier.length, later.length);
-  while (size > 0 && !earlier.slice(-size).every(repeats)) size -= 1;
-  return size;
-}

@@ -27,7 +27,7 @@ export function splitLongText(text: string): string[] {
   return rows.filter(row => !isBlank(row));
 }
 
-export interface FittedChat<Row> {
+interface FittedChat<Row> {
   messages: Row[];
   /** Older messages that were left out, wholly or in part. */
   leftOut: number;

@@ -26,7 +26,7 @@ export type Coach = z.infer<typeof coachSchema>;
 export const checkSchema = z.object({ call: z.enum(CHECK_CALLS), reason: z.string() });
 export type Check = z.infer<typeof checkSchema>;
 
-export const translationSchema = z.object({
+const translationSchema = z.object({
   /** The chat's language tag. */
   language: z.string(),
   lastMessage: z.string(),
@@ -40,7 +40,7 @@ const matchDetailsSchema = z
   .partial();
 export type MatchDetails = z.infer<typeof matchDetailsSchema>;
 
-export const reviewedEntrySchema = z.object({
+const reviewedEntrySchema = z.object({
   /** Empty for the bio. */
   prompt: z.string(),
   /** As sent or read. Empty for an entry written from `interview`. */

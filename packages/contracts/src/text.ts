@@ -56,3 +56,15 @@ export function foldText(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(HAS_PLAIN_FORM, letter => PLAIN_FORMS[letter] ?? letter);
 }
+
+/** Folded words with "." between sentences and "," between clauses, less what is in quotes. */
+export function spokenWords(text: string): string {
+  return foldText(text)
+    .replace(/["“][^"“”]*["”]/g, ' quote ')
+    .replace(/['\p{Cf}]/gu, '')
+    .replace(/(?<=\d)[.,:](?=\d)/g, 'x')
+    .replace(/[^\p{L}\p{N}%°]+/gu, gap =>
+      /[.!?\n]/.test(gap) ? '. ' : gap.includes(',') ? ', ' : ' '
+    )
+    .trim();
+}
