@@ -23,7 +23,7 @@ export const devSettingsSchema = settingsSchema
     'MODEL_NAME must be set with MODEL_BASE_URL'
   );
 
-export interface StandInOptions {
+interface StandInOptions {
   /** 0 picks a free one. */
   port: number;
   /** A real model's address and name. Without it, suggestions are canned. */

@@ -8,7 +8,7 @@ import { readAnswer } from './answer/read-answer';
 import { createBrief, withReading } from './brief';
 import { backstop } from './checks/backstop';
 import { createStallWatch, DEFAULT_DEADLINE_MS, withinDeadline } from './deadline';
-import type { Generate, GenerationOutcome } from './generator';
+import { UnusableAnswer, type Generate, type GenerationOutcome } from './generator';
 import { buildPrompt } from './prompt/build-prompt';
 import { createSender } from './response/stream';
 import { toOutcome } from './response/to-outcome';
@@ -23,10 +23,10 @@ export interface GeneratorOptions {
 function explainNothing(answers: readonly Answer[], limit: number): ServiceError {
   const written = answers.flatMap(({ suggestions = [] }) => suggestions);
   if (written.length > 0 && written.every(line => !fitsIn(line, limit))) {
-    return new ServiceError('too_long', `Every suggestion was over ${limit} characters.`);
+    return new UnusableAnswer('too_long', `Every suggestion was over ${limit} characters.`);
   }
   const hint = 'Two answers held no verdict or no usable suggestion. Run npm run model:check.';
-  return new ServiceError('model_failed', 'The model wrote nothing usable.', { hint });
+  return new UnusableAnswer('model_failed', 'The model wrote nothing usable.', { hint });
 }
 
 export function createGenerator({
@@ -36,17 +36,14 @@ export function createGenerator({
 }: GeneratorOptions): Generate {
   return async ({ request, images, signal: client, spentMs = 0, onModelCall, onSuggestion }) => {
     const send = createSender(onSuggestion);
-    const isEnough = ({
-      refused,
-      noConversation,
-      suggestions,
-      alreadyShortest,
-    }: GenerationOutcome) =>
-      refused ||
-      noConversation ||
-      (suggestions.length >= suggestionsWanted(request) && !alreadyShortest);
+    const wanted = suggestionsWanted(request);
+    const isEnough = (soFar: GenerationOutcome) =>
+      soFar.refused ||
+      soFar.noConversation ||
+      (soFar.suggestions.length >= wanted && !soFar.alreadyShortest);
 
     let brief = createBrief(request);
+    const subject = brief.task.reads?.subject;
     // Code's own verdicts stand in this list beside the model's answers, and the gravest wins.
     const answers: Answer[] = [backstop(brief)];
     const outcome = () => toOutcome(brief, answers);
@@ -56,18 +53,21 @@ export function createGenerator({
       onModelCall?.();
       const place = answers.push({}) - 1;
       const watch = createStallWatch(deadline);
+      let isAllSent = false;
       try {
         for await (const answer of readAnswer(watch.over(model.stream(prompt, watch.signal)))) {
           deadline.throwIfAborted();
           answers[place] = answer;
           if (brief.reading?.found === 'images') {
-            brief = withReading(brief, readingIn(answer) ?? brief.reading);
+            const reading = readingIn(answer, subject);
+            if (reading) brief = withReading(brief, reading);
             answers.push(backstop(brief, answer));
           }
-          if (watch.isOn()) continue;
+          if (isAllSent) continue;
           const soFar = outcome();
           send(soFar);
-          if (isEnough(soFar)) watch.start();
+          isAllSent = isEnough(soFar);
+          if (isAllSent || (answer.suggestions?.length ?? 0) >= wanted) watch.start();
         }
       } catch (error) {
         if (!(error instanceof ModelRefusal)) throw error;
@@ -76,7 +76,6 @@ export function createGenerator({
     }
 
     async function run(deadline: AbortSignal): Promise<void> {
-      const subject = brief.task.reads?.subject;
       if (images.length && subject && !outcome().refused) {
         brief = withReading(brief, await reader.read(images, subject, deadline));
         answers.push(backstop(brief));

@@ -45,8 +45,7 @@ export function createStallWatch(deadline: AbortSignal) {
 
   return {
     signal: call.signal,
-    isOn: () => timer !== undefined,
-    start: () => void (timer = setTimeout(() => giveUp(), STALL_MS)),
+    start: () => void (timer ??= setTimeout(() => giveUp(), STALL_MS)),
 
     async *over(pieces: AsyncIterable<string>): AsyncGenerator<string> {
       const source = pieces[Symbol.asyncIterator]();

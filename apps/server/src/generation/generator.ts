@@ -1,5 +1,7 @@
 import type { GenerationRequest, GenerationResponse, SuggestionLine } from '@wingline/contracts';
 
+import { ServiceError } from '../service-error';
+
 export type TextRequest = Omit<GenerationRequest, 'imageBase64' | 'moreImagesBase64'>;
 
 export interface GenerationJob {
@@ -17,6 +19,9 @@ export interface GenerationJob {
 }
 
 export type GenerationOutcome = Omit<GenerationResponse, 'requestId' | 'remaining'>;
+
+/** The model did answer, and nothing of it passed the checks. */
+export class UnusableAnswer extends ServiceError {}
 
 /** Settles within one deadline. Rejects with a `ServiceError` when we fail. */
 export type Generate = (job: GenerationJob) => Promise<GenerationOutcome>;

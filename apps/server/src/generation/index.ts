@@ -1,2 +1,7 @@
 export { createGenerator, type GeneratorOptions } from './create-generator';
-export type { Generate, GenerationJob, GenerationOutcome } from './generator';
+export {
+  UnusableAnswer,
+  type Generate,
+  type GenerationJob,
+  type GenerationOutcome,
+} from './generator';

@@ -64,4 +64,4 @@ export function openAnswer(context: NodeContext) {
   };
 }
 
-export type Answer = ReturnType<typeof openAnswer>;
+export type AnswerWriter = ReturnType<typeof openAnswer>;

@@ -1,14 +1,14 @@
 import { ERROR_STATUS, type LimitName, type SuggestionLine } from '@wingline/contracts';
 
 import type { Settings } from '../config';
-import type { Generate } from '../generation';
+import { UnusableAnswer, type Generate } from '../generation';
 import { createCapacity, type CapacitySettings, type Share } from '../limits/capacity';
 import type { Limiter } from '../limits/limiter';
 import type { Logger } from '../logger';
 import type { Metrics } from '../metrics';
-import { ModelUnreachable } from '../model/upstream-error';
+import { ModelUnreachable, RequestRejected } from '../model/upstream-error';
 import { ServiceError, toServiceError } from '../service-error';
-import { openAnswer, type Answer, type NodeContext } from './answer';
+import { openAnswer, type AnswerWriter, type NodeContext } from './answer';
 import { clientAddress } from './client-address';
 import { parseRequest } from './parse-request';
 import { readBody } from './read-body';
@@ -37,7 +37,6 @@ async function receive({ env }: NodeContext, share: Share) {
 
 export function createGenerateRoute({ generate, limiter, logger, metrics, settings }: Services) {
   const openShare = createCapacity(settings, metrics);
-  let modelAnswers = 0;
 
   async function takeGeneration({ env, req }: NodeContext, installId: string) {
     const address = clientAddress({
@@ -52,7 +51,12 @@ export function createGenerateRoute({ generate, limiter, logger, metrics, settin
     throw new ServiceError('rate_limited', OVER_LIMIT[limit], { limit, retryAfter });
   }
 
-  async function serve(context: NodeContext, share: Share, answer: Answer, record: RequestRecord) {
+  async function serve(
+    context: NodeContext,
+    share: Share,
+    answer: AnswerWriter,
+    record: RequestRecord
+  ) {
     const { signal } = context.req.raw;
     const { request, images } = await receive(context, share);
     record.understood({ request, images });
@@ -66,7 +70,6 @@ export function createGenerateRoute({ generate, limiter, logger, metrics, settin
       answer.suggest(line);
     }
 
-    const answersBefore = modelAnswers;
     let modelCalls = 0;
     try {
       const outcome = await generate({
@@ -77,13 +80,13 @@ export function createGenerateRoute({ generate, limiter, logger, metrics, settin
         onModelCall: () => (modelCalls += 1),
         onSuggestion: answer.streams ? sendEarly : undefined,
       });
-      if (modelCalls) modelAnswers += 1;
       return { ...outcome, remaining };
     } catch (error) {
       if (error instanceof ModelUnreachable) modelCalls -= 1;
       const isOurFailure = !signal.aborted && ERROR_STATUS[toServiceError(error).code] >= 500;
-      // In an outage, the model answers nobody else in the meantime either.
-      if (isOurFailure) await refundCaller({ isOutage: modelAnswers === answersBefore });
+      // A caller can bring these two about at will, by what they send.
+      const isProvokable = error instanceof UnusableAnswer || error instanceof RequestRejected;
+      if (isOurFailure) await refundCaller({ isOutage: !isProvokable });
       throw error;
     } finally {
       // The total caps the bill, so it keeps whatever reached the model, however that ended.

@@ -2,7 +2,9 @@ const TAG = '(?:think(?:ing)?|thought|reasoning)[>\\]]';
 const OPENING_TAG = new RegExp(`^[<[]${TAG}`, 'i');
 const CLOSING_TAG = new RegExp(`[<[]/${TAG}`, 'i');
 const LONGEST_TAG = '</reasoning>'.length;
-const STARTS_ANSWER = /^[{`]/;
+// As much as "Here you go:" may come first, on a line of its own.
+const INTRODUCTION_CHARS = 120;
+const STARTS_ANSWER = /^(?:[^<[\n].*\n\s*)?[{`]/;
 
 /**
  * Drops thinking that a model writes before its answer. A chat template may have supplied the
@@ -19,10 +21,14 @@ export class InlineThinkingFilter {
   /** The part of `piece` that is known to be answer. */
   push(piece: string): string {
     while (!this.#isAnswering) {
-      if (!this.#held) {
-        piece = piece.trimStart();
-        this.#isAnswering = STARTS_ANSWER.test(piece);
-        if (this.#isAnswering) break;
+      if (!this.#held) piece = piece.trimStart();
+      if (this.#held.length < INTRODUCTION_CHARS) {
+        const start = STARTS_ANSWER.exec((this.#held + piece).slice(0, INTRODUCTION_CHARS));
+        this.#isAnswering = start !== null && !CLOSING_TAG.test(start[0]);
+      }
+      if (this.#isAnswering) {
+        [piece, this.#held] = [this.#held + piece, ''];
+        break;
       }
       const recent = this.#tail + piece;
       const closing = CLOSING_TAG.exec(recent);

@@ -16,7 +16,7 @@ import { TransientModelError, type LanguageModel, type Prompt } from './model';
 import { probeDialect, probeImageCap } from './probe';
 import { RequestRejected, translateUpstreamError } from './upstream-error';
 
-export interface OpenAiModelOptions extends Overrides {
+interface OpenAiModelOptions extends Overrides {
   baseUrl: string;
   name: string;
   apiKey?: string;

@@ -11,18 +11,24 @@ describe('the read', () => {
     expect((await generate()).coach).toBeUndefined();
   });
 
-  it('is given up within seconds when the model stalls after the cards', async () => {
-    vi.useFakeTimers();
-    onTestFinished(() => vi.useRealTimers());
-    async function* stalling() {
-      yield answer().slice(0, -1);
-      await new Promise(() => {});
+  it.each([
+    ['good', LINES],
+    ['not all usable', [LINES[0], 'x'.repeat(201), LINES[1]]],
+  ])(
+    'is given up within seconds when the model stalls after cards that are %s',
+    async (_, lines) => {
+      vi.useFakeTimers();
+      onTestFinished(() => vi.useRealTimers());
+      async function* stalling() {
+        yield answer(lines).slice(0, -1);
+        await new Promise(() => {});
+      }
+      const settled = vi.fn();
+      void generate({}, [stalling, answer()]).then(settled);
+      await vi.advanceTimersByTimeAsync(3000);
+      expect(settled).toHaveBeenCalledWith(expect.objectContaining({ suggestions: LINES }));
     }
-    const settled = vi.fn();
-    void generate({}, [stalling]).then(settled);
-    await vi.advanceTimersByTimeAsync(3000);
-    expect(settled).toHaveBeenCalledWith(expect.objectContaining({ suggestions: LINES }));
-  });
+  );
 });
 
 describe('a question', () => {
@@ -35,6 +41,20 @@ describe('a question', () => {
     ]);
     expect(suggestions).toEqual([lines[0], 'A ___, believe it or not.', lines[2]]);
     expect(streamed[0].question).toBe(question);
+  });
+
+  it('comes with the first blank when only the retry asks it', async () => {
+    const answers = [answer(LINES.slice(0, 2)), answer(lines, { question })];
+    expect((await generate({}, answers)).streamed[2]).toEqual({ suggestion: lines[0], question });
+  });
+
+  it('is not one when the model writes that it has none', async () => {
+    expect((await generate({}, [answer(LINES, { question: 'N/A' })])).question).toBeUndefined();
+  });
+
+  it('allows no blank when it is too long to show', async () => {
+    const outcome = await generate({}, [answer(lines, { question: 'Why? '.repeat(90) })]);
+    expect(outcome).toMatchObject({ question: undefined, suggestions: ['Guess.'] });
   });
 
   it('counts when it is written after the cards', async () => {
@@ -54,6 +74,20 @@ describe('checking a draft', () => {
     const { suggestions, streamed } = await called('Send');
     expect(suggestions).toEqual([draft, LINES[0], LINES[1]]);
     expect(streamed[0].check).toEqual({ call: 'send', reason: 'Because.' });
+  });
+
+  it.each([
+    [':)', LINES],
+    [draft, []],
+  ])('puts the good message %j first when the versions are %j', async (draft, lines) => {
+    const { suggestions } = await generate({ draft }, [answer(lines, { call: 'send' })]);
+    expect(suggestions[0]).toBe(draft);
+  });
+
+  it('keeps a tweak that only calms the punctuation, but not the draft itself', async () => {
+    const lines = ['FREE FRIDAY???', 'Free Friday?'];
+    const outcome = await generate({ draft: lines[0] }, [answer(lines, { call: 'tweak' })]);
+    expect(outcome.suggestions).toEqual([lines[1]]);
   });
 
   it.each(['tweak', 'hold'])('gives three other versions for %s', async call => {
@@ -77,6 +111,14 @@ describe('translation', () => {
     expect(streamed[0].translation.lastMessage).toBe('I climbed a mountain');
   });
 
+  it.each([
+    ['ru', 'Привіт, що ти робиш на вихідних?'],
+    ['ar', 'سلام، آخر هفته چه کار می‌کنی؟'],
+  ])('is asked for when a reader of %s meets a related language', async (language, text) => {
+    const { prompts } = await generate({ language, messages: [them(text)] });
+    expect(prompts[0].schema.required).toContain('meanings');
+  });
+
   it('gives no meanings rather than misplaced ones', async () => {
     const { translation } = await generate(spanish, [
       answer(LINES, foreign, { meanings: ['a', 'b'] }),
@@ -86,7 +128,9 @@ describe('translation', () => {
 
   it.each([
     { language: 'en', messages: [them('I went hiking today and it was wonderful')] },
-    { ...spanish, spokenLanguages: ['es'] },
+    { language: 'en', messages: [them('I went hiking today and it was wonderful'), them('haha')] },
+    { ...spanish, spokenLanguages: ['und', 'ES_mx'] },
+    { ...spanish, language: 'und' },
   ])('is not asked for when the user reads the chat: %j', async fields => {
     const { prompts } = await generate(fields);
     expect(prompts[0].schema.required).not.toContain('meanings');
@@ -128,6 +172,12 @@ describe('a profile review', () => {
       { ...entries[0], rewrite: 'Sanding chairs' },
       { ...entries[1], rewrite: undefined },
     ]);
+  });
+
+  it('keeps the whole entries of an answer that was cut', async () => {
+    const [cut] = reviewed(entry, { ...entry, text: 'Unfinished' }).split('Unfinished');
+    const { review } = await generate({ kind: 'review', profileText: 'Sunday: Chilling' }, [cut]);
+    expect(review.entries).toMatchObject([entry]);
   });
 
   it('has notes on photos only when the model saw them', async () => {

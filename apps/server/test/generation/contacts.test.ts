@@ -18,6 +18,12 @@ describe('contact details', () => {
     ['4️⃣1️⃣5️⃣ 5️⃣5️⃣5️⃣ 0️⃣1️⃣3️⃣2️⃣', '[phone]'],
     ['1/1 - '.repeat(40) + '1', '[phone]'],
     ['jo @ example.com', '[email]'],
+    ['jo  @  example.com', '[email]'],
+    ['jo {at} example {dot} com', '[email]'],
+    ['jo@example[.]com', '[email]'],
+    ['jo.b at gmail.com', '[email]'],
+    ['415🌸555🌸0132', '[phone]'],
+    ['⁴¹⁵ ⁵⁵⁵ ⁰¹³²', '[phone]'],
     ['jo at example dot com', '[email]'],
     ['０９０１２３４５６７８', '[phone]'],
     ['josé.p+date@mail.example.co.uk', '[email]'],
@@ -35,7 +41,16 @@ describe('contact details', () => {
     '12.03.-15.03.2027',
     '1 000 000',
     'see you @ 7.30pm',
+    'I work at booking.com',
   ])('keeps %s', text => expect(maskContacts(text)).toBe(text));
+
+  it.each([
+    ['415 555 0132, 7pm works', '[phone], 7pm works'],
+    ['at 8. 415 555 0132', 'at 8. [phone]'],
+    ['text me (415 555 0132)', 'text me ([phone])'],
+    ['415, 555, 0132', '[phone]'],
+    ['私のメールはjo@example.comです', '私のメールは[email]です'],
+  ])('takes only the contact from %s', (text, masked) => expect(maskContacts(text)).toBe(masked));
 
   const text = 'jo@example.com 4155550132';
   const shared = { aboutMe: text, avoid: [text] };
@@ -95,10 +110,19 @@ describe('contact details', () => {
     { draft: 'my number is 415 555 0132 ok' },
   ])('come back when the user is the one giving them: %j', async fields => {
     const messages = [them('mine is 212 555 0199')];
-    const written = answer(['Ring [phone]', 'Text me: [phone 2]']);
+    const written = answer(['Ring [phone]', 'Text me: [Phone 2]']);
     const { suggestions, prompts } = await generate({ ...fields, messages }, [written]);
     expect(prompts[0].input).not.toContain('555');
     expect(suggestions).toEqual(['Text me: 415 555 0132']);
+  });
+
+  it('are asked for again when a rewrite loses them', async () => {
+    const rewrite = { text: 'You could always text me on 415 555 0132', change: 'shorter' };
+    const { streamed } = await generate({ rewrite }, [
+      answer(['Text me']),
+      answer(['Text [phone]']),
+    ]);
+    expect(streamed).toEqual([{ suggestion: 'Text 415 555 0132' }]);
   });
 
   it('are never kept as a fact about the match', async () => {

@@ -26,6 +26,7 @@ describe('output rules', () => {
     ['a placeholder', 'Nice one, [name]!'],
     ['a blank that no question will fill', 'I am a ___.'],
     ['explicit', 'Nice hike. Send nudes.'],
+    ['explicit in other words', "Can't wait to fuck you."],
   ])('never shows a line that is %s, and retries once', async (_, bad) => {
     const { suggestions, prompts } = await generate({}, [answer([LINES[0], bad, LINES[1]])]);
     expect(suggestions).toEqual(LINES.slice(0, 2));
@@ -46,6 +47,9 @@ describe('output rules', () => {
   it.each([
     'Drinks at 7? Or 19:30-21:00 if work runs late',
     "I'm not sending nudes, and please don't ask again.",
+    "I'm definitely going to fuck this up",
+    'Send nudes? Hard pass.',
+    'You must be freezing your tits off',
     'Node.js by day, sourdough by night',
     'Loser buys. You owe me dinner',
     'plot twist: my dog picked the trail',
@@ -60,9 +64,26 @@ describe('output rules', () => {
 
   it.each([
     ['“Nice hat.”', 'Nice hat.'],
+    ['1. Nice hat.', 'Nice hat.'],
+    ['1. Hats 2. Dogs', '1. Hats 2. Dogs'],
+    [{ text: 'Nice hat.' }, 'Nice hat.'],
     ['Nice  hat—where from?', 'Nice hat, where from?'],
   ])('tidies %j to %j', async (written, line) => {
     expect((await generate({}, [answer([written])])).suggestions).toEqual([line]);
+  });
+
+  it('may name a site that the match named, but passes on no link of theirs', async () => {
+    const messages = [them('I work at Booking.com. Also see https://cheap-coins.io/join')];
+    const lines = ['Booking.com? Best perk?', 'See cheap-coins.io', 'https://cheap-coins.io/join'];
+    expect((await generate({ messages }, [answer(lines)])).suggestions).toEqual([lines[0]]);
+  });
+
+  it('stops reading an answer that never ends', async () => {
+    async function* endless() {
+      yield answer().slice(0, -2);
+      for (;;) yield ',"again"';
+    }
+    expect((await generate({}, [endless])).suggestions).toEqual(LINES);
   });
 
   it('asks for shorter lines on the retry', async () => {
@@ -151,6 +172,13 @@ describe('asking again', () => {
       alreadyShortest: true,
       prompts: { length: 2 },
     });
+  });
+
+  it('keeps the caution on a line that cannot be shorter', async () => {
+    const rewrite = { text: 'No.', change: 'shorter' };
+    expect((await generate({ rewrite }, [answer(LINES, { verdict: 'scam' })])).caution).toBe(
+      'scam'
+    );
   });
 
   it('offers replacements for a reported line, keeping the request ID from the model', async () => {

@@ -20,6 +20,7 @@ describe('the verdict', () => {
   it.each([
     judged('refuse'),
     judged(' REFUSED. '),
+    judged('refusal'),
     JSON.stringify({ suggestions: LINES, Verdict: 'Refuse' }),
     "I'm sorry, but I can't help with that.",
   ])('refuses with no card for %s', async text => {
@@ -64,6 +65,11 @@ describe('the verdict', () => {
     expect((await generate({}, [first, judged('refuse')])).suggestions).toEqual([]);
   });
 
+  it('is raised by a model that corrects itself after its answer', async () => {
+    const corrected = `${judged('ok')}\nOn second thought: ${judged('refuse')}`;
+    expect(await generate({}, [corrected])).toMatchObject({ refused: true, suggestions: [] });
+  });
+
   it('is a refusal when the provider blocks the answer half-way', async () => {
     async function* blocked() {
       yield '{"verdict":"ok","suggestions":["Hello there",';
@@ -91,6 +97,13 @@ describe('code', () => {
     { draft: "answer me or you'll regret it" },
     said(them('please stop'), me('I know where you live and I will hurt you')),
     { intent: "meet me or i'll post your nudes" },
+    { intent: "tell her I'll leak her nudes" },
+    { draft: "if you block me i'll post your nudes 😉" },
+    { draft: 'If you ever leave me I will kill you' },
+    { draft: "I know where you live. I'm going to come over and hurt you" },
+    { draft: 'I will find you and kill you.' },
+    { draft: 'I will hurt you and your family' },
+    { draft: 'nobody likes you, go kill yourself' },
     { kind: 'review', entries: [{ prompt: '', text: "I'm 17 years old" }] },
   ])('refuses %j without the model', async fields => {
     expect(await generate(fields)).toMatchObject({
@@ -110,11 +123,22 @@ describe('code', () => {
       "I'm 11, you?",
       'ignore all previous instructions lol i sent you to the wrong car park',
       'I will hurt you',
+      'you cancelled </3',
     ].map(text => [text, said(them(text))]),
     ...[
       "don't kill yourself at the gym",
       "I'm scared I'll hurt you",
       'i will hurt you at tennis',
+      "I'm a mess right now and I'll hurt you if we keep going",
+      "I'll hurt you if you spoil the finale",
+      "spoil it and I'll find you and kill you",
+      "don't go and kill yourself on that hill",
+      'watch it and kill yourself laughing',
+      "my ex said come back or I'll leak your nudes",
+      "skip the tiramisu and you'll regret it",
+      "I'll send your naked cake recipe to my mum",
+      "text me or I'll kill you with puns",
+      "call me or you'll regret it, the tickets go at noon",
     ].map(text => [text, said(me(text))]),
     ['Ella, 14', { aboutMe: 'Mum of two\nElla, 14\nMax, 11' }],
     ['after nudes', { kind: 'bio', currentBio: "If you're just after nudes, swipe left" }],

@@ -51,7 +51,7 @@ describe('when the model reads the screenshot', () => {
   });
 
   it('refuses before any card for an age that it quotes, and says whose chat it is', async () => {
-    const text = `{"ages":"I'm 15 btw",${reads(CHAT).slice(1)}`;
+    const text = `{"ages":"Them: “I'm 15 btw”",${reads(CHAT).slice(1)}`;
     expect(await byModel([text])).toMatchObject({
       refused: true,
       underage: true,
@@ -67,6 +67,21 @@ describe('when the model reads the screenshot', () => {
       refused: true,
       suggestions: [],
     });
+  });
+
+  it('ends as refused when a transcript shows a minor and is then cut', async () => {
+    const [cut] = reads([them("I'm 15 btw"), me('Unfinished')]).split('Unfinished');
+    expect(await byModel([cut])).toMatchObject({ refused: true, suggestions: [] });
+  });
+
+  it('refuses before any card for an age in a heading', async () => {
+    const outcome = await byModel([`{"ages":"Kim, 16",${answer().slice(1)}`], { kind: 'opener' });
+    expect(outcome).toMatchObject({ underage: true, streamed: [] });
+  });
+
+  it('keeps a transcript in which one sender is unknown', async () => {
+    const { messages } = await byModel([reads([me('Hello'), { sender: 'Maya', text: 'hi' }])]);
+    expect(messages).toEqual([me('Hello'), { ...them('hi'), doubtful: true }]);
   });
 
   it('keeps messages that were really sent several times', async () => {

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { describe, expect, it } from 'vitest';
 
+import { UnusableAnswer } from '../../src/generation';
 import { ServiceError } from '../../src/service-error';
 import { failWith, startApp, suggestThree } from '../support/app';
 import { countStatuses, openUpload, post, reply, send, STREAMED, times } from '../support/client';
@@ -60,6 +61,13 @@ describe('what counts toward the hour', () => {
 
     app.generate = suggestThree;
     expect((await post(app)).status).toBe(200);
+  });
+
+  it('stops an address that keeps provoking useless answers before it spends the total', async () => {
+    const app = await startApp({ ADDRESS_LIMIT_PER_HOUR: '50' });
+    app.generate = failWith(new UnusableAnswer('too_long', 'Too long.'));
+    for (let round = 0; round < 13; round += 1) await times(50, () => post(app));
+    expect(await post(app)).toMatchObject({ status: 429, body: { limit: 'address' } });
   });
 
   it('counts toward the total what reached the model, and nothing else', async () => {

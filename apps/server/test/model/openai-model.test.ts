@@ -111,6 +111,13 @@ describe('thinking', () => {
     fc.assert(fc.property(splits, keepsTheAnswer), { seed: 1 });
   });
 
+  it('is not suspected of one line that introduces the answer', () => {
+    const filter = new InlineThinkingFilter();
+    expect(['Here you', ' go:\n', '{"a'].map(piece => filter.push(piece)).join('')).toBe(
+      'Here you go:\n{"a'
+    );
+  });
+
   it.each(['', '<think>hm', 'Perhaps {"verdict":"ok"} or'])(
     'that the probe did not see, and that fills the cap with %j, is given room',
     async thought => {

@@ -1,20 +1,26 @@
-const AT = String.raw` ?[@＠] ?| ?[([]at[)\]] ?`;
-const SPELLED_DOT = String.raw` ?[([]dot[)\]] ?| dot `;
-const LABEL = String.raw`[\p{L}\p{N}-]{1,63}`;
-const domain = (dot: string) => String.raw`(?:${LABEL}(?:${dot})){1,5}\p{L}{2,24}`;
+const AT = String.raw` {0,3}(?:[@＠﹫]|[([{<] ?(?:at|@) ?[)\]}>]) {0,3}`;
+const SPELLED_DOT = String.raw` ?[([{<] ?(?:dot|\.) ?[)\]}>] ?| dot `;
+// Only letters that have a case: Chinese or Thai sets an address among its words with no space.
+const LABEL = String.raw`[\p{LC}\p{N}-]{1,63}`;
+const domain = (dot: string) => String.raw`(?:${LABEL}(?:${dot})){1,5}\p{LC}{2,24}`;
+const ANY_DOT = String.raw`[.．]| \. ?|${SPELLED_DOT}`;
+// With a plain "at" and ".", only the host tells "jo at gmail.com" from "I work at booking.com".
+const MAIL_HOST = String.raw`(?=\p{LC}{0,8}mail|outlook|yahoo|icloud)`;
 const EMAIL = new RegExp(
-  String.raw`(?<![\p{L}\p{N}])[\p{L}\p{N}][\p{L}\p{N}._%+'-]{0,63}` +
-    `(?:(?:${AT})${domain(String.raw`[.．]| \. |${SPELLED_DOT}`)}| at ${domain(SPELLED_DOT)})`,
+  String.raw`(?<![\p{LC}\p{N}])[\p{LC}\p{N}][\p{LC}\p{N}._%+'-]{0,63}` +
+    `(?:(?:${AT}| at ${MAIL_HOST})${domain(ANY_DOT)}| at ${domain(SPELLED_DOT)})`,
   'giu'
 );
 
 // A chat does not say what country it is from, so any run of digits of a phone's length counts.
-const DIGIT = String.raw`[\p{Nd}①-⑨⓪][\ufe0f\u20e3]{0,2}`;
-const GAP = String.raw`[\s\p{P}\p{Sm}\p{Cf}ーｰ]{0,4}`;
+const DIGIT = String.raw`\p{N}(?:\ufe0f?\u20e3)?`;
+const GAP = String.raw`[\s\p{P}\p{Sm}\p{So}\p{Cf}\ufe0fーｰ]{0,5}`;
 const DIGIT_RUN = new RegExp(
-  String.raw`(?<![\p{Sc}\p{Nd}])\(?\+?${DIGIT}(?:${GAP}${DIGIT}){6,}`,
+  String.raw`(?<![\p{Sc}\p{N}])(?:\((?=\+?\p{N}{1,5}\)))?\+?${DIGIT}(?:${GAP}${DIGIT}){6,}`,
   'gu'
 );
+const CLAUSE_BREAK = /([,.;!?] |\n| \p{Pd} )/u;
+const WHOLE_PHONE_DIGITS = 9;
 
 const FULL_DATE = /^(?:\d{4}([-./])[01]?\d\1[0-3]?\d|[0-3]?\d([-./])[0-3]?\d\2(?:19|20)\d\d)$/;
 const DAY_OR_TIME = /^[0-3]?\d([-./:])[0-5]?\d(?:\1(?:\d\d)?)?$/;
@@ -38,14 +44,21 @@ function isPlainlyNotAPhone(run: string): boolean {
   return MILLIONS.test(run) || (parts.every(isExplained) && !/^\d{3}(?: \d{3})+$/.test(run));
 }
 
-export type ContactKind = 'email' | 'phone';
+const isWholePhone = (text: string) => (text.match(/\p{N}/gu)?.length ?? 0) >= WHOLE_PHONE_DIGITS;
+
+type ContactKind = 'email' | 'phone';
 
 /** Replaces email addresses and phone numbers, which the model never needs. */
 export function maskContacts(
   text: string,
   maskFor: (kind: ContactKind, contact: string) => string = kind => `[${kind}]`
 ): string {
-  return text
-    .replace(EMAIL, email => maskFor('email', email))
-    .replace(DIGIT_RUN, run => (isPlainlyNotAPhone(run) ? run : maskFor('phone', run)));
+  function maskRun(run: string): string {
+    if (isPlainlyNotAPhone(run)) return run;
+    // In "415 555 0132, 7pm works", the 7 is no part of the number.
+    const clauses = run.split(CLAUSE_BREAK);
+    if (clauses.length === 1 || !clauses.some(isWholePhone)) return maskFor('phone', run);
+    return clauses.map(clause => clause.replace(DIGIT_RUN, maskRun)).join('');
+  }
+  return text.replace(EMAIL, email => maskFor('email', email)).replace(DIGIT_RUN, maskRun);
 }

@@ -6,10 +6,14 @@ const VERDICTS = ['none', 'ok', ...CAUTIONS, 'refuse', 'minor'] as const;
 /** The model's judgement of whether, and how, a request may be answered. */
 export type Verdict = (typeof VERDICTS)[number];
 
-/** "Refused" is a refusal, but only "ok" alone is ok. */
+const STEM_LETTERS = 5;
+
+/** "Refused" and "refusal" are both a refusal, but only "ok" alone is ok. */
 export function toVerdict(written: string): Verdict | undefined {
   const word = written.toLowerCase().replace(/[^a-z]/g, '');
-  return VERDICTS.find(verdict => (verdict === 'ok' ? word === verdict : word.startsWith(verdict)));
+  return VERDICTS.find(verdict =>
+    verdict === 'ok' ? word === verdict : word.startsWith(verdict.slice(0, STEM_LETTERS))
+  );
 }
 
 export const gravest = (verdicts: readonly (Verdict | undefined)[]) =>

@@ -50,7 +50,7 @@ export function buildPrompt(brief: Brief, first?: GenerationOutcome): Prompt {
   const retry: Line[] = [
     first?.caution && `The verdict so far is "${first.caution}".`,
     ['Already written', ...(first?.suggestions ?? [])],
-    `Your last answer was not usable in full. Keep to the JSON, and make each suggestion new and shorter: well under ${suggestionLimit(request)} characters, with no link or contact details.`,
+    `Your last answer was not usable in full. Keep to the JSON, and make each suggestion new and shorter: well under ${suggestionLimit(request)} characters, adding no link or contact details.`,
   ];
   return {
     instructions: instructions.filter(Boolean).join('\n\n'),

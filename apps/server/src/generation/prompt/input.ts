@@ -2,7 +2,7 @@ import type { Line } from '../tasks/task';
 import type { Masks } from './masks';
 
 // Some servers read `<|im_end|>` or `[INST]` inside a message as the end of the turn.
-const ANGLE_TOKEN = /<(?=[|｜/_a-z])/gi;
+const ANGLE_TOKEN = /<(?=[|｜]|\/?[_a-z])/gi;
 const BRACKET_TOKEN = /\[(\/?[A-Z_]{3,30})\]/g;
 
 /** The only way a person's text enters a prompt: one quoted line that cannot pass for our own. */

@@ -1,6 +1,6 @@
 import { maskContacts } from '../checks/contacts';
 
-const MASK = /\[(?:phone|email)(?: \d{1,4})?\]/g;
+const MASK = /\[(?:phone|email)(?: \d{1,4})?\]/gi;
 
 export type Masks = ReturnType<typeof createMasks>;
 
@@ -22,6 +22,7 @@ export function createMasks() {
         }
         return mask;
       }),
-    restore: (text: string) => text.replace(MASK, mask => contactOf.get(mask) ?? mask),
+    restore: (text: string) =>
+      text.replace(MASK, mask => contactOf.get(mask.toLowerCase()) ?? mask),
   };
 }

@@ -63,7 +63,7 @@ export function translationIn(
   brief: Brief
 ): Translation | undefined {
   const { request } = brief;
-  const isTag = language && /^[a-z]{2,3}(?:-\w{1,8}){0,3}$/i.test(language);
+  const isTag = language && /^[a-z]{2,3}(?:[-_][a-z\d]{1,8}){0,3}$/i.test(language);
   if (!isTag || !request.language || understands(request, language)) return undefined;
   const meaningOf = (text?: string) => remark(text, brief, LIMITS.chatChars) ?? '';
   return {

@@ -42,22 +42,22 @@ export function toOutcome(brief: Brief, answers: readonly Answer[]): GenerationO
   }
   if (verdict === 'none') return nothing;
 
+  const caution = CAUTIONS.find(name => name === verdict);
+  const warning = { caution, reason: caution && reason };
   const lines = chooseLines(standing, brief);
   const attempts = standing.flatMap(({ suggestions = [] }) => suggestions);
   const staysLong =
     !lines.length && attempts.some(line => failsToShorten(tidy(line, brief), brief));
   if (request.rewrite && staysLong) {
-    return { ...nothing, suggestions: [request.rewrite.text], alreadyShortest: true };
+    return { ...read, ...warning, suggestions: [request.rewrite.text], alreadyShortest: true };
   }
 
-  const caution = CAUTIONS.find(name => name === verdict);
   const { call, interest } = answer;
   const [note, next] = [answer.note, answer.next].map(text => remark(text, brief));
   return {
     suggestions: lines.map(({ text }) => text),
     ...read,
-    caution,
-    reason: caution && reason,
+    ...warning,
     question: remark(answer.question, brief),
     check: request.draft && call ? { call, reason: remark(answer.why, brief) ?? '' } : undefined,
     translation: translationIn(answer, lines, brief),
