@@ -8,17 +8,18 @@
 
 .badge {
   position: absolute;
-  top: 0;
-  left: 0;
+  bottom: 0;
+  left: 50%;
   margin: 0;
   padding: 0 8px;
-  border-radius: 0 0 8px;
+  border-radius: 8px 8px 0 0;
   background: #fbbf24;
   color: #101418;
   font:
     10px/12px Inter-SemiBold,
     sans-serif;
   pointer-events: none;
+  transform: translateX(-50%);
 }
 
 .panel {
