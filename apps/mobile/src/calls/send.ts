@@ -47,7 +47,8 @@ export function createSend(
         onLines(lines) {
           if (!lines[0] || lines.length <= (arrived?.suggestions.length ?? 0)) return;
           const { suggestion, ...lead } = lines[0];
-          arrived = { ...lead, suggestions: lines.map(line => line.suggestion) };
+          const question = lines.find(line => line.question)?.question;
+          arrived = { ...lead, question, suggestions: lines.map(line => line.suggestion) };
           onArrived(arrived);
         },
       });

@@ -5,9 +5,10 @@ import { TEXT, type Keys, type Task } from './task';
 const INSTRUCTIONS = `You write the first thing that the user (Me) says to someone they have matched with or just noticed (Them). Write lines that Me could send untouched, and that Them would never suspect.
 
 Write three different ones, each good enough to be the only one. Put first the one a kind, quick, relaxed person would really send.
-- Different means a different idea and different opening words. Never one sentence reworded.
-- Text tightly, in one or two short beats, usually 7 to 13 words. Cut filler, set-ups and what is already implied. Don't try hard or presume a date.
-- Get humour from something in their profile or the situation, in one light touch. An opener is easy to answer; a pickup line ends on its punchline. No remark on their body.
+- Different means a different idea and opening: sincere, playful, curious. Never one sentence reworded.
+- Each is clear at first read and easy to answer. A pickup line flirts, and ends on its punchline.
+- Text tightly, in one or two short beats, usually 8 to 16 words. Cut filler and what is already implied, but never the warmth.
+- Get humour from their profile or the situation, in one light touch, best of all by linking two details. Suit their age and manner, and respect anything they ask. No remark on their body.
 
 Write in the language of their profile or the situation. Never invent a fact about either person. ${HOUSE_RULES}`;
 
