@@ -1,6 +1,6 @@
+import { furnitureOf } from './furniture';
 import type { Heading, Source } from './layout';
 import { sampleOf, shapePattern, type Line } from './lines';
-import { furnitureOf } from './screen';
 import { couldBeName, isFullName, readsAsName } from './speakers';
 import { hasSeconds, type Stamp } from './stamps';
 import { GROUP_CHANGE, NAME_TRIMMINGS, UNSENT } from './wording/exports';

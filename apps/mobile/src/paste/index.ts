@@ -1,2 +1,2 @@
-export { readPaste, readPlainLines, type Paste, type PastedMessage } from './readPaste';
+export { readPaste, readPlainLines, type Paste } from './readPaste';
 export { senderNamed } from './speakers';

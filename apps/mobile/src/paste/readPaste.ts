@@ -5,7 +5,7 @@ import { createSlicedLoop, type ForEachSliced } from './slices';
 import { stampedLayout } from './stampedLayout';
 import { unstampedLayout } from './unstampedLayout';
 
-export interface PastedMessage {
+interface PastedMessage {
   /** Null where the paste does not say who wrote it. */
   speaker: string | null;
   text: string;
@@ -61,8 +61,11 @@ async function sortLines(lines: readonly Line[], layout: Layout, forEach: ForEac
 
   const finishMessage = () => {
     const typed = heading ? typedLines(body, heading) : [];
+    // A plain row has a second line only where its bubble wrapped.
+    const gapAbove = (line: Line) =>
+      heading?.source === 'plain' ? ' ' : '\n'.repeat(line.blanksAbove + 1);
     const text = body
-      .map((line, n) => (typed[n] ? '\n'.repeat(line.blanksAbove + 1) + typed[n] : ''))
+      .map((line, n) => (typed[n] ? gapAbove(line) + typed[n] : ''))
       .join('')
       .trim();
     if (text) messages.push({ speaker: heading?.speaker || null, text });

@@ -1,7 +1,8 @@
 import { arrangementsFor, YEAR_FIRST_DAY, type StampedHeading } from './arrangements';
+import { headerOf } from './frame';
+import { furnitureOf, isLoneStamp } from './furniture';
 import type { Cue, Layout } from './layout';
 import { sampleOf, shapePattern, type Line } from './lines';
-import { furnitureOf, headerOf, isLoneStamp } from './screen';
 import type { ForEachSliced } from './slices';
 import { isCapitalised, readsAsName, recurring } from './speakers';
 import { followsClosely, hasOddMinute, isExported, patternOf } from './stamps';
@@ -55,7 +56,11 @@ function chatIn(lines: readonly Line[], shapeAt: HeadingAt) {
   const isEvident = headings.some(({ certain, mark }) => certain || (mark.includes('—') && !start));
   // With a time on every bubble, a few short messages can pass for names, but most cannot.
   const timed = sample.filter(line => hasOddMinute(line.text.slice(-9))).length;
-  if (!isEvident && !(takeTurns(headings) && headings.length * 2 >= timed)) return null;
+  // Screens that are pasted together each open with the status bar's clock and the same name.
+  const areHeaders =
+    start < headerOf(lines).end && headings.every(one => one.speaker === model.speaker);
+  if (!isEvident && (areHeaders || !takeTurns(headings) || headings.length * 2 < timed))
+    return null;
 
   // A chat may quote a longer one from another app, and the outer one opens the paste. A lone
   // heading with no date does not count, as it may be the tail of a message that was cut.

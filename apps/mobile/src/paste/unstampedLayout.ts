@@ -17,11 +17,14 @@ const ownRow: CueOf = text => ({ source: 'plain', speaker: null, text });
 
 /** Without stamps beside them, names are a guess: first labels, then lone lines, or else none. */
 export function unstampedLayout(lines: readonly Line[], guessesNames: boolean): Layout {
-  const { title, typedIn } = withoutFurniture(lines);
+  const { title, typedIn, wrapped } = withoutFurniture(lines);
   const texts = sampleOf(lines).map(typedIn).filter(Boolean);
-  const named = guessesNames ? (labelledLines(texts) ?? loneNames(texts)) : null;
+  const named = guessesNames
+    ? (labelledLines(texts) ?? otherLabels(texts) ?? loneNames(texts))
+    : null;
   const cueOf = (line: Line) => {
     const text = typedIn(line);
+    if (!named && wrapped.has(line.index)) return null;
     return text ? (named ?? ownRow)(text, line.blanksAbove > 0) : 'aside';
   };
   return { cueOf, title, namesAreGuessed: named !== null };
@@ -74,6 +77,17 @@ function labelledLines(texts: readonly string[]): CueOf | null {
   };
 }
 
+const OTHER_LABEL = /^(?:\*\*([^*:]{1,40}):?\*\*:?|[[<]([^\]>]{1,40})[\]>]:?|(.{1,40}?) [-–—]) /;
+
+/** `**Sam:** hi`, `[Sam] hi` or `Sam - hi`, where two people head every line that way. */
+function otherLabels(texts: readonly string[]): CueOf | null {
+  const withColon = (text: string) => text.replace(OTHER_LABEL, '$1$2$3: ');
+  const labels = new Set(texts.map(text => OTHER_LABEL.exec(text)?.[0]));
+  const isChat = labels.size === 2 && texts.length > 2 && !labels.has(undefined);
+  const cueOf = isChat ? labelledLines(texts.map(withColon)) : null;
+  return cueOf && (text => cueOf(withColon(text)));
+}
+
 const OPENS_WITH_LETTER = /^[A-Za-z\u00c0-\u1fff\u3040-\ud7a3]/;
 
 /** `Sam` on a line of its own above each run, where two people open the paste and take turns. */
@@ -91,8 +105,13 @@ function loneNames(texts: readonly string[]): CueOf | null {
   const pair = [opener, partner];
   const looksTyped = pair.some(name => !/[A-ZÀ-ÞА-Я._]/.test(name) && !regulars.has(name));
   if (looksTyped || !pair.some(name => regulars.has(name) || isUser(name))) return null;
-  return text =>
-    pair.includes(nameOf(text))
-      ? { source: 'plain', speaker: nameOf(text), text: '' }
-      : ownRow(text);
+  const speaks = (name: string) =>
+    texts.some((text, n) => nameOf(texts[n - 1] ?? '') === name && !pair.includes(nameOf(text)));
+  if (!pair.every(speaks)) return null;
+  const givesSurname = (text: string) =>
+    isFullName(text) && pair.some(name => !isUser(name) && text.startsWith(`${name} `));
+  return text => {
+    if (pair.includes(nameOf(text))) return { source: 'plain', speaker: nameOf(text), text: '' };
+    return givesSurname(text) ? 'aside' : ownRow(text);
+  };
 }

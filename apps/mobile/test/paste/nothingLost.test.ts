@@ -17,6 +17,15 @@ function take(lines, isIt) {
   return index >= 0 && lines.splice(index, 1).length > 0;
 }
 
+/** A message's lines as they were pasted, before any that a bubble had wrapped were joined. */
+function linesIn(text, pasted) {
+  if (text.includes('\n') || pasted.some(line => line.includes(text))) return text.split(/\n+/);
+  const [first = text] = pasted
+    .filter(line => text.startsWith(`${line} `))
+    .sort((a, b) => b.length - a.length);
+  return first === text ? [text] : [first, ...linesIn(text.slice(first.length + 1), pasted)];
+}
+
 test('every line is in a message, heads a kept one, or is listed in order as left out', () =>
   fc.assert(
     fc.asyncProperty(jumble, fc.boolean(), async (paste, names) => {
@@ -29,7 +38,7 @@ test('every line is in a message, heads a kept one, or is listed in order as lef
         expect(position, dropped).not.toBe(-1);
       }
 
-      const shown = [...leftOut, ...messages.flatMap(({ text }) => text.split(/\n+/))];
+      const shown = [...leftOut, ...messages.flatMap(({ text }) => linesIn(text, lines))];
       const partsOfLines = shown.filter(text => !take(lines, line => line === text));
       for (const part of partsOfLines.sort((a, b) => b.length - a.length)) {
         expect(
