@@ -1,21 +1,27 @@
 import { isBlank } from '@wingline/contracts';
 
 // A comma in brackets or in a number, as in "films (horror, mostly)" or "1,000", parts nothing.
-const PUNCTUATION = /[,;，；、،](?![^()]{0,30}\)|\d{3}\b)|[\t•·|]|\s[/–—-]\s|(?:^|\s)#(?=\p{L})/u;
+const PUNCTUATION =
+  /[,;，；、،](?![^()]{0,30}\)|\d{3}\b)|[\t•·・●◦|]|\s[+/–—-]\s|(?:^|\s)#(?=\p{L})/u;
 
 /** These also occur inside an item, as in "AC/DC", so each counts only if it gives this many. */
 const LESSER_SEPARATORS: [RegExp, number][] = [
-  [/(?:^|\s)\d{1,2}[.)]\s/, 2],
+  [/(?:^|\s)\d{1,2}(?:[.)]\s|\uFE0F?\u20E3)/, 2],
   [/(?<=\p{L}{4})[.!]\s/u, 2],
   [/\p{Extended_Pictographic}|\p{Emoji_Modifier}|\uFE0F|\u200D/u, 2],
   [/\s\s/, 3],
   [/\//, 3],
 ];
 
-const LIST_MARK = /^(?:[-*+–—>]|\(?\d{1,2}[.)]|and|&)(?: |$)|^[-*](?=\p{L})/u;
+// A bullet is any sign that is no emoji. Numbers, letters and tick boxes mark items too.
+const LIST_MARK =
+  /^(?:(?:[-*+–—>‣\u2190-\u21ff\u25a0-\u25ff☐☑✓✔➤★]\uFE0F?|\[[ x]\]|\(?(?:\d{1,2}|[a-z])\)|\d{1,2}(?:\.(?!\d)| [-–](?= ))) ?){1,2}/u;
+const CONJUNCTION = /^(?:and|&)(?: |$)/;
 // Any other words before a colon may belong to the item, as in "Star Wars: Andor".
-const HEADING = /^[^:]*:$|^(?:my )?(?:interests|hobbies|passions|likes):|^i (?:like|love|enjoy) /i;
-const WRAPPING = /^["“](.*)["”]$|^([^.]*)\.$/;
+const HEADING =
+  /^[^:]*:$|^(?:my )?(?:interests|hobbies|passions|likes)(?::| [-–] | are | include )|^i(?: like| love| enjoy|['’]?m into) /i;
+const WRAPPING = /^["“'‘[](.*)["”'’\]]$|^([^.]*)(?:\.{1,3}|…)$/;
+const unwrapped = (text: string) => text.replace(WRAPPING, '$1$2');
 
 const partsOf = (text: string, separator: RegExp) =>
   text.split(separator).filter(part => !isBlank(part));
@@ -25,7 +31,7 @@ function itemsIn(line: string): string[] {
   const last = parts.at(-1) ?? '';
   if (parts.length > 1) {
     // The "and" of "a, b and c" parts two items. In "a, and fish and chips", the second does not.
-    const joinsLast = line.includes(',') && !LIST_MARK.test(last.trim());
+    const joinsLast = line.includes(',') && !CONJUNCTION.test(last.trim());
     return joinsLast
       ? [...parts.slice(0, -1), ...partsOf(last.replace(' and ', '\n'), /\n/)]
       : parts;
@@ -39,8 +45,10 @@ function itemsIn(line: string): string[] {
 
 /** The items of a list as people write or paste one, without its heading, bullets and numbers. */
 export function splitList(text: string): string[] {
-  return partsOf(text, /[\r\n]/)
-    .flatMap(line => itemsIn(line.trim().replace(HEADING, '')))
-    .map(item => item.replace(/\s+/g, ' ').trim().replace(LIST_MARK, '').replace(WRAPPING, '$1$2'))
-    .filter(item => !isBlank(item));
+  return partsOf(text.replaceAll('**', ''), /[\r\n\u2028]/)
+    .map(line => line.trim().replace(LIST_MARK, '').replace(HEADING, ''))
+    .flatMap(line => itemsIn(line.startsWith('[') ? unwrapped(line) : line))
+    .map(item => item.replace(/\s+/g, ' ').trim().replace(CONJUNCTION, '').replace(LIST_MARK, ''))
+    .map(unwrapped)
+    .filter(item => !isBlank(item) && item !== 'etc');
 }

@@ -23,6 +23,15 @@ test.each([
   '#hiking #live music#dogs',
   '“hiking”, "live music", dogs, Hiking',
   'hiking、live music，dogs',
+  'hiking・live music ● dogs',
+  'hiking + live music + dogs',
+  '◦ hiking\n→ live music\u2028✓ dogs',
+  'a) hiking\n2.live music\n3 - dogs',
+  '1️⃣ hiking 2️⃣ live music 3️⃣ dogs',
+  '- [x] hiking\n- [ ] **live music**\n- [ ] dogs',
+  '["hiking", "live music", \'dogs\']',
+  'Hobbies - hiking, live music, dogs...',
+  'I’m into hiking, live music, dogs, etc.',
 ])('the pasted list %j gives three interests', text => {
   expect(typeInterests(EMPTY, text)).toEqual({
     ...EMPTY,
@@ -34,6 +43,7 @@ test.each([
 test.each([
   'AC/DC', 'R&B', 'C#', 'Node.js', 'Dr. Who', 'sci-fi', 'rock and roll', '5-a-side', '90s hip hop',
   'films (horror, mostly)', '1,000-piece puzzles', 'Star Wars: Andor', 'hiking 🏔️', '🐶',
+  '2.5D games', '10-pin bowling', "'90s films",
 ])('%j stays whole, typed or pasted', interest => {
   const typed = [...`${interest}\n`].reduce(
     (fields, key) => typeInterests(fields, fields.pendingText + key),
