@@ -1,6 +1,6 @@
-import { foldText, overlapsClearly } from '@wingline/contracts';
+import { foldText, isSameMessage, overlapsClearly, type Message } from '@wingline/contracts';
 
-import type { Match, SessionInput } from '../storage';
+import type { Match, Session } from '../storage';
 
 export type Recognition =
   /** The user said who it is, or its messages carry on a stored chat. */
@@ -12,22 +12,41 @@ export type Recognition =
 
 const wordsIn = (name: string): string[] => foldText(name).match(/[\p{L}\p{M}]+/gu) ?? [];
 
-/** "Sam" agrees with "Sam 🧗" and with "Tall Sam", as people relabel their contacts. */
+/** One name holds the other: "Sam" and "Tall Sam 🧗", or "Sam J" and "Sam Jones". */
 export function namesAgree(a: string, b: string): boolean {
-  const [fewer = [], more = []] = [wordsIn(a), wordsIn(b)].sort((x, y) => x.length - y.length);
-  return fewer.length > 0 && (fewer[0] === more[0] || fewer.every(word => more.includes(word)));
+  const isWithin = (short: string[], long: string[]) =>
+    short.length > 0 &&
+    short.every((word, at) => long.some(other => other === word || (at > 0 && other[0] === word)));
+  return a === b || isWithin(wordsIn(a), wordsIn(b)) || isWithin(wordsIn(b), wordsIn(a));
 }
 
-type Seen = Pick<SessionInput, 'matchId' | 'theirName' | 'messages'>;
+type Seen = Pick<Session, 'id' | 'matchId' | 'theirName' | 'messages'>;
+
+const countTheirsIn = ({ chat }: Match, messages: readonly Message[]) =>
+  messages.filter(
+    ({ sender, text }) => sender === 'them' && chat.some(line => isSameMessage(line.text, text))
+  ).length;
 
 /** Who a chat is with. Only its messages can settle that; a name alone leads to a question. */
-export function recognise(
-  { matchId, theirName: name, messages }: Seen,
-  matches: readonly Match[]
-): Recognition {
+export function recognise(seen: Seen, matches: readonly Match[]): Recognition {
+  const { matchId, theirName: name, messages } = seen;
+  /** The names above their earlier chats, which the user's own name for them need not resemble. */
+  const headersOf = ({ filed }: Match) =>
+    filed.flatMap(({ id, theirName }) => (id !== seen.id && theirName) || []);
+  const namesakes = matches.filter(
+    match =>
+      name && [...new Set([match.name, ...headersOf(match)])].some(known => namesAgree(known, name))
+  );
+  // Two people can ask the same question, or work from one script, and get the same answer. A
+  // changed name must not get a chat past the age mark, though.
+  const isAnother = (match: Match) =>
+    name &&
+    !namesakes.includes(match) &&
+    ((headersOf(match)[0] && !match.underage) || countTheirsIn(match, messages) < 2);
+
   const chosen = matches.find(({ id }) => id === matchId);
-  const continued = matches.filter(match => overlapsClearly(match.chat, messages));
-  const namesakes = matches.filter(match => name && namesAgree(match.name, name));
+  const overlapping = matches.filter(match => overlapsClearly(match.chat, messages));
+  const continued = overlapping.filter(match => !isAnother(match));
   const unsure = (...candidates: Match[]): Recognition => {
     const matchIds = [...new Set(candidates.map(({ id }) => id))];
     return { is: 'unsure', name, matchIds, differs: chosen !== undefined };
@@ -36,11 +55,13 @@ export function recognise(
   if (chosen) {
     const fits =
       continued.length > 0 ? continued.includes(chosen) : !name || namesakes.includes(chosen);
-    return fits ? { is: 'chosen', matchId: chosen.id } : unsure(...continued, ...namesakes, chosen);
+    return fits
+      ? { is: 'chosen', matchId: chosen.id }
+      : unsure(...continued, ...namesakes, ...overlapping, chosen);
   }
   const [only, ...others] = continued;
   if (only && others.length === 0) return { is: 'continued', matchId: only.id };
-  if (only || namesakes.length > 0) return unsure(...continued, ...namesakes);
+  if (overlapping[0] || namesakes[0]) return unsure(...continued, ...namesakes, ...overlapping);
   return name ? { is: 'new', name } : { is: 'unknown' };
 }
 

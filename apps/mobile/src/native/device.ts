@@ -46,7 +46,7 @@ export interface ShareInbox {
   subscribe(listener: (shared: SharedContent) => void): () => void;
 }
 
-export interface Network {
+interface Network {
   subscribe(listener: (online: boolean) => void): () => void;
 }
 

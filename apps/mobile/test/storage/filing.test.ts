@@ -172,6 +172,27 @@ describe('a match', () => {
     ]);
   });
 
+  test('keeps a fact removed, but not its text, once the chat that it came from has gone', async () => {
+    const first = round([], null, { facts: ['Loves hiking'] });
+    const { phone, store, id, change } = await matchWith([first]);
+    await change(({ facts }) => ({ facts: editFacts(facts, 'Loves hiking', null) }));
+    await store.deleteSession(first.id);
+    expect(storedText(phone)).not.toMatch(/hik/i);
+
+    const other = (await phoneWith()).store;
+    await importInto(other, await exportOf(store));
+    for (const each of [await phone.load(), other]) {
+      const facts = ['She likes to hike', 'Has a cat'];
+      await each.createSession(round([], null, { matchId: id, facts }), []);
+      expect(factsOf(stateOf(each).matches[0])).toEqual(['Has a cat']);
+      await each.updateMatch(id, one => ({
+        ...one,
+        facts: editFacts(one.facts, null, 'Loves hiking'),
+      }));
+      expect(factsOf(stateOf(each).matches[0])).toEqual(['Has a cat', 'Loves hiking']);
+    }
+  });
+
   test("has the newest opener's profile, and date help while it has a session", async () => {
     const sessions = ['Old', 'New'].map(profileText =>
       round([], null, { kind: 'opener', profileText })

@@ -106,6 +106,17 @@ test.each([
   expect(linesOf(stateOf(store).matches[0].chat)).toEqual(expected);
 });
 
+test("a chat that moves leaves its match's notes behind, and keeps typed context", async () => {
+  const [from, to] = [buildMatch(), buildMatch()];
+  const sessions = [from.notes, 'Met at the quiz'].map(context =>
+    inFormat1(round(['hi'], null, { matchId: from.id, context }))
+  );
+  const { store } = await phoneWith({ sessions, matches: [inFormat1(from), inFormat1(to)] });
+  const move = ({ id }) => store.updateSession(id, session => ({ ...session, matchId: to.id }));
+  const moved = await Promise.all(sessions.map(move));
+  expect(moved.map(({ context }) => context)).toEqual([null, 'Met at the quiz']);
+});
+
 test('a version 1 export imports whole', async () => {
   const { phone, store } = await phoneKeepingScreenshots();
   await importInto(store, JSON.stringify(exportFile));

@@ -1,6 +1,7 @@
+import hash from '@emotion/hash';
 import { foldWords, isDecisiveWord } from '@wingline/contracts';
 
-import { BY_USER, type Fact, isByUser, type Match } from '../records/match';
+import { ANY_SESSION, BY_USER, type Fact, isByUser, type Match } from '../records/match';
 import type { Session } from '../records/session';
 
 const FILLER = new Set(
@@ -26,6 +27,18 @@ function stemsOf(fact: Fact): string[] {
   }
   return known;
 }
+
+// One hash of all the words, since a hash of each could be looked up in a dictionary.
+const hashOf = (fact: Fact) => hash(encodeURI([...stemsOf(fact)].sort().join(' ')) || fact.text);
+
+/** Hashes of the facts that an edit removed. They outlast the text, which goes with its sessions. */
+export const removedFacts = (
+  before: readonly Fact[],
+  after: readonly Fact[]
+): Match['removedLines'] =>
+  after
+    .filter(fact => fact.removed && !before.includes(fact))
+    .map(fact => ({ source: ANY_SESSION, hash: hashOf(fact) }));
 
 /** One has all the other's words and few more. A removed fact is recognised more readily. */
 function isSameFact(known: Fact, noted: Fact): boolean {
@@ -62,11 +75,12 @@ export function withoutSources(facts: Fact[], gone: readonly string[], spared?: 
 }
 
 /** Makes a session the source of the facts that it noted, and of no others. */
-export function fileFacts(known: Fact[], session: Session): Fact[] {
+export function fileFacts(known: Fact[], session: Session, removed: ReadonlySet<string>): Fact[] {
   const facts = [...known];
   const noted = new Set<Fact>();
   for (const text of session.facts.map(fact => fact.trim()).filter(Boolean)) {
     const fact = { text, sources: [session.id], removed: false };
+    fact.removed = removed.has(ANY_SESSION + hashOf(fact));
     const at = placeOf(facts, fact);
     const filed = withSource(facts[at] ?? fact, session.id);
     facts[at < 0 ? facts.length : at] = filed;

@@ -27,7 +27,14 @@ const profileIn = (session?: Session) =>
 
 /** Whether two versions of a session give their match the same. */
 export function filesAlike(a: Session | undefined, b: Session | undefined): boolean {
-  const partOf = (of: Session) => [of.matchId, of.messages, sentIn(of), of.facts, profileIn(of)];
+  const partOf = (of: Session) => [
+    of.matchId,
+    of.theirName,
+    of.messages,
+    sentIn(of),
+    of.facts,
+    profileIn(of),
+  ];
   return a === b || (!!a && !!b && isEqual(partOf(a), partOf(b)));
 }
 
@@ -41,7 +48,7 @@ function hadMovedOn(chat: OpenChat, line: Placed, session: Session): boolean {
 }
 
 function fileChat(chat: OpenChat, session: Session, { sessionOf }: Filing) {
-  const { id, roundId, createdAt } = session;
+  const { id, roundId, createdAt, theirName } = session;
   const wasCopiedFrom = (other: string) =>
     !!sessionOf(other)?.suggestions.some(line => line.copied);
   const { last } = fileMessages(chat, session, wasCopiedFrom);
@@ -67,9 +74,8 @@ function fileChat(chat: OpenChat, session: Session, { sessionOf }: Filing) {
     chat.add(rows, { before: before ?? chat.firstLaterThan(session) });
   }
 
-  if (chat.filed.has(id)) return;
-  chat.filed.set(id, { id, roundId, createdAt });
-  chat.rounds.set(roundId, id);
+  if (!chat.filed.has(id)) chat.rounds.set(roundId, id);
+  chat.filed.set(id, { id, roundId, createdAt, ...(theirName && { theirName }) });
 }
 
 function newestProfile(match: Match, { file, unfile, sessionOf }: Filing): Match['profile'] {
@@ -122,7 +128,7 @@ export async function fileSessions(match: Match, filing: Filing): Promise<Match>
     const [end, isKnown] = [chat.lastLine(), chat.filed.has(session.id)];
     fileChat(chat, session, filing);
     if (chat.lastLine() !== end) endedAt = filing.at ?? session.createdAt;
-    if (isKnown || session.facts.length > 0) facts = fileFacts(facts, session);
+    if (isKnown || session.facts.length > 0) facts = fileFacts(facts, session, chat.removed);
     await pace();
   }
 

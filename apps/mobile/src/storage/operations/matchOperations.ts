@@ -1,5 +1,6 @@
 import { removedBy } from '../filing/chatEdits';
 import { combineMatches } from '../filing/combineMatches';
+import { removedFacts } from '../filing/facts';
 import { fileSessions } from '../filing/fileSessions';
 import { isIdentical } from '../filing/readings';
 import { draftKey, sessionKey } from '../keys';
@@ -14,11 +15,14 @@ import type { StoreParts } from './storeParts';
 
 /** A match that the user changed, with the fields that the store keeps brought up to date. */
 function afterEdit(before: Match, changed: Match, now: Date): Match {
-  const { id, createdAt, filed, removedLines } = before;
+  const { id, createdAt, filed } = before;
+  const forgotten = removedFacts(before.facts, changed.facts);
+  const removedLines =
+    forgotten.length > 0 ? [...before.removedLines, ...forgotten] : before.removedLines;
   const match = { ...changed, id, createdAt, filed, removedLines };
   if (match.chat === before.chat) return match;
 
-  match.removedLines = removedBy(before, match.chat);
+  match.removedLines = removedBy({ chat: before.chat, removedLines }, match.chat);
   const [oldEnd, end] = [before.chat.at(-1), match.chat.at(-1)];
   if (!end) return { ...match, chatAt: null };
   if (match.chat.length <= before.chat.length) return match;

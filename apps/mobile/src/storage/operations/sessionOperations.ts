@@ -30,6 +30,9 @@ export function sessionOperations(parts: StoreParts) {
 
   async function put(entry: Entry<'session'>, before?: Session) {
     const after = { ...entry.record, matchId: await currentMatchId(parts, entry.record.matchId) };
+    // Format 1 copied a match's notes into the context, and they must not pass to another match.
+    const left = before?.matchId !== after.matchId && mirror.match(before?.matchId ?? '');
+    if (left && after.context === left.record.notes) after.context = null;
     await writer.commit([
       { ...entry, record: after },
       ...(await matchWrites(parts, [{ before, after }])),

@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import { blankProfile, type Profile } from './coaching';
 import type { Entry } from './entries';
-import { type Match, matchSchema } from './match';
+import { ANY_SESSION, type Match, matchSchema } from './match';
 import type { Settings } from './settings';
 
 function isSpared({ type, record }: Entry, now: Date): boolean {
@@ -22,7 +22,9 @@ export function isExpired(entry: Entry, { autoDeleteDays }: Settings, now: Date)
 
 export function lastingPartOfMatch(match: Match): Match {
   const { id, name, app, notes, underage, archived, createdAt, updatedAt } = match;
-  return matchSchema.parse({ id, name, app, notes, underage, archived, createdAt, updatedAt });
+  const lasting = { id, name, app, notes, underage, archived, createdAt, updatedAt };
+  const removedLines = match.removedLines.filter(({ source }) => source === ANY_SESSION);
+  return matchSchema.parse({ ...lasting, removedLines });
 }
 
 export const lastingPartOfProfile = ({ app, entries, updatedAt }: Profile): Profile => ({

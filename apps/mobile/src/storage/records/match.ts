@@ -6,6 +6,9 @@ import { id, instant, listOf, orNull } from './fields';
 /** The source of whatever the user wrote. Every other source is a session's ID. */
 export const BY_USER: string = 'user';
 
+/** Stands for the source in the hash of a removed fact, which no session may bring back. */
+export const ANY_SESSION = 'any';
+
 const sources = z.array(z.string());
 
 /** How a source knew of a line. `edge` is the first or last row of a screenshot, which may be cut. */
@@ -41,8 +44,10 @@ export const matchListsSchema = z.object({
   chat: listOf(chatLineSchema),
   facts: listOf(factSchema),
   /** The sessions that the chat and facts were made from. The store keeps this. */
-  filed: listOf(z.object({ id, roundId: id.nullable(), createdAt: instant })),
-  /** Hashes of the lines that the user removed. The store keeps this. */
+  filed: listOf(
+    z.object({ id, roundId: id.nullable(), createdAt: instant, theirName: z.string().optional() })
+  ),
+  /** Hashes of the chat lines and facts that the user removed. The store keeps this. */
   removedLines: listOf(z.object({ source: z.string(), hash: z.string() })),
 });
 

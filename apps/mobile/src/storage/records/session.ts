@@ -92,7 +92,7 @@ export const sessionSchema = inputSchema.extend({
   /** Oldest first. */
   batches: z.array(batchSchema),
   suggestions: z.array(suggestionSchema),
-  /** Of the typed rows or screenshots. Empty in a session from format 1. */
+  /** A hash of the input, a space, and a hash of the form's match. Empty in format 1. */
   sourceHash: text,
   /** What the model noted of the match. */
   facts: listOf(z.string()),
