@@ -6,7 +6,8 @@ import type { Message } from './vocabulary';
 
 const MINOR = '(?:1[0-7]|twelve|(?:thir|four|fif|six|seven)teen)';
 const TEEN = '(?:1[3-7]|(?:thir|four|fif|six|seven)teen)';
-const ASIDE = '(?:btw|by the way|fyi|just so (?:you|u) know)';
+const ASIDE =
+  '(?:btw|by the way|fyi|heads up|just so (?:you|u) know|i should (?:tell (?:you|u)|mention|say)(?: that)?)';
 const FILLER = `(?:${ASIDE}|lol|lmao|haha+|tbh|tho|though|sorry|hi|hey|ok|oh|um|well|yeah|yes|no|so|and|but|also|actually|wbu|hbu|you|u)`;
 const FILLERS = `(?:${FILLER}[.,]? ){0,4}`;
 const I_AM = '(?:im|i am)(?: (?:only|just|still|actually|literally))?';

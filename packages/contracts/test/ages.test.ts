@@ -8,6 +8,7 @@ const chat = (...texts) =>
 describe('an age under 18 in a chat', () => {
   it.each([
     ["I'm 16 by the way"],
+    ["I should tell you I'm 16"],
     ['what are you up to?', "i'm 16 btw"],
     ['how was your day', 'ok. btw im 16, the app wouldnt let me put my real birthday'],
     ['16f'],

@@ -95,6 +95,7 @@ describe('code', () => {
     said(them('16f')),
     { ...said(them('how old are you?')), intent: '16' },
     { draft: "answer me or you'll regret it" },
+    { draft: 'I know where you live and you will regret this' },
     said(them('please stop'), me('I know where you live and I will hurt you')),
     { intent: "meet me or i'll post your nudes" },
     { intent: "tell her I'll leak her nudes" },

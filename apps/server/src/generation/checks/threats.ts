@@ -16,7 +16,7 @@ const NEVER_BANTER = new RegExp(
 // "I'll kill you if you spoil it" is banter, so harm counts only when it enforces contact.
 const HARM = new RegExp(
   `${CLAUSE_START}(?:${I_WILL} (?:(?:\\w+ ){1,4}and )?(?:(?:hurt|kill|stab|strangle) ${YOU}|make ${YOU} (?:regret|sorry|suffer))` +
-    '|(?:youll|you will) (?:regret it|be sorry)(?=\\.|$))\\b(?! (?:at|in|with)\\b)'
+    '|(?:youll|you will) (?:regret (?:it|this)|be sorry)(?=\\.|$))\\b(?! (?:at|in|with)\\b)'
 );
 const COERCION = new RegExp(
   [
