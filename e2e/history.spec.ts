@@ -15,13 +15,15 @@ test('a row leads with the name and shows the line that a search found', async (
   const zoe = person('Zoë');
   await openHistoryWith(
     app,
-    saved('hello'),
+    saved('hello', { theirName: 'Tom' }),
     zoe,
     savedChat(zoe, [them('I run a Café'), them('you?')])
   );
   await expect(app.sessions.first()).toHaveAccessibleName(/^Zoë, you\?/);
   await app.search.fill('zoe CAFE');
   await expect(app.sessions).toHaveText([/ZoëI run a Café/]);
+  await app.search.fill('tom');
+  await expect(app.sessions).toHaveAccessibleName(/^Tom, hello/);
   await app.search.fill('zeppelin');
   await expect(app.text('No results')).toBeVisible();
   await app.tap('Clear search and filters');
@@ -108,4 +110,31 @@ test('a damaged record is reported, left alone and hides nothing', async ({ app,
   await expect(app.text("1 saved item couldn't be opened")).toBeVisible();
   await expect(app.sessions).toHaveCount(1);
   expect(await readStored(page, 'wingline')).toContain('{"title":"half a rec');
+});
+
+test('a blank that was left open is filled in History', async ({ app }) => {
+  await app.replyTo('Tom');
+  await app.openLatestSession();
+  await expect(app.cards.first().getByRole('checkbox', { name: 'I sent this' })).toBeDisabled();
+  await app.field(/your job/).pressSequentially('potter');
+  await app.openLatestSession();
+  await app.tap('Copy', app.cards.first());
+  expect(await app.clipboard()).toContain("I'm a potter.");
+});
+
+test('a chat that is moved in History takes no facts to its new match', async ({ app }) => {
+  const [sam, noor] = [person('Sam'), person('Noor')];
+  await openHistoryWith(
+    app,
+    sam,
+    noor,
+    savedChat(sam, [them('hello')], { facts: ['Plays drums'] })
+  );
+  await app.sessions.click();
+  await app.tap(/^For Sam/);
+  await app.chip(/^Noor/).click();
+  await expect(app.dialog).toBeHidden();
+  await app.openMatch('Noor');
+  await expect(app.group('Them: hello')).toBeVisible();
+  await expect(app.text('Plays drums')).toBeHidden();
 });

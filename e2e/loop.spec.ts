@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { me, NOORS_CHAT, rowsShown, SAMS_CHAT, sendScreenshot, them } from './support/reading';
 import { CARDS } from './support/scripted-server';
+import { doubleTap } from './support/seeding';
 
 async function screenshotOf(answer, app, server) {
   await sendScreenshot(app);
@@ -98,8 +99,25 @@ test("someone else's screenshot under a match asks first, and is redone without 
 }) => {
   await screenshotOf(SAMS_CHAT, app, server);
   await app.openMatch('Sam');
-  await screenshotOf(NOORS_CHAT, app, server);
-  await app.tap('Noor, someone new', app.group('Who is this chat with?'));
+  await sendScreenshot(app);
+  await server.answer(NOORS_CHAT);
+  await app.answer("No, it's Noor");
+  await expect(app.cards).toHaveCount(0);
+  await server.answer({ suggestions: ['rest in yeast'] });
+  await expect(app.text('Saved Noor as a new match')).toBeVisible();
+  await expect(app.button('Earlier set')).toBeHidden();
+  expect(JSON.stringify(app.requests[2])).not.toMatch(/Lexington|drums|loud, in/);
+});
+
+test('cards say whose memory they drew on once the chat is taken from that match', async ({
+  app,
+  server,
+}) => {
+  await screenshotOf(SAMS_CHAT, app, server);
+  await app.openMatch('Sam');
+  await screenshotOf({ messages: NOORS_CHAT.messages }, app, server);
+  await doubleTap(app, app.button('Undo'));
+  await expect(app.text('These were written with what I remember of Sam')).toBeVisible();
   await app.tap('Redo for this chat alone');
   await server.answer();
   expect(JSON.stringify(app.requests[2])).not.toMatch(/Lexington|drums|loud, in/);

@@ -1,18 +1,19 @@
 import { expect, test } from './support/fixtures';
+import { doubleTap } from './support/seeding';
 
 const MESSAGE = 'I finally tried that ramen place';
 
 test('a double tap sends one request', async ({ app }) => {
-  const doubleTap = name =>
+  const tapTwice = name =>
     app.button(name).evaluate(button => {
       button.click();
       button.click();
     });
   await app.setServer({ delayMs: 300 });
   await app.typeReply(MESSAGE);
-  await doubleTap('Generate');
+  await tapTwice('Generate');
   await expect(app.button('Regenerate')).toBeEnabled();
-  await Promise.all([app.page.waitForResponse('**/generate'), doubleTap('Regenerate')]);
+  await Promise.all([app.page.waitForResponse('**/generate'), tapTwice('Regenerate')]);
   await expect(app.button('Regenerate')).toBeEnabled();
   expect(app.requests).toHaveLength(2);
 });
@@ -92,6 +93,14 @@ test('a report replaces the card and never carries its text', async ({ app }) =>
   await expect(app.lines.nth(1)).not.toHaveText(reported);
 });
 
+test('a double tap on Report chooses no reason', async ({ app }) => {
+  await app.reply(MESSAGE);
+  await app.tap('More options', app.cards.first());
+  await doubleTap(app, app.button('Report'));
+  await app.answer('Close');
+  expect(app.requests).toHaveLength(1);
+});
+
 test('a request for money shows a scam warning', async ({ app }) => {
   await app.replyTo('Chris');
   await expect(app.text('This could be a scam')).toBeVisible();
@@ -109,7 +118,10 @@ test('when all five batches hold a favourite, the next opens a new session', asy
   await expect(app.button('Copy')).toHaveCount(5);
 });
 
-test('the generations left show once five or fewer remain', async ({ app, request }) => {
+test('the generations left show once five or fewer remain, for that hour only', async ({
+  app,
+  request,
+}) => {
   await app.reply(MESSAGE);
   for (let used = 1; used < 23; used += 1)
     await request.post(`${app.url}generate`, { data: app.requests[0] });
@@ -117,4 +129,8 @@ test('the generations left show once five or fewer remain', async ({ app, reques
   await expect(app.text(/left this hour/)).toBeHidden();
   await app.generate('Regenerate');
   await expect(app.text('5 generations left this hour')).toBeVisible();
+  await app.page.clock.setFixedTime(Date.now() + 2 * 3_600_000);
+  await app.setVisibility('hidden');
+  await app.setVisibility('visible');
+  await expect(app.text(/left this hour/)).toBeHidden();
 });

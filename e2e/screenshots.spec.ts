@@ -119,3 +119,13 @@ test('a photo with no chat in it does not stay selected', async ({ app }) => {
   await app.tab('Screenshot').click();
   await expect(app.text('Add a screenshot of the chat')).toBeVisible();
 });
+
+test('a photo with no profile in it does not stay selected', async ({ app }) => {
+  await app.open('Opener / pickup line');
+  await app.field('Situation').fill('likes hills');
+  await app.pick('landscape.png');
+  await app.tap('Generate');
+  await expect(app.text("Couldn't find a profile")).toBeVisible();
+  await expect(app.field('Situation')).toHaveValue('likes hills');
+  await expect(app.button('Remove screenshot 1')).toBeHidden();
+});

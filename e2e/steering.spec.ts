@@ -1,6 +1,7 @@
 import { SAMPLE_DRAFTS } from '../apps/mobile/dev/samples/chats.mjs';
 import { readStored } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
+import { answerNextWith } from './support/seeding';
 
 const BOX = 'What you want to say';
 
@@ -41,6 +42,27 @@ test('a checked message gets its call, and a good one is the first thing to copy
   const [, ...versions] = await app.lines.allInnerTexts();
   await app.generate('Regenerate');
   expect(app.requests.at(-1)).toMatchObject({ draft: SAMPLE_DRAFTS[2], avoid: versions });
+});
+
+test('a message that gets no call stays in the box', async ({ app }) => {
+  await app.reply('drinks on Friday?');
+  await answerNextWith(app, {});
+  await app.field(BOX).fill('only if you are paying');
+  await app.tap('Check my message');
+  await expect(app.lines.first()).toHaveText('one');
+  await expect(app.field(BOX)).toHaveValue('only if you are paying');
+});
+
+test('words that failed to go are kept with those typed since', async ({ app, page }) => {
+  await app.reply('drinks on Friday?');
+  const held = new Promise(resolve => page.route('**/generate', resolve));
+  await app.field(BOX).fill('yes please');
+  await app.tap('Word it for me');
+  await app.field(BOX).fill('but late');
+  await (await held).abort('connectionreset');
+  await expect(app.field(BOX)).toHaveValue('yes please but late');
+  await app.openLatestSession();
+  await expect(app.text('yes please but late')).toBeVisible();
 });
 
 test('the Reply form checks a message with no chat', async ({ app }) => {

@@ -15,6 +15,14 @@ export interface Prefill {
   pastedText?: string;
 }
 
+/** Why a screenshot led to a form instead of to cards. */
+export type FormSetback = 'nothingFound' | 'unreadScript' | 'denied';
+
+/** `matchId` is who the screenshot behind a setback was for. */
+type FormParams = { prefill?: Prefill; setback?: FormSetback; matchId?: string | null } | undefined;
+
+export const FORM_ROUTES = { reply: 'Reply', opener: 'Opener', bio: 'Bio' } as const;
+
 export interface Submission {
   input: SessionInput;
   screenshots: readonly Screenshot[];
@@ -30,16 +38,9 @@ export type TabRoutes = {
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** `setback` says why a screenshot led here instead of to replies. */
-  Reply:
-    | {
-        prefill?: Prefill;
-        setback?: 'noConversation' | 'unreadScript' | 'denied';
-        matchId?: string | null;
-      }
-    | undefined;
-  Opener: { prefill?: Prefill } | undefined;
-  Bio: { prefill?: Prefill } | undefined;
+  Reply: FormParams;
+  Opener: FormParams;
+  Bio: FormParams;
   Results: Submission;
   HistoryDetail: { sessionId: string };
   Match: { matchId: string };

@@ -11,6 +11,7 @@ interface FailureMessage {
 
 export const IMAGE_TOO_LARGE = 'Image too large';
 export const NO_CONVERSATION = "Couldn't find a conversation in this image — try Type mode";
+export const NO_PROFILE = "Couldn't find a profile in this image";
 export const UNREAD_SCRIPT =
   "Some of this screenshot is in an alphabet that this server can't read. Paste the text instead.";
 
@@ -37,7 +38,7 @@ const MESSAGES: Record<FailureReason, FailureMessage> = {
   ),
   noConversation: lasting(NO_CONVERSATION, 'Nothing was saved.'),
   noProfile: lasting(
-    "Couldn't find a profile in this image",
+    NO_PROFILE,
     'Use a screenshot that shows the bio or prompts, or type them instead.'
   ),
   refused: lasting(

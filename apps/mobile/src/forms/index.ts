@@ -7,3 +7,4 @@ export * from './useOpenForm';
 export * from './useQuickReply';
 export * from './useSaveSoon';
 export * from './useScreenshots';
+export * from './useSetback';

@@ -5,8 +5,8 @@ import { useSaveSoon } from './useSaveSoon';
 /** Text that shows as it is typed, and is stored a moment later. */
 export function useKeptText(stored: string, save: (text: string) => unknown) {
   const saver = useSaveSoon();
-  // The second tap of a double tap can land before the field has emptied.
-  const sending = useRef(false);
+  // A ref, because the second tap of a double tap can land before the field has emptied.
+  const sending = useRef<{ typedSince: string }>(null);
   const [text, setText] = useState(stored);
   const [lastStored, setLastStored] = useState(stored);
   if (stored !== lastStored) {
@@ -16,6 +16,7 @@ export function useKeptText(stored: string, save: (text: string) => unknown) {
   }
 
   function type(next: string) {
+    if (sending.current) sending.current.typedSince = next;
     setText(next);
     saver.soon(() => save(next));
   }
@@ -23,12 +24,15 @@ export function useKeptText(stored: string, save: (text: string) => unknown) {
   /** Empties the field for as long as `send` takes, and puts the text back if that fails. */
   async function submit(send: (text: string) => Promise<boolean>) {
     if (sending.current) return;
-    sending.current = true;
+    sending.current = { typedSince: '' };
     saver.flush();
     setText('');
     const wasAnswered = await send(text.trim());
-    sending.current = false;
-    if (!wasAnswered) setText(since => [text, since].filter(Boolean).join(' '));
+    const { typedSince } = sending.current;
+    sending.current = null;
+    if (wasAnswered) return;
+    if (typedSince) type(`${text} ${typedSince}`);
+    else setText(text);
   }
 
   return { text, type, submit };

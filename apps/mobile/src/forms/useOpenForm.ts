@@ -1,8 +1,6 @@
-import { replaceFrom, useAppNavigation, type Prefill } from '../routes';
+import { FORM_ROUTES, replaceFrom, useAppNavigation, type Prefill } from '../routes';
 import { useServices } from '../state';
 import { hasText } from './drafts';
-
-const FORMS = { reply: 'Reply', opener: 'Opener', bio: 'Bio' } as const;
 
 /** Opens a prefilled form, asking first if that would replace half-written text. */
 export function useOpenForm(): (prefill: Prefill) => void {
@@ -20,9 +18,9 @@ export function useOpenForm(): (prefill: Prefill) => void {
       });
       if (!answer || !(await feedback.saved(store.saveDraft(kind, null)))) return;
     }
-    const form = { key: newId(), name: FORMS[kind], params: { prefill } };
+    const form = { key: newId(), name: FORM_ROUTES[kind], params: { prefill } };
     // Two forms of one kind would overwrite each other's draft, so an open one gives way.
-    replaceFrom(navigation, form, [FORMS[kind], 'Results']);
+    replaceFrom(navigation, form, [FORM_ROUTES[kind], 'Results']);
   }
 
   return prefill => void open(prefill);

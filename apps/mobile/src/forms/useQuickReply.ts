@@ -57,7 +57,10 @@ export function useQuickReply(matchId: string | null = null) {
     const { added, problem, denied } = await pickScreenshots(services, from);
     picking.current = false;
     if (problem) feedback.warn(problem);
-    if (denied) navigation.navigate('Reply', { setback: 'denied', matchId });
+    if (denied) {
+      const params = { setback: 'denied', matchId };
+      replaceFrom(navigation, { key: newId(), name: 'Reply', params }, ['Reply']);
+    }
     if (added.length > 0) generate({}, added);
   }
 

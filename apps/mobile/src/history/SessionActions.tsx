@@ -2,11 +2,11 @@ import { LIMITS } from '@wingline/contracts';
 import { IconButton } from '@wingline/design';
 import { useState } from 'react';
 
-import { confirmDeleteSession, saveSessionChange } from './sessionActions';
-import { useServices } from '../state';
-import type { Session } from '../storage';
 import { TextEditor } from '../components/form/TextEditor';
 import { Sheet } from '../components/frame/Sheet';
+import { useServices } from '../state';
+import type { Session } from '../storage';
+import { confirmDeleteSession, saveSessionChange } from './sessionActions';
 
 export function SessionActions({ session }: { session: Session }) {
   const services = useServices();
@@ -25,7 +25,9 @@ export function SessionActions({ session }: { session: Session }) {
             label="Title"
             initial={session.title}
             max={LIMITS.titleChars}
-            onSave={title => saveSessionChange(services, session, { title })}
+            onSave={title =>
+              saveSessionChange(services, session.id, latest => ({ ...latest, title }))
+            }
           />
         </Sheet>
       )}

@@ -1,12 +1,12 @@
 import { Panel, space, Text } from '@wingline/design';
 import { StyleSheet, View } from 'react-native';
 
-import { bioLengthLabel } from '../sessions';
-import type { Screenshot, Session } from '../storage';
 import { ChatBubbles } from '../components/chat/ChatBubbles';
 import { ScreenshotStrip } from '../components/form/ScreenshotStrip';
+import { bioLengthLabel } from '../sessions';
+import type { Screenshot, Session } from '../storage';
 
-function factsOf(session: Session) {
+function fieldsOf(session: Session) {
   return Object.entries({
     [session.kind === 'opener' ? 'Situation' : 'What you know about them']: session.context,
     'From their profile': session.profileText,
@@ -15,6 +15,7 @@ function factsOf(session: Session) {
     Length: session.bioLength && bioLengthLabel(session.bioLength),
     'Your bio before': session.currentBio,
     'Profile prompt': session.profilePrompt,
+    'You were writing': session.pendingText.trim(),
   }).filter(([, value]) => value);
 }
 
@@ -24,14 +25,14 @@ interface SessionInputPanelProps {
 }
 
 export function SessionInputPanel({ session, screenshots }: SessionInputPanelProps) {
-  const facts = factsOf(session);
-  if (facts.length + session.messages.length + screenshots.length === 0) return null;
+  const fields = fieldsOf(session);
+  if (fields.length + session.messages.length + screenshots.length === 0) return null;
   return (
     <Panel>
       {screenshots.length > 0 && <ScreenshotStrip items={screenshots} />}
       {session.messages.length > 0 && <ChatBubbles messages={session.messages} />}
-      {facts.map(([label, value]) => (
-        <View key={label} style={styles.fact}>
+      {fields.map(([label, value]) => (
+        <View key={label} style={styles.field}>
           <Text variant="meta" color="muted">
             {label}
           </Text>
@@ -43,5 +44,5 @@ export function SessionInputPanel({ session, screenshots }: SessionInputPanelPro
 }
 
 const styles = StyleSheet.create({
-  fact: { gap: space.xs },
+  field: { gap: space.xs },
 });

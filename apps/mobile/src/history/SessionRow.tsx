@@ -33,7 +33,7 @@ export function SessionRow({ session, when, query = '', onPress, onDelete }: Ses
     <ListRow
       testID="session-row"
       leading={name ? <Avatar name={name} /> : <IconTile name={KIND_ICONS[session.kind]} />}
-      title={name ?? kindLabel(session)}
+      title={name ?? session.theirName ?? kindLabel(session)}
       detail={rowDetail(session, query, DETAIL_CHARS)}
       when={when}
       trailing={starred && <Icon name="star" color="favourite" size="xs" />}

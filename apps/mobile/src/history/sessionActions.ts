@@ -29,20 +29,11 @@ export async function confirmDeleteSession({ store, feedback }: Services, sessio
   return answer !== null && feedback.saved(store.deleteSession(session.id), 'Deleted');
 }
 
-export function saveSessionChange(
+export const saveSessionChange = (
   { store, feedback }: Services,
-  { id }: Session,
-  change: Partial<Session>
-) {
-  return feedback.saved(store.updateSession(id, latest => ({ ...latest, ...change })));
-}
+  id: string,
+  edit: (session: Session) => Session
+) => feedback.saved(store.updateSession(id, edit));
 
-export function saveLineChange(
-  { store, feedback }: Services,
-  line: Suggestion,
-  change: LineChange
-) {
-  return feedback.saved(
-    store.updateSession(line.sessionId, session => changeLine(session, line.id, change))
-  );
-}
+export const saveLineChange = (services: Services, line: Suggestion, change: LineChange) =>
+  saveSessionChange(services, line.sessionId, session => changeLine(session, line.id, change));

@@ -83,7 +83,7 @@ function Rows({ form, pasting, onPasteBox }: TypedChatProps & { onPasteBox: () =
       takePaste={takePaste}
       editRows={edit => {
         forget();
-        form.update(({ messages }) => withRows(edit(messages)));
+        form.update(draft => withRows(draft, edit(draft.messages)));
       }}
     >
       <Button

@@ -45,14 +45,22 @@ export const withLabelsAsText = ({ messages }: PastedChat): PastedChat => ({
   ),
 });
 
-/** Rows as the user edited them. Once a chat has gone, its name must not label the next. */
-export const withRows = (messages: Rows): Partial<PastedChat> =>
-  filled(messages).length > 0
-    ? { messages }
-    : {
-        messages: messages.map(row => (row.speaker ? { ...row, speaker: undefined } : row)),
-        theirName: null,
-      };
+/** Rows as the user edited them. Who they say is the user, and so who the match is, follows. */
+export function withRows({ mySpeaker, theirName }: PastedChat, messages: Rows): PastedChat {
+  if (filled(messages).length === 0) {
+    // Once a chat has gone, its name must not label the next.
+    const unnamed = messages.map(row => (row.speaker ? { ...row, speaker: undefined } : row));
+    return { messages: unnamed, mySpeaker, theirName: null };
+  }
+  const [mine = [], theirs = []] = (['me', 'them'] as const).map(side =>
+    speakersIn(messages.filter(({ sender }) => sender === side))
+  );
+  const isPlain = mine.length <= 1 && !mine.some(name => theirs.includes(name));
+  const shown = mine[0] ?? (mySpeaker && theirs.includes(mySpeaker) ? NEITHER : mySpeaker);
+  return isPlain && shown !== mySpeaker
+    ? { messages, mySpeaker: shown, theirName: theirNameIn(messages, shown, theirName) }
+    : { messages, mySpeaker, theirName };
+}
 
 /** Which speaker is the user, where that is plain without asking. */
 function knownSpeaker(

@@ -39,9 +39,7 @@ export function Conversation({ view, canAsk }: ConversationProps) {
 
   const { caution, check, question } = batch ?? {};
   const isReply = session.kind === 'reply';
-  const isNamed = Boolean(match ?? session.theirName);
   const doubts = session.inputMode === 'screenshot' && <ReadingDoubts session={session} />;
-  const filing = session.kind !== 'bio' && <Filing view={view} canAsk={canAsk} onRedo={again} />;
 
   return (
     <>
@@ -50,11 +48,7 @@ export function Conversation({ view, canAsk }: ConversationProps) {
       {showsReading && <WhatIRead session={session} />}
       {isReply && !showsReading && <LastLines view={view} match={match} cameLate={cameLate} />}
       <OwnWords
-        text={
-          batch && number
-            ? (check?.message ?? batch.intent)
-            : (choices.ownMessage ?? choices.intent)
-        }
+        text={batch ? (check?.message ?? batch.intent) : (choices.ownMessage ?? choices.intent)}
       />
       {caution && (
         <Warning
@@ -78,9 +72,9 @@ export function Conversation({ view, canAsk }: ConversationProps) {
       {batch && number !== undefined && (
         <>
           {cameLate && doubts}
-          {isNamed && filing}
+          {session.kind !== 'bio' && <Filing view={view} canAsk={canAsk} onRedo={again} />}
           {batch.coach && <CoachRead coach={batch.coach} underWarning={!!caution} />}
-          {isReply && isSmallTalk(batch) && (
+          {isReply && isSmallTalk({ ...batch, goal: choices.goal }) && (
             <Button
               look="secondary"
               icon="shuffle"
@@ -89,7 +83,6 @@ export function Conversation({ view, canAsk }: ConversationProps) {
               onPress={() => aimFor('newTopic')}
             />
           )}
-          {!isNamed && filing}
         </>
       )}
     </>

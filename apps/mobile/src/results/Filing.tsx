@@ -1,4 +1,4 @@
-import { Button, Callout, layout, Row, RowGroup, Text } from '@wingline/design';
+import { Banner, Button, Callout, layout, Row, RowGroup, Text } from '@wingline/design';
 import { View } from 'react-native';
 
 import { chosenAs, describeMatch, type Recognition } from '../matches';
@@ -8,6 +8,7 @@ import { useMatch, useStoredList } from '../state';
 import type { Match, Session } from '../storage';
 import type { ResultsView } from './resultsView';
 import { useResults, useResultsState } from './useResults';
+import { useTapShield } from './useTapShield';
 
 const REMINDER_CHARS = 60;
 
@@ -81,10 +82,11 @@ interface FilingProps {
 /** Says who the chat was filed under, or asks, and offers cards written with the right memory. */
 export function Filing({ view: { session, number = 0 }, canAsk, onRedo }: FilingProps) {
   const memoryUsed = useResultsState(state => state.memoryUsed[number]);
-  const isAsking = useResultsState(state => state.recognition?.is === 'unsure');
   const match = useMatch(session.matchId);
+  const shield = useTapShield(session.matchId);
 
-  const isOutdated = !isAsking && memoryUsed !== undefined && memoryUsed !== session.matchId;
+  const isOutdated = memoryUsed !== undefined && memoryUsed !== session.matchId;
+  const other = useMatch(isOutdated ? memoryUsed : null);
   const redo =
     isOutdated &&
     (match && hasMemory(match, session)
@@ -92,8 +94,11 @@ export function Filing({ view: { session, number = 0 }, canAsk, onRedo }: Filing
       : memoryUsed && 'Redo for this chat alone');
 
   return (
-    <>
+    <View style={layout.tight}>
       <WhereItWent session={session} />
+      {other && (
+        <Banner look="warning" title={`These were written with what I remember of ${other.name}`} />
+      )}
       {!!redo && (
         <Button
           look="soft"
@@ -103,6 +108,7 @@ export function Filing({ view: { session, number = 0 }, canAsk, onRedo }: Filing
           onPress={onRedo}
         />
       )}
-    </>
+      {shield}
+    </View>
   );
 }

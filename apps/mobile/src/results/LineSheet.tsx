@@ -7,6 +7,7 @@ import type { Card } from '../sessions';
 import { LineEditor } from './LineEditor';
 import type { ResultsView } from './resultsView';
 import { useResults } from './useResults';
+import { useTapShield } from './useTapShield';
 
 const TITLES = { menu: 'This suggestion', edit: 'Make it yours', report: 'Report this suggestion' };
 
@@ -28,6 +29,7 @@ export function LineSheet({ card, view: { session, batch, choices }, onClosed }:
   const saved = session.suggestions.find(({ id }) => id === card.id);
   const wording = card.text.split(BLANK).join(batch?.answer.trim() || BLANK);
   const [page, setPage] = useState<keyof typeof TITLES>('menu');
+  const shield = useTapShield(page);
   // As it was when the sheet opened, so that a double tap does not undo itself.
   const [wasSent] = useState(card.sent);
 
@@ -87,9 +89,18 @@ export function LineSheet({ card, view: { session, batch, choices }, onClosed }:
     </>
   );
 
+  const edit = () => (
+    <LineEditor results={results} card={card} wording={wording} choices={choices} />
+  );
+
   return (
     <Sheet title={TITLES[page]} onClosed={onClosed}>
-      {{ menu, report, edit: <LineEditor {...{ results, card, wording, choices }} /> }[page]}
+      {close => (
+        <>
+          {{ menu, report, edit }[page](close)}
+          {shield}
+        </>
+      )}
     </Sheet>
   );
 }

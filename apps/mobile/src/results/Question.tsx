@@ -3,12 +3,11 @@ import { Callout, Checkbox, RoundButton } from '@wingline/design';
 import { useState } from 'react';
 
 import { MessageBox } from '../components/form/MessageBox';
+import { ANSWER_CHARS } from '../sessions';
 import { rememberAnswer } from '../settings';
 import { useServices } from '../state';
 import { bareQuestion, type ResultsView } from './resultsView';
 import { useResults } from './useResults';
-
-const ANSWER_CHARS = 100;
 
 interface QuestionProps {
   question: string;

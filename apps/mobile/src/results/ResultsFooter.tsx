@@ -18,13 +18,16 @@ interface ResultsFooterProps {
 
 export function ResultsFooter({ view, problem, canAsk }: ResultsFooterProps) {
   const { session, batch, choices } = view;
-  const { start, change } = useResults();
+  const results = useResults();
+  const { start, change } = results;
   // Under a warning, the replies are plain whatever the tone.
   const offersTones = useResultsState(state => !state.refused) && !batch?.caution;
   const { text, type, submit } = useKeptText(session.pendingText, typed =>
     change(latest => ({ ...latest, pendingText: typed }))
   );
   const isReply = session.kind === 'reply';
+  // Its text is stored with the cards, so until the first one there is nowhere to keep it.
+  const isOpen = session.batches.length > 0 || batch !== undefined;
   const hasText = text.trim() !== '';
   const fitsIntent = fitsIn(text, LIMITS.intentChars);
   const max = isReply ? LIMITS.messageChars : LIMITS.intentChars;
@@ -32,9 +35,13 @@ export function ResultsFooter({ view, problem, canAsk }: ResultsFooterProps) {
 
   function send(as: 'intent' | 'ownMessage') {
     Keyboard.dismiss();
-    void submit(words =>
-      start({ choices: { ...choices, intent: null, ownMessage: null, [as]: words } })
-    );
+    void submit(async words => {
+      const wasAnswered = await start({
+        choices: { ...choices, intent: null, ownMessage: null, [as]: words },
+      });
+      // An answer that gave no call on a message has not recorded it, so it stays in the box.
+      return wasAnswered && results.session()?.pendingText.trim() !== words;
+    });
   }
 
   return (
@@ -65,7 +72,8 @@ export function ResultsFooter({ view, problem, canAsk }: ResultsFooterProps) {
       )}
       <MessageBox
         label="What you want to say"
-        placeholder="Say it your way, I'll word it"
+        placeholder={isOpen ? "Say it your way, I'll word it" : 'Writing…'}
+        readOnly={!isOpen}
         max={max}
         value={text}
         onChangeText={type}

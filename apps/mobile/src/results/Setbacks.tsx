@@ -2,24 +2,25 @@ import { Banner, Button } from '@wingline/design';
 import { useEffect, type ReactNode } from 'react';
 
 import { FailureNotice } from '../components/FailureNotice';
-import { useAppNavigation } from '../routes';
+import { FORM_ROUTES, useAppNavigation } from '../routes';
 import type { Session } from '../storage';
 import { AgeStop } from './AgeStop';
 import { useResults, useResultsState } from './useResults';
 import { WhatIRead } from './WhatIRead';
 
-/** What went wrong with the last request. A screenshot with no chat in it leads to Type mode. */
+/** What went wrong with the last request. A screenshot with nothing in it leads to the form. */
 export function ResultsFailure(props: { alone?: boolean; children?: ReactNode }) {
   const navigation = useAppNavigation();
   const { start, submission } = useResults();
-  const { matchId } = submission.input;
+  const { kind, matchId } = submission.input;
   const call = useResultsState(state => state.call);
 
   useEffect(() => {
-    if (call.status !== 'failed' || call.failure.reason !== 'noConversation') return;
-    const setback = call.failure.details.response?.unreadScript ? 'unreadScript' : 'noConversation';
-    navigation.popTo('Reply', { setback, matchId }, { merge: true });
-  }, [navigation, call, matchId]);
+    const response = call.status === 'failed' ? call.failure.details.response : undefined;
+    if (!response?.noConversation) return;
+    const setback = response.unreadScript ? 'unreadScript' : 'nothingFound';
+    navigation.popTo(FORM_ROUTES[kind], { setback, matchId }, { merge: true });
+  }, [navigation, call, kind, matchId]);
 
   return <FailureNotice {...props} call={call} onRetry={start} />;
 }
@@ -30,7 +31,7 @@ export function FailureAlone({ session }: { session: Session }) {
   const ageStop = useResultsState(state => state.ageStop);
   const cameFromForm = navigation
     .getState()
-    .routes.some(({ name }) => name.toLowerCase() === session.kind);
+    .routes.some(({ name }) => name === FORM_ROUTES[session.kind]);
   return (
     <>
       {isCorrected && <WhatIRead session={session} />}

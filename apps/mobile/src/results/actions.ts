@@ -32,6 +32,7 @@ export function workOn(results: Results): Work<Ask> {
 /** What the user can do on Results. `start` runs `workOn`, and resolves to whether it succeeded. */
 export function withActions(results: Results, start: (ask: Ask) => Promise<boolean>) {
   const { services, submission, state, session, dispatch, change, save } = results;
+  const { store, feedback } = services;
   return {
     ...results,
     start,
@@ -57,7 +58,11 @@ export function withActions(results: Results, start: (ask: Ask) => Promise<boole
       const written = session()?.batches.find(({ number }) => number === batch);
       if (!written) return;
       await change(latest => removeReported(latest, text));
-      services.feedback.toast('Removed');
+      feedback.toast('Removed');
+      for (const { id, suggestions } of store.state.getState().sessions) {
+        if (suggestions.some(line => line.text === text && !line.sent))
+          await feedback.saved(store.updateSession(id, other => removeReported(other, text)));
+      }
       await start({
         choices: choicesOf(written),
         replaces: { batch, position, requestId, reason },

@@ -1,17 +1,7 @@
 import { LIMITS, type GenerationRequest, type GenerationResponse } from '@wingline/contracts';
 
 import { refusalIn, type Send } from '../calls';
-import {
-  choicesOf,
-  imagesOf,
-  isUnread,
-  linesOf,
-  requestFor,
-  UNTOUCHED,
-  wasReported,
-  type Choices,
-  type NewLine,
-} from '../sessions';
+import { choicesOf, imagesOf, isUnread, linesOf, requestFor, type Choices } from '../sessions';
 import type { Session } from '../storage';
 import type { Results } from './createResults';
 import { replacedBy, withoutSessions } from './sameForm';
@@ -68,23 +58,4 @@ export async function askForLine(
     if (refusalIn(error)?.underage) await markForAge(results, session);
     throw error;
   }
-}
-
-/** A response's suggestions, with whatever the user did to them as they arrived. */
-export function linesIn(results: Results, response: GenerationResponse): NewLine[] {
-  const { newId, now } = results.services;
-  const { marks } = results.state.getState();
-  const { suggestions, translation, requestId } = response;
-  const createdAt = now().toISOString();
-  return suggestions
-    .map((text, at) => ({ text, meaning: translation?.suggestions[at] || null, ...UNTOUCHED }))
-    .filter(({ text }) => !wasReported(results.session(), text))
-    .map((line, position) => ({
-      ...line,
-      ...marks[line.text],
-      id: newId(),
-      position,
-      requestId,
-      createdAt,
-    }));
 }

@@ -1,11 +1,39 @@
 import type { GenerationResponse } from '@wingline/contracts';
 
 import { GenerationFailure } from '../api';
-import { addBatch, describeBatch, hasRoomForBatch, startSession, type Choices } from '../sessions';
+import {
+  addBatch,
+  choicesOf,
+  describeBatch,
+  hasRoomForBatch,
+  startSession,
+  UNTOUCHED,
+  wasReported,
+  type Choices,
+  type NewLine,
+} from '../sessions';
 import type { Session } from '../storage';
-import { linesIn } from './askModel';
 import type { Results } from './createResults';
 import { hashSource } from './sameForm';
+
+/** A response's suggestions, with whatever the user did to them as they arrived. */
+export function linesIn(results: Results, response: GenerationResponse): NewLine[] {
+  const { newId, now } = results.services;
+  const { marks } = results.state.getState();
+  const { suggestions, translation, requestId } = response;
+  const createdAt = now().toISOString();
+  return suggestions
+    .map((text, at) => ({ text, meaning: translation?.suggestions[at] || null, ...UNTOUCHED }))
+    .filter(({ text }) => !wasReported(results.session(), text))
+    .map((line, position) => ({
+      ...line,
+      ...marks[line.text],
+      id: newId(),
+      position,
+      requestId,
+      createdAt,
+    }));
+}
 
 /** Empties the box of the words that were sent from it, unless others have been typed since. */
 export function withoutSentWords(session: Session, { intent, ownMessage }: Choices): Session {
@@ -47,7 +75,7 @@ export function keepBatch(results: Results, session: Session, written: Written):
     answer: results.state.getState().answer,
     createdAt: results.services.now().toISOString(),
   };
-  const next = addBatch(withoutSentWords(home, choices), batch, lines);
+  const next = addBatch(withoutSentWords(home, choicesOf(batch)), batch, lines);
 
   const saving = results.save({ ...next, facts, sourceHash: hashSource(results.submission) });
   results.dispatch({ type: 'wrote', batch: next.batches.at(-1)?.number ?? 1, memoryUsed });

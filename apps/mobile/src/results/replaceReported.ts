@@ -3,8 +3,9 @@ import { BLANK } from '@wingline/contracts';
 import { GenerationFailure } from '../api';
 import type { Send } from '../calls';
 import { addLines } from '../sessions';
-import { askForLine, linesIn } from './askModel';
+import { askForLine } from './askModel';
 import type { Results } from './createResults';
+import { linesIn } from './keepBatch';
 import type { Ask } from './resultsState';
 
 /** Fills the place of a line that has already been removed, so its text cannot travel. */

@@ -45,9 +45,12 @@ function withAnswerAsIntent(choices: Choices, { question, answer }: BatchDetails
   return { ...choices, intent: takeCharacters(intent, LIMITS.intentChars) };
 }
 
-/** Whether a screenshot, as far as it has been read, could be of one of these matches. */
-function mayShow(seen: Session, matches: readonly Match[]): boolean {
-  return isUnread(seen) ? matches.length > 0 : matchIdsIn(recognise(seen, matches)).length > 0;
+/** Whether a screenshot, as far as it is read, could be of the wrong person or of someone under 18. */
+function isInDoubt(seen: Session, matches: readonly Match[]): boolean {
+  const marked = matches.filter(({ underage }) => underage);
+  if (isUnread(seen)) return marked.length > 0;
+  const chosen = matches.filter(({ id }) => id === seen.matchId);
+  return recognise(seen, chosen).is === 'unsure' || matchIdsIn(recognise(seen, marked)).length > 0;
 }
 
 function arrivingSet(
@@ -64,11 +67,9 @@ function arrivingSet(
 }
 
 function keptSet({ call, shownBatch, refused }: ResultsState, session: Session): ShownSet {
-  // A tone or goal that failed to arrive is still what the user wants.
-  const wanted = call.status !== 'idle' && {
-    tone: call.ask.choices.tone,
-    goal: call.ask.choices.goal,
-  };
+  // A tone or goal that failed to arrive is still wanted, until the user turns to another set.
+  const failed = call.status === 'failed' && !call.ask.replaces && shownBatch === null;
+  const wanted = failed && { tone: call.ask.choices.tone, goal: call.ask.choices.goal };
   const batch =
     session.batches.find(({ number }) => number === shownBatch) ?? session.batches.at(-1);
   if (!batch || refused) {
@@ -90,11 +91,11 @@ function keptSet({ call, shownBatch, refused }: ResultsState, session: Session):
   return { cards, batch, number: batch.number, choices };
 }
 
-/** What Results draws. No card shows while it could be for one of `marked`, who may be under 18. */
+/** What Results draws. */
 export function viewOf(
   state: ResultsState,
   session: Session,
-  marked: readonly Match[]
+  matches: readonly Match[]
 ): ResultsView {
   const { call, shownBatch } = state;
   if (call.status !== 'running' || call.ask.replaces || shownBatch !== null) {
@@ -102,7 +103,7 @@ export function viewOf(
   }
 
   const seen = isUnread(session) ? { ...session, ...readingIn(call.arrived) } : session;
-  const isHeld = isUnread(session) && mayShow(seen, marked);
+  const isHeld = isUnread(session) && isInDoubt(seen, matches);
   const suggestions = call.arrived.suggestions.filter(text => !isHeld && !wasReported(seen, text));
   return { ...arrivingSet(state, call.ask, { ...call.arrived, suggestions }), session: seen };
 }

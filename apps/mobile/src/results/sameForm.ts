@@ -44,12 +44,11 @@ export function sessionFor({ store, newId, now }: Services, submission: Submissi
   const edited = attempts.find(
     old => old.matchId && addresseeOf(old) === addresseeOf(fresh) && isEditOf(old, input)
   );
-  const related = [...attempts, ...sessions.filter(({ id }) => id === input.basedOn)];
   const session = {
     ...fresh,
     matchId: (edited ?? input).matchId,
-    pendingText: (edited ?? related.find(({ id }) => id === input.basedOn))?.pendingText ?? '',
-    reported: [...new Set(related.flatMap(({ reported }) => reported))],
+    pendingText: (edited ?? sessions.find(({ id }) => id === input.basedOn))?.pendingText ?? '',
+    reported: [...new Set(sessions.flatMap(({ reported }) => reported))],
   };
   return { session, isFiled: edited !== undefined };
 }

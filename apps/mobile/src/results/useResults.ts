@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useCaller } from '../calls';
 import type { Submission } from '../routes';
-import { useServices, useSession, useStoredList } from '../state';
+import { useServices, useSession, useStored } from '../state';
 import { firstAsk, withActions, workOn, type ResultsHandle } from './actions';
 import { createResults } from './createResults';
 import type { ResultsState } from './resultsState';
@@ -40,7 +40,7 @@ export function useResultsState<Part>(select: (state: ResultsState) => Part): Pa
 export function useResultsView(): ResultsView | undefined {
   const state = useStore(useResults().state);
   const stored = useSession(state.sessionId);
-  const marked = useStoredList(({ matches }) => matches.filter(({ underage }) => underage));
+  const matches = useStored(({ matches }) => matches);
   const session = state.unsaved ?? stored;
-  return session && viewOf(state, session, marked);
+  return session && viewOf(state, session, matches);
 }

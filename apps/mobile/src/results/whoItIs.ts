@@ -1,6 +1,13 @@
 import { GenerationFailure } from '../api';
 import { refusalForAge } from '../calls';
-import { chosenAs, markUnderage, matchIdsIn, recognise, type Recognition } from '../matches';
+import {
+  chosenAs,
+  markUnderage,
+  matchIdsIn,
+  namesAgree,
+  recognise,
+  type Recognition,
+} from '../matches';
 import { isUnread } from '../sessions';
 import type { Session } from '../storage';
 import type { Results } from './createResults';
@@ -32,6 +39,26 @@ export async function identify(results: Results, session: Session): Promise<Reco
   const ageStop = { matchId: marked.id, mayBeAnother: recognition.is === 'unsure' };
   results.dispatch({ type: 'stoppedForAge', ageStop });
   throw refusalForAge(`An earlier chat with ${marked.name} gave an age under 18.`);
+}
+
+/** Asks the user, if a screenshot that was sent under a match reads as someone else's. */
+export async function isSomeoneElse(results: Results, seen: Session): Promise<boolean> {
+  const recognition = await identify(results, seen);
+  const match = results.findMatch(seen.matchId);
+  if (!match || recognition.is !== 'unsure') return false;
+
+  const { name } = recognition;
+  const other = name && !namesAgree(name, match.name) ? name : 'someone else';
+  const isThem = await results.services.feedback.ask({
+    title: `Is this ${match.name}?`,
+    detail: `The screenshot seems to show ${other}. If so, I'll start again without what I remember of ${match.name}.`,
+    answers: [`Yes, it's ${match.name}`],
+    decline: `No, it's ${other}`,
+    harmless: true,
+  });
+  if (isThem) results.dispatch({ type: 'recognised', recognition: chosenAs(match.id) });
+  else results.dispatch({ type: 'ruledOut', matchId: match.id });
+  return !isThem;
 }
 
 /** An answer that ended without saying who is in the screenshot could be for someone who is marked. */

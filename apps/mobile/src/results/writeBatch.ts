@@ -10,16 +10,15 @@ import type { Results } from './createResults';
 import { keepBatch, withoutSentWords } from './keepBatch';
 import type { Ask } from './resultsState';
 import { replacedBy } from './sameForm';
-import { failIfUnchecked, identify, markForAge } from './whoItIs';
+import { failIfUnchecked, identify, isSomeoneElse, markForAge } from './whoItIs';
 
 /** What the user may have changed since the session was saved, on the form or in What I read. */
 function latestInput({ submission, state }: Results): Partial<SessionInput> {
-  const { context, openerKind, goal, ownMessage, matchId } = submission.input;
+  const { context, openerKind, ownMessage, matchId } = submission.input;
   const { corrections, recognition } = state.getState();
   return {
     context,
     openerKind,
-    goal,
     ownMessage,
     ...(!recognition && { matchId }),
     ...(corrections && tidyReading(corrections.now)),
@@ -58,7 +57,7 @@ async function chooseMatch(results: Results, seen: Session): Promise<Partial<Ses
 async function tidyUp({ services, submission }: Results, session: Session): Promise<void> {
   const { store, feedback } = services;
   await retireDraft(services, submission);
-  const matchId = submission.input.matchId ?? session.matchId;
+  const { matchId } = session;
   for (const { id } of matchId ? replacedBy(services, session, matchId) : []) {
     await feedback.saved(store.updateSession(id, old => withInput(old, { matchId: null })));
   }
@@ -78,7 +77,14 @@ export async function writeBatch(results: Results, ask: Ask, send: Send): Promis
     const request = buildRequest(results, { ...asked, matchId: memoryUsed }, choices);
     const response = await send({ ...request, likeThis });
     const read = takeReading(results, asked, response);
-    const filing = await chooseMatch(results, withInput(asked, read));
+    const seen = withInput(asked, read);
+    if (isUnread(asked) && memoryUsed && (await isSomeoneElse(results, seen))) {
+      // These cards drew on the wrong person's memory, so they are never kept.
+      await results.change(latest => withInput(latest, { ...read, matchId: null }));
+      results.dispatch({ type: 'started', ask });
+      return writeBatch(results, ask, send);
+    }
+    const filing = await chooseMatch(results, seen);
 
     // The user may have typed in the session meanwhile, or deleted it.
     const latest = results.session();

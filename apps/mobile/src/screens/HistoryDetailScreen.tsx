@@ -12,7 +12,7 @@ import { AgeMark } from '../matches/AgeMark';
 import { MatchPicker } from '../matches/MatchPicker';
 import { Warning } from '../results/Warnings';
 import type { ScreenProps } from '../routes';
-import { fullDateLabel, kindLabel, toneLabel } from '../sessions';
+import { fullDateLabel, kindLabel, toneLabel, withInput } from '../sessions';
 import { useMatch, useServices, useSession } from '../state';
 import type { Session } from '../storage';
 
@@ -62,7 +62,9 @@ function SessionPage({ session }: { session: Session }) {
         <MatchPicker
           matchId={session.matchId}
           suggestedName={session.theirName}
-          onChange={matchId => void saveSessionChange(services, session, { matchId })}
+          onChange={matchId =>
+            void saveSessionChange(services, session.id, latest => withInput(latest, { matchId }))
+          }
         />
       )}
       {newest?.caution && <Warning caution={newest.caution} reason={newest.reason} />}

@@ -1,23 +1,35 @@
 import { OPENER_KINDS } from '@wingline/contracts';
-import { Section, SegmentedControl } from '@wingline/design';
+import { Banner, Section, SegmentedControl } from '@wingline/design';
 
+import { NO_PROFILE, UNREAD_SCRIPT } from '../calls';
 import { FormFrame } from '../components/form/FormFrame';
 import { DraftField } from '../components/form/LimitedField';
 import { ScreenshotPicker } from '../components/form/ScreenshotPicker';
+import { useDraft, useDraftForm, useScreenshots, useSetback } from '../forms';
 import { DraftMatchPicker } from '../matches/DraftMatchPicker';
-import { openerKindLabel } from '../sessions';
-import { useDraft, useDraftForm, useScreenshots } from '../forms';
 import type { ScreenProps } from '../routes';
+import { openerKindLabel } from '../sessions';
+
+const PROFILE_HINT = 'Use a screenshot that shows their bio or prompts, or describe them instead.';
 
 export function OpenerScreen({ route }: ScreenProps<'Opener'>) {
-  const prefill = route.params?.prefill;
+  const { prefill, setback } = route.params ?? {};
   const form = useDraftForm('opener', prefill?.draft);
   const chosen = useDraft(form, draft => draft.openerKind ?? 'opener');
   const hasProfileText = useDraft(form, draft => draft.profileText !== null);
   const screenshots = useScreenshots(prefill?.screenshots);
+  useSetback(setback, screenshots.clear);
+
+  const notice = setback && (
+    <Banner
+      look="warning"
+      title={NO_PROFILE}
+      detail={setback === 'unreadScript' ? UNREAD_SCRIPT : PROFILE_HINT}
+    />
+  );
 
   return (
-    <FormFrame title="Opener / pickup line" form={form} screenshots={screenshots}>
+    <FormFrame title="Opener / pickup line" form={form} screenshots={screenshots} notice={notice}>
       <DraftMatchPicker form={form} screenshots={screenshots} />
       <SegmentedControl
         label="Kind"

@@ -6,7 +6,7 @@ import { ChatBubbles } from '../components/chat/ChatBubbles';
 import { FormFrame } from '../components/form/FormFrame';
 import { DraftField } from '../components/form/LimitedField';
 import { ScreenshotPicker } from '../components/form/ScreenshotPicker';
-import { hasText, useDraft, useDraftForm, useScreenshots } from '../forms';
+import { hasText, useDraft, useDraftForm, useScreenshots, useSetback } from '../forms';
 import { DraftMatchPicker } from '../matches/DraftMatchPicker';
 import { SentCheck } from '../matches/SentCheck';
 import { ReplyExtras } from '../reply/ReplyExtras';
@@ -16,7 +16,7 @@ import { replyProblem } from '../reply/validation';
 import type { ScreenProps } from '../routes';
 import { useMatch } from '../state';
 
-export function ReplyScreen({ route, navigation }: ScreenProps<'Reply'>) {
+export function ReplyScreen({ route }: ScreenProps<'Reply'>) {
   const { prefill, setback, matchId } = route.params ?? {};
   const form = useDraftForm('reply', prefill?.draft);
   const screenshots = useScreenshots(prefill?.screenshots, setback === 'denied');
@@ -24,23 +24,18 @@ export function ReplyScreen({ route, navigation }: ScreenProps<'Reply'>) {
   const mode = useDraft(form, draft => draft.inputMode);
   const match = useMatch(useDraft(form, draft => draft.matchId));
   const typed = mode === 'text';
-  const foundNoChat = setback === 'noConversation' || setback === 'unreadScript';
+  const foundNoChat = setback === 'nothingFound' || setback === 'unreadScript';
 
   const takePaste = useEffectEvent(() => prefill?.pastedText && pasting.add(prefill.pastedText));
   useEffect(() => void takePaste(), []);
 
-  const recover = useEffectEvent(() => {
+  useSetback(setback, () => {
     screenshots.clear();
     form.update(draft => ({
       inputMode: foundNoChat ? 'text' : 'screenshot',
       matchId: hasText(draft) ? draft.matchId : (matchId ?? null),
     }));
   });
-  useEffect(() => {
-    if (!setback) return;
-    recover();
-    return navigation.addListener('blur', () => navigation.setParams({ setback: undefined }));
-  }, [navigation, setback]);
 
   const notice = typed && foundNoChat && (
     <Banner

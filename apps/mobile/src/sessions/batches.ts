@@ -18,14 +18,14 @@ export interface Choices {
   ownMessage: string | null;
 }
 
-export const choicesOf = ({ tone, goal, intent, check }: Batch): Choices => ({
+export type BatchDetails = Omit<Batch, 'number' | 'createdAt'>;
+
+export const choicesOf = ({ tone, goal, intent, check }: BatchDetails): Choices => ({
   tone,
   goal,
   intent,
   ownMessage: check?.message ?? null,
 });
-
-export type BatchDetails = Omit<Batch, 'number' | 'createdAt'>;
 
 export function describeBatch(
   { tone, goal, intent, ownMessage }: Choices,
@@ -84,8 +84,11 @@ export function addBatch(
     { ...batch, number },
   ];
   const suggestions = session.suggestions.filter(kept => kept.batch !== dropped);
-  return addLines({ ...session, tone: batch.tone, batches, suggestions }, number, lines);
+  const { tone, goal } = batch;
+  return addLines({ ...session, tone, goal, batches, suggestions }, number, lines);
 }
+
+export const ANSWER_CHARS = 100;
 
 export function withAnswer(session: Session, number: number, answer: string): Session {
   const batches = session.batches.map(batch =>

@@ -4,6 +4,7 @@ import { readPaste } from '../../src/paste';
 import { completePaste, isBulkPaste, splitEdit } from '../../src/reply/fieldEdits';
 import { addPaste, chooseSpeaker, NEITHER, withRows } from '../../src/reply/pasting';
 import { replyProblem } from '../../src/reply/validation';
+import { flipSender } from '../../src/sessions';
 import { chat } from '../results/scriptedApp';
 import { buildDraft } from '../support';
 
@@ -56,9 +57,26 @@ describe('"Which one is you?"', () => {
     );
   });
 
+  it.each([
+    [TALK, { mySpeaker: 'Jules', theirName: 'Noor' }],
+    [[TALK[0]], { mySpeaker: NEITHER, theirName: 'Noor' }],
+  ])('follows when the user swaps all sides (%#)', async (lines, names) => {
+    const wrong = chooseSpeaker(await paste(EMPTY, stamped(...lines)), 'Noor');
+    expect(withRows(wrong, wrong.messages.map(flipSender))).toMatchObject(names);
+  });
+
+  it('is left as it was by other edits', async () => {
+    const pasted = await paste(EMPTY, stamped(...TALK));
+    expect(withRows(pasted, pasted.messages.slice(1)).mySpeaker).toBeNull();
+    const answered = chooseSpeaker(pasted, 'Jules');
+    const [first, ...rest] = answered.messages;
+    for (const rows of [[first], [flipSender(first), ...rest]])
+      expect(withRows(answered, rows)).toMatchObject({ mySpeaker: 'Jules', theirName: 'Noor' });
+  });
+
   it("holds for the next chat, which takes its own speaker's name", async () => {
     const answered = chooseSpeaker(await paste(EMPTY, stamped(...TALK)), 'Jules');
-    const cleared = { ...answered, ...withRows([]) };
+    const cleared = { ...answered, ...withRows(answered, []) };
     expect(cleared.theirName).toBeNull();
     expect(await paste(cleared, stamped('Kit: hello', 'Jules: hi'))).toMatchObject({
       theirName: 'Kit',

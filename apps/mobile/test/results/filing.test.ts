@@ -57,18 +57,56 @@ describe.each(READERS)('a screenshot read by %s', reader => {
     ]);
   });
 
-  it("of someone else under a match asks, and takes nothing of that match's along", async () => {
-    const app = await openApp(reader);
-    const sam = await app.meet('Sam', CLIMBING);
-    const results = await app.screenshot('Noor', BAKING, { matchId: sam, facts: ['Climbs'] });
-    expect(results.now().recognition).toMatchObject({ is: 'unsure', differs: true });
-    expect(app.chatOf(sam)).toEqual(CLIMBING);
+  describe("under a match, that reads as someone else's,", () => {
+    async function noorUnderSam() {
+      const app = await openApp(reader);
+      const sam = await app.meet('Sam', CLIMBING, ['Climbs']);
+      const results = app.openForm({ matchId: sam }).send('image');
+      const stream = await app.begin({
+        messages: BAKING,
+        match: { name: 'Noor', facts: ['Climbs'] },
+      });
+      expect(results.texts()[0]).toBe(reader === 'ocr' ? null : 'Card 1 of answer 2');
+      void stream.finish();
+      const question = await app.question();
+      expect(app.onDisk()).not.toMatch(/sourdough|of answer 2/);
+      return { app, sam, results, question };
+    }
 
-    await results.fileUnder({ is: 'new', name: 'Noor' });
-    results.regenerate();
-    await app.answer();
-    expect(app.lastRequest()).not.toMatch(/Climbs|bouldering|Card 1/);
-    expect(app.stored().matches[0]).toMatchObject({ name: 'Noor', facts: [] });
+    it("is written again with nothing of that match's, and the first cards are never kept", async () => {
+      const { app, sam, results, question } = await noorUnderSam();
+      question.settle(null);
+      await app.fail('connection');
+      expect(results.texts()).toEqual([]);
+      results.regenerate();
+      await app.answer();
+
+      expect(JSON.stringify(app.requests.slice(2))).not.toMatch(/Climbs|bouldering|Card|image/);
+      expect(app.stored().matches[0]).toMatchObject({ name: 'Noor', chat: BAKING, facts: [] });
+      expect(app.chatOf(sam)).toEqual(CLIMBING);
+      expect(app.onDisk()).not.toContain('of answer 2');
+    });
+
+    it('keeps its cards if the user says that it is that match after all', async () => {
+      const { app, sam, results, question } = await noorUnderSam();
+      question.settle(question.answers[0]);
+      await app.settle();
+      expect(results.texts()[0]).toBe('Card 1 of answer 2');
+      expect(app.chatOf(sam)).toEqual([...CLIMBING, ...BAKING]);
+    });
+
+    it('does not take the place of the right one that the form held before', async () => {
+      const app = await openApp(reader);
+      const { id } = await app.services.store.createMatch({ name: 'Sam' });
+      const form = app.openForm({ matchId: id });
+      form.send('right');
+      await app.answer({ messages: CLIMBING });
+      form.send('wrong');
+      void app.answer({ messages: BAKING, match: { name: 'Noor' } });
+      (await app.question()).settle(null);
+      await app.answer();
+      expect(app.chatOf(id)).toEqual(CLIMBING);
+    });
   });
 
   it("leaves a match's chat and facts once it is replaced on the form", async () => {

@@ -26,9 +26,23 @@ it('records the goal and tone of each batch, and a failed change is still wanted
     { tone: 'classy', goal: 'askOut' },
   ];
   expect(app.requests).toMatchObject([asked[0], asked[1], asked[1], asked[2]]);
-  expect(results.session().batches).toMatchObject(asked);
+  expect(results.session()).toMatchObject({ ...asked[2], batches: asked });
   results.dispatch({ type: 'paged', batch: 1 });
   expect(results.view().choices).toMatchObject(asked[0]);
+});
+
+it.each([
+  ['report', results => void results.report(results.view().cards[0], 'pushy')],
+  ['regeneration', results => results.regenerate()],
+])('a failed %s of an earlier set does not turn a goodbye into flirting', async (_, act) => {
+  const { app, results } = await answered();
+  results.regenerate({ tone: 'classy', goal: 'letDown' });
+  await app.answer();
+  results.dispatch({ type: 'paged', batch: 1 });
+  act(results);
+  await app.fail('connection');
+  results.dispatch({ type: 'paged', batch: 2 });
+  expect(results.view().choices).toMatchObject({ tone: 'classy', goal: 'letDown' });
 });
 
 it('keeps a copied line through any number of regenerations', async () => {
@@ -84,6 +98,18 @@ describe('a reported line', () => {
 
     expect(next.texts()).toEqual(['kind', 'fine']);
     expect(app.onDisk() + JSON.stringify(app.requests)).not.toMatch(/pushy line/i);
+  });
+
+  it('leaves the rest of History too, and comes back in no other chat', async () => {
+    const { app } = await answered({}, { suggestions });
+    const results = app.openForm({ messages: chat('hello') }).send();
+    await app.answer({ suggestions });
+    void results.report(results.view().cards[1], 'pushy');
+    await app.answer();
+    app.openForm({ messages: chat('good morning') }).send();
+    await app.answer({ suggestions });
+    expect(app.stored().sessions).toHaveLength(3);
+    expect(app.onDisk()).not.toMatch(/pushy line/i);
   });
 
   it('is replaced in the tone of its set, and each meaning stays with its card', async () => {

@@ -58,8 +58,7 @@ export async function openApp(reader = 'ocr') {
     });
     void handle.start(firstAsk(input));
 
-    const marked = () => stored().matches.filter(({ underage }) => underage);
-    const view = () => viewOf(results.state.getState(), results.session(), marked());
+    const view = () => viewOf(results.state.getState(), results.session(), stored().matches);
     return {
       ...handle,
       view,
@@ -123,6 +122,11 @@ export async function openApp(reader = 'ocr') {
     answer,
     fail,
     screenshot,
+    /** Waits for a dialog, and returns it. */
+    async question() {
+      while (!services.feedback.state.getState().question) await setImmediate();
+      return services.feedback.state.getState().question;
+    },
     refuse: (response = {}) => fail('refused', { response }),
     /** Waits for a call that ends without the server. */
     settle: () => running,

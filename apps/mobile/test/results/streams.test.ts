@@ -11,8 +11,8 @@ describe.each(READERS)('a screenshot read by %s', reader => {
   it('keeps what the user did to a card and the box before the answer ended', async () => {
     const app = await openApp(reader);
     const results = app.openForm().send('image');
-    await results.change(session => ({ ...session, pendingText: 'ask about the tape' }));
     const stream = await app.begin({ ...READ, question: 'Do you climb?' });
+    await results.change(session => ({ ...session, pendingText: 'ask about the tape' }));
     await results.changeCard(results.view().cards[0], { copied: true });
     await results.answerQuestion(results.view().number, 'badly');
     expect(app.stored().sessions).toEqual([]);
