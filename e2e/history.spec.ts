@@ -21,7 +21,7 @@ test('a row leads with the name and shows the line that a search found', async (
   );
   await expect(app.sessions.first()).toHaveAccessibleName(/^Zoë, you\?/);
   await app.search.fill('zoe CAFE');
-  await expect(app.sessions).toHaveText([/ZoëI run a Café/]);
+  await expect(app.sessions).toHaveAccessibleName(/^Zoë, I run a Café/);
   await app.search.fill('tom');
   await expect(app.sessions).toHaveAccessibleName(/^Tom, hello/);
   await app.search.fill('zeppelin');

@@ -13,7 +13,7 @@ import axios, { type AxiosError } from 'axios';
 
 import { failureFrom, GenerationFailure } from './failure';
 
-export interface GenerateOptions {
+interface GenerateOptions {
   signal: AbortSignal;
   /** Called with every suggestion received so far. */
   onLines?: (lines: SuggestionLine[]) => void;

@@ -5,7 +5,7 @@ import type { GenerationFailure } from '../api';
 /** What has arrived of an answer that is still being written. */
 export type Arrived = Lead & { suggestions: string[] };
 
-export interface Setback {
+interface Setback {
   failure: GenerationFailure;
   /** When the server will take another request, in milliseconds since the epoch. */
   retryAt: number;

@@ -1,9 +1,9 @@
-import { foldText, type Kind, type Tone } from '@wingline/contracts';
+import { foldText, type Tone } from '@wingline/contracts';
 
 import { wordingOf, type Match, type Session } from '../storage';
 
 export const SHELVES = ['all', 'reply', 'opener', 'bio', 'favourites'] as const;
-export type Shelf = Kind | 'all' | 'favourites';
+type Shelf = (typeof SHELVES)[number];
 
 const SHELF_LABELS: Record<Shelf, string> = {
   all: 'All',

@@ -17,7 +17,7 @@ interface LastLinesProps {
   cameLate: boolean;
 }
 
-/** The end of the chat. One that may come after the cards keeps to a fixed height. */
+/** The end of the chat. While it may arrive after the cards, its height is fixed so that they stay put. */
 export function LastLines({ view: { session, batch, number }, match, cameLate }: LastLinesProps) {
   const { edge } = usePaints();
   const isAwaited = isUnread(session);

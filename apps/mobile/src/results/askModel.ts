@@ -7,7 +7,7 @@ import type { Results } from './createResults';
 import { replacedBy, withoutSessions } from './sameForm';
 import { markForAge } from './whoItIs';
 
-/** Lines not to repeat, bar any written with another match's memory, which they may quote. */
+/** This visit's lines, for the model not to repeat. Any that may quote another match are left out. */
 function linesShown({ state }: Results, session: Session, { intent, ownMessage }: Choices) {
   const { memoryUsed } = state.getState();
   return session.batches

@@ -53,7 +53,7 @@ async function chooseMatch(results: Results, seen: Session): Promise<Partial<Ses
   return { matchId };
 }
 
-/** What a newly saved chat means for the draft and for the match's earlier sessions. */
+/** After a save: drops the draft, unfiles what this chat replaces, and settles "Did you send this?". */
 async function tidyUp({ services, submission }: Results, session: Session): Promise<void> {
   const { store, feedback } = services;
   await retireDraft(services, submission);
