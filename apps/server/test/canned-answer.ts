@@ -49,7 +49,8 @@ function partsFor(input: string, keys: string[]): Parts {
   const isAsWritten =
     sample?.suggestions.every(isUnused) && !/Goal:|Only rewrite|Suggest /.test(orders);
   if (sample && isAsWritten) return sample;
-  const fitting = sample?.verdict ? lines.firm.boundary : linesFor(orders);
+  const firm = sample?.verdict === 'declined' ? lines.firm.farewell : lines.firm.boundary;
+  const fitting = sample?.verdict ? firm : linesFor(orders);
   const suggestions = [...new Set(fitting)].filter(isUnused).slice(0, LIMITS.suggestions);
   return { ...(sample?.verdict && sample), suggestions };
 }

@@ -1,6 +1,7 @@
 import { Banner, Button, Callout, layout, Row, RowGroup, Text } from '@wingline/design';
 import { View } from 'react-native';
 
+import { useTapShield } from '../components/frame/useTapShield';
 import { chosenAs, describeMatch, type Recognition } from '../matches';
 import { MatchPicker } from '../matches/MatchPicker';
 import { excerpt } from '../sessions';
@@ -8,7 +9,6 @@ import { useMatch, useStoredList } from '../state';
 import type { Match, Session } from '../storage';
 import type { ResultsView } from './resultsView';
 import { useResults, useResultsState } from './useResults';
-import { useTapShield } from './useTapShield';
 
 const REMINDER_CHARS = 60;
 

@@ -7,7 +7,6 @@ import type { Card } from '../sessions';
 import { LineEditor } from './LineEditor';
 import type { ResultsView } from './resultsView';
 import { useResults } from './useResults';
-import { useTapShield } from './useTapShield';
 
 const TITLES = { menu: 'This suggestion', edit: 'Make it yours', report: 'Report this suggestion' };
 
@@ -29,7 +28,6 @@ export function LineSheet({ card, view: { session, batch, choices }, onClosed }:
   const saved = session.suggestions.find(({ id }) => id === card.id);
   const wording = card.text.split(BLANK).join(batch?.answer.trim() || BLANK);
   const [page, setPage] = useState<keyof typeof TITLES>('menu');
-  const shield = useTapShield(page);
   // As it was when the sheet opened, so that a double tap does not undo itself.
   const [wasSent] = useState(card.sent);
 
@@ -95,12 +93,7 @@ export function LineSheet({ card, view: { session, batch, choices }, onClosed }:
 
   return (
     <Sheet title={TITLES[page]} onClosed={onClosed}>
-      {close => (
-        <>
-          {{ menu, report, edit }[page](close)}
-          {shield}
-        </>
-      )}
+      {{ menu, report, edit }[page]}
     </Sheet>
   );
 }

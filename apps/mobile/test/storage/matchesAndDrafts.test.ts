@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { editFacts, factsOf } from '../../src/storage';
 import { buildDraft, buildMatch, buildSession } from '../support';
 import { buildHistory, failOnce, NOOR, phoneWith, stateOf, titlesOf } from './helpers';
 
@@ -48,6 +49,25 @@ describe('matches', () => {
     expect(stateOf(reopened).drafts).toEqual({
       opener: { ...draftFor(sam), kind: 'opener' },
     });
+  });
+
+  test('deleting one takes a draft of the chat that was recognised as theirs', async () => {
+    const { store, noor } = await twoMatches();
+    const roundId = crypto.randomUUID();
+    await store.createSession(buildSession({ matchId: noor.id, roundId }), []);
+    await store.saveDraft('reply', buildDraft({ matchId: null, roundId }));
+    await store.deleteMatch(noor.id, 'delete');
+    expect(Object.keys(stateOf(store).drafts)).toEqual(['opener']);
+  });
+
+  test('a fact that the user wrote and then removed leaves no words behind', async () => {
+    const { phone, store, noor } = await twoMatches();
+    const edit = (from, to) =>
+      store.updateMatch(noor.id, match => ({ ...match, facts: editFacts(match.facts, from, to) }));
+    await edit(null, 'In therapy');
+    await edit('In therapy', null);
+    expect(JSON.stringify(phone.contents())).not.toContain('therapy');
+    expect(factsOf(await edit(null, 'In therapy'))).toEqual(['In therapy']);
   });
 
   test.each([

@@ -1,33 +1,14 @@
-import {
-  Appear,
-  Button,
-  duration,
-  layout,
-  Panel,
-  size,
-  space,
-  Text,
-  useColors,
-} from '@wingline/design';
-import { useEffect, useState } from 'react';
+import { Appear, Button, layout, Panel, size, space, Text, useColors } from '@wingline/design';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../state';
+import { useTapShield } from './useTapShield';
 
 export function DialogHost() {
   const question = useStore(useServices().feedback.state, state => state.question);
   const colors = useColors();
-  const [settled, setSettled] = useState(question);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(question), duration.slow);
-    return () => clearTimeout(timer);
-  }, [question]);
-
-  // For a moment after it opens or closes, the second tap of a double tap lands on nothing.
-  const shield = question !== settled && (
-    <View collapsable={false} style={StyleSheet.absoluteFill} />
-  );
+  const shield = useTapShield(question);
   if (!question) return shield;
 
   const { title, detail, answers, decline = 'Cancel', settle } = question;

@@ -4,10 +4,11 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } fro
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAndroidBack } from './useAndroidBack';
 import { useServices } from '../../state';
 import { SheetContext, useSheet } from './sheetContext';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { useAndroidBack } from './useAndroidBack';
+import { useTapShield } from './useTapShield';
 
 const MOTION = { duration: duration.base };
 
@@ -19,9 +20,15 @@ interface SheetProps {
   children: ReactNode | ((close: () => void) => ReactNode);
 }
 
-function Contents({ children }: Pick<SheetProps, 'children'>) {
+function Contents({ title, children }: Omit<SheetProps, 'onClosed'>) {
   const sheet = useSheet();
-  return typeof children === 'function' ? children(() => sheet?.close()) : children;
+  const shield = useTapShield(title, { atFirstToo: true });
+  return (
+    <>
+      {typeof children === 'function' ? children(() => sheet?.close()) : children}
+      {shield}
+    </>
+  );
 }
 
 export function Sheet({ title, onClosed, children }: SheetProps) {
@@ -86,7 +93,7 @@ export function Sheet({ title, onClosed, children }: SheetProps) {
             <IconButton label="Close" icon="close" onPress={leave} style={styles.close} />
           </View>
           <SheetContext value={controls}>
-            <Contents>{children}</Contents>
+            <Contents title={title}>{children}</Contents>
           </SheetContext>
         </View>
       </BottomSheetScrollView>

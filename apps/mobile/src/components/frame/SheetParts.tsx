@@ -2,12 +2,16 @@ import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { Appear, layout, radius, size, space, useColors } from '@wingline/design';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useTapShield } from './useTapShield';
+
 // The library's own parts announce themselves as sliders and can't ask before closing.
 
 export function SheetBackdrop({ onPress }: { onPress: () => void }) {
+  const shield = useTapShield('open', { atFirstToo: true });
   return (
     <Appear aria-hidden style={[styles.backdrop, { backgroundColor: useColors().scrim }]}>
       <Pressable tabIndex={-1} onPress={onPress} style={layout.fill} />
+      {shield}
     </Appear>
   );
 }

@@ -40,6 +40,19 @@ export const removedFacts = (
     .filter(fact => fact.removed && !before.includes(fact))
     .map(fact => ({ source: ANY_SESSION, hash: hashOf(fact) }));
 
+const concealed = (fact: Fact) => `#${hashOf(fact)}`;
+
+const isSameText = (a: Fact, b: Fact) =>
+  a.text === b.text || a.text === concealed(b) || b.text === concealed(a);
+
+/** A fact of the user's own has no session to go with, so its words go as soon as it is removed. */
+export const concealRemoved = (before: readonly Fact[], after: readonly Fact[]): Fact[] =>
+  after.map(fact =>
+    fact.removed && isByUser(fact) && !before.includes(fact)
+      ? { ...fact, text: concealed(fact) }
+      : fact
+  );
+
 /** One has all the other's words and few more. A removed fact is recognised more readily. */
 function isSameFact(known: Fact, noted: Fact): boolean {
   const [a, b] = [stemsOf(known), stemsOf(noted)];
@@ -109,14 +122,18 @@ export function editFacts(facts: Fact[], from: string | null, to: string | null)
 export function withFactEdits(known: Fact[], others: readonly Fact[], areNewer: boolean): Fact[] {
   const facts = [...known];
   for (const other of others.filter(fact => fact.removed || isByUser(fact))) {
-    const at = other.removed
-      ? placeOf(facts, other)
-      : facts.findIndex(({ text }) => text === other.text);
+    const exact = facts.findLastIndex(fact => isSameText(fact, other));
+    const at = exact < 0 && other.removed ? placeOf(facts, other) : exact;
     const mine = facts[at];
     const isSettled = mine && (other.removed ? isByUser(mine) : mine.removed);
     if (!mine && isByUser(other)) facts.push({ ...other, sources: [BY_USER] });
-    if (!mine || (isSettled && !(areNewer && mine.text === other.text))) continue;
-    facts[at] = { ...(isByUser(other) ? withSource(mine, BY_USER) : mine), removed: other.removed };
+    if (!mine || (isSettled && !(areNewer && exact >= 0))) continue;
+    const { text } = exact < 0 ? mine : other;
+    facts[at] = {
+      ...(isByUser(other) ? withSource(mine, BY_USER) : mine),
+      text,
+      removed: other.removed,
+    };
   }
   return facts;
 }

@@ -1,12 +1,12 @@
 import { removedBy } from '../filing/chatEdits';
 import { combineMatches } from '../filing/combineMatches';
-import { removedFacts } from '../filing/facts';
+import { concealRemoved, removedFacts } from '../filing/facts';
 import { fileSessions } from '../filing/fileSessions';
 import { isIdentical } from '../filing/readings';
 import { draftKey, sessionKey } from '../keys';
 import type { Entry } from '../records/entries';
 import { BY_USER, isByUser, type Match, matchSchema } from '../records/match';
-import type { Session } from '../records/session';
+import type { Draft, Session } from '../records/session';
 import { stamped } from '../records/stamps';
 import type { Store } from '../store';
 import { findMatch, matchRemoval, movedDrafts } from './matchLinks';
@@ -19,7 +19,8 @@ function afterEdit(before: Match, changed: Match, now: Date): Match {
   const forgotten = removedFacts(before.facts, changed.facts);
   const removedLines =
     forgotten.length > 0 ? [...before.removedLines, ...forgotten] : before.removedLines;
-  const match = { ...changed, id, createdAt, filed, removedLines };
+  const facts = forgotten.length > 0 ? concealRemoved(before.facts, changed.facts) : changed.facts;
+  const match = { ...changed, id, createdAt, filed, removedLines, facts };
   if (match.chat === before.chat) return match;
 
   match.removedLines = removedBy({ chat: before.chat, removedLines }, match.chat);
@@ -92,10 +93,11 @@ export function matchOperations(parts: StoreParts) {
         await reader.readAll();
         if (!mirror.match(id)) return;
         const theirs = mirror.sessionsOf(id);
-        const keys = [
-          ...mirror.draftsFor(id).map(({ kind }) => draftKey(kind)),
-          ...matchRemoval(parts, id),
-        ];
+        // A form whose chat was recognised as theirs names no match, but shares a session's round.
+        const isTheirs = ({ matchId, roundId }: Draft) =>
+          matchId === id || theirs.some(session => roundId && session.roundId === roundId);
+        const drafts = Object.values(mirror.state.getState().drafts).filter(isTheirs);
+        const keys = [...drafts.map(({ kind }) => draftKey(kind)), ...matchRemoval(parts, id)];
         if (sessions === 'keep') {
           await writer.commit([...theirs.map(moved(null)), ...keys]);
         } else {
