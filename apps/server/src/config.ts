@@ -86,10 +86,8 @@ function isThisMachine(hostname: string): boolean {
   return ['loopback', 'unspecified'].includes(ipaddr.process(host).range());
 }
 
-type ModelRoute = Pick<Settings, 'MODEL_BASE_URL' | 'MODEL_ON_PRIVATE_NETWORK'>;
-
 /** The app tells its users that their chat travels encrypted. */
-function keepsChatsPrivate({ MODEL_BASE_URL: url, MODEL_ON_PRIVATE_NETWORK }: ModelRoute): boolean {
+function keepsChatsPrivate({ MODEL_BASE_URL: url, MODEL_ON_PRIVATE_NETWORK }: Settings): boolean {
   // An address that cannot be read is reported under its own name.
   if (MODEL_ON_PRIVATE_NETWORK || !URL.canParse(url)) return true;
   const { protocol, hostname } = new URL(url);

@@ -41,8 +41,11 @@ await runUntilSignalled(async () => {
   let monitoring: Listener | undefined;
   if (settings.METRICS_PORT !== undefined) {
     collectDefaultMetrics({ register: metrics.registry });
-    const { METRICS_HOST: host, METRICS_PORT: port } = settings;
-    monitoring = await listen(createMetricsApp(metrics), { host, port });
+    monitoring = await listen(createMetricsApp(metrics), {
+      host: settings.METRICS_HOST,
+      port: settings.METRICS_PORT,
+      setBy: 'METRICS_HOST and METRICS_PORT',
+    });
   }
 
   const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = settings;

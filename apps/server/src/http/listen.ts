@@ -13,6 +13,8 @@ interface ListenOptions {
   host: string | undefined;
   port: number;
   tls?: { cert: Buffer; key: Buffer };
+  /** The settings to name if the address cannot be used. */
+  setBy?: string;
 }
 
 export interface Listener {
@@ -42,7 +44,8 @@ function createServer(tls: ListenOptions['tls']): http.Server {
   }
 }
 
-export async function listen(app: App, { host, port, tls }: ListenOptions): Promise<Listener> {
+export async function listen(app: App, options: ListenOptions): Promise<Listener> {
+  const { host, port, tls, setBy = 'HOST and PORT' } = options;
   const server = createServer(tls);
   let unanswered = 0;
   server.on('request', (_request, response) => {
@@ -51,7 +54,10 @@ export async function listen(app: App, { host, port, tls }: ListenOptions): Prom
     if (!server.listening) response.setHeader('Connection', 'close');
   });
   server.on('request', getRequestListener(app.fetch));
-  await once(server.listen({ host, port, backlog: BACKLOG }), 'listening');
+  server.listen({ host, port, backlog: BACKLOG });
+  await once(server, 'listening').catch((cause: Error) => {
+    throw new Error(`Check ${setBy}: ${cause.message}`, { cause });
+  });
 
   const bound = server.address() as AddressInfo;
   const address = bound.family === 'IPv6' ? `[${bound.address}]` : bound.address;

@@ -55,7 +55,8 @@ describe.skipIf(!databaseUrl)('starting and stopping', () => {
       [{ TRUST_PROXY: undefined }, 'TLS_KEY_FILE, or TRUST_PROXY'],
       [{ TLS_CERT_FILE: notPem, TLS_KEY_FILE: notPem }, 'matching PEM pair'],
       [{ DATABASE_URL: proxy.url }, 'database at DATABASE_URL'],
-      [{ PORT: new URL(model.url).port }, 'EADDRINUSE'],
+      [{ PORT: new URL(model.url).port }, 'HOST and PORT: .*EADDRINUSE'],
+      [{ METRICS_PORT: new URL(model.url).port }, 'METRICS_PORT: .*EADDRINUSE'],
     ]) {
       await expect(start(settings)).rejects.toThrow(new RegExp(`^Exit code 1: .*${reason}`, 's'));
     }
