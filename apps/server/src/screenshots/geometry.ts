@@ -64,3 +64,6 @@ export function intoRows<Item extends Box>(items: Item[]): Item[][] {
   }
   return rows.map(row => row.sort((a, b) => a.left - b.left));
 }
+
+export const mirrored = <Item extends Box>(boxes: Item[], width: number): Item[] =>
+  boxes.map(box => ({ ...box, left: width - box.right, right: width - box.left }));

@@ -31,6 +31,7 @@ export interface Figure extends Box {
   /** The share of its box that is not in its main colour: high for a photo, low for a bubble. */
   variety: number;
   isColourful: boolean;
+  hasWaveform: boolean;
 }
 
 /**

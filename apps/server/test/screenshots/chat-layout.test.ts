@@ -93,6 +93,12 @@ it.each([
     [bubble('Only if we can go before noon, though', 17, 90)],
     ['them: Only if we can go before noon, though'],
   ],
+  [
+    'unsent text beside "Send"',
+    [bubble('Are we still on for it', 6, 200), bare(own('Send', 200))],
+    [],
+  ],
+  ['the message "Send"', [own('Send', 190)], ['me: Send']],
   ['quick replies', [bubble('Sounds good', 40, 90), bubble('Not today', 75, 90)], []],
   ['a message worded like a notice', [own('I liked your photo', 90)], ['me: I liked your photo']],
   [
@@ -114,9 +120,28 @@ it.each([
   ],
   [
     'a voice note',
-    [figure(box(14, 87, 70, 97), 0.2)],
+    [{ ...figure(box(14, 87, 70, 97), 0.2), hasWaveform: true }],
     [bubble('lllIIllIlIlllIIlIllIl 0:17', 17, 90, { all: { confidence: 0.1 }, '0:17': GREY })],
     ['them: [voice note]'],
+  ],
+  ['the avatar of a header with no name', [figure(box(14, 12, 24, 22), 0.9)], [], []],
+  [
+    'a shape within a photo',
+    [figure(box(47, 90, 97, 130), 0.9), figure(box(83, 100, 95, 112), 0.5)],
+    [],
+    ['me: [photo]'],
+  ],
+  [
+    'a grey emoji between messages',
+    [{ ...figure(box(14, 90, 25, 101), 0.3), isColourful: false }],
+    [own('Rude', 110)],
+    ['them: [emoji]', 'me: Rude'],
+  ],
+  [
+    'the dots of someone typing',
+    [{ ...figure(box(14, 90, 29, 99), 0.1), isColourful: false }],
+    [],
+    [],
   ],
   ['an avatar alone', [figure(box(3, 92, 12, 101), 0.9)], [], []],
   ['a button by a field with no hint', [figure(box(88, 198, 98, 208), 0.3)], [], []],
@@ -144,6 +169,22 @@ it('does not take the time in a cropped bubble for a clock', () => {
   const cropped = together(own('and no wifi either', 2), own('8:14', 7, { all: GREY }));
   const reading = readChat([page([...cropped, ...OPENING], { icons: [box(3, 6, 8, 11)] })]);
   expect(rowsOf(reading)).toEqual(['me: and no wifi either', ...OPENING_ROWS]);
+});
+
+it('leaves out a banner with a button under the header', () => {
+  const banner = [bubble('Did you and Maya meet?', 6, 30), bubble('Yes', 85, 30)];
+  expect(rowsOf(readAfterOpening([bare(bubble('Maya', 22, 16)), ...banner]))).toEqual(OPENING_ROWS);
+});
+
+it('reads a crop of one short message', () => {
+  expect(rowsOf(readChat([page([bubble('Hi', 6, 6)], { height: 16 })]))).toEqual(['them: Hi']);
+});
+
+it('knows a right-to-left crop by its receipt', () => {
+  const sent = { ...bubble('I can do ham', 6, 25), ground: [110, 70, -60] };
+  const receipt = bare(bubble('Delivered', 3, 34, { all: GREY }));
+  const reading = readChat([page([bubble('Bring ham', 64, 10), sent, receipt], { height: 40 })]);
+  expect(rowsOf(reading)).toEqual(['them: Bring ham', 'me: I can do ham']);
 });
 
 describe('the name', () => {

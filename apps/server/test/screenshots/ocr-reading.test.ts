@@ -53,7 +53,7 @@ it.each([
   expect(messages.map(({ text }) => text)).toEqual([...new Set(labelled)]);
 });
 
-it.each(['other-script.png', 'other-script-look-alikes.png'])(
+it.each(['other-script.png', 'other-script-look-alikes.png', 'other-script-short.png'])(
   'gives the cause and no junk for %s',
   async file => {
     expect(await read(await fixture(file))).toEqual({ found: 'nothing', unreadScript: true });

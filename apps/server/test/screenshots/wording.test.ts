@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { mendLookAlikes } from '../../src/screenshots/layout/spelling';
 import { HINT, isStamp } from '../../src/screenshots/layout/wording';
+import { textOf } from '../../src/screenshots/page';
+import { mendLookAlikes } from '../../src/screenshots/scan/spelling';
 
 it.each([
   ['Today 9:41 PM', true],
@@ -34,5 +35,5 @@ it.each([
   ["I'mma go", "I'mma go"],
   ["l'hiver", "l'hiver"],
 ])('mends "%s"', (read, mended) => {
-  expect(mendLookAlikes(read)).toBe(mended);
+  expect(textOf(mendLookAlikes(read.split(' ').map(text => ({ text }))))).toBe(mended);
 });

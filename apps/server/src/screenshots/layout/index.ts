@@ -1,4 +1,4 @@
-import { joinChats, type ReadMessage } from '@wingline/contracts';
+import { joinChats } from '@wingline/contracts';
 
 import { gapAcross, intoRows, overlaps } from '../geometry';
 import { countLetters, type Page, type Word } from '../page';
@@ -7,28 +7,22 @@ import { runsIn } from './blocks';
 import { readNamedChat } from './named-chat';
 import { isLegible, type Run } from './runs';
 import { readSidedChat } from './sided-chat';
-import { findSpeech, findUnread } from './speech';
+import { findSpeech } from './speech';
 import { findThread } from './thread';
+import { findUnread } from './unread';
 import { isSentence, isWordy, nameIn } from './wording';
 
 function readPage(page: Page) {
   const thread = findThread(page);
   const unread = findUnread(thread);
-  const blocks = thread.blocks.filter(block => !unread.includes(block));
   const figures = thread.figures.filter(figure => !unread.some(block => overlaps(block, figure)));
-  const read = { ...thread, blocks, figures };
+  const read = { ...thread, figures, blocks: thread.blocks.filter(b => !unread.includes(b)) };
   const [speech, named] = [findSpeech(read), readNamedChat(read)];
   const hasBubbles = speech.some(block => block.isBubble && isWordy(block));
   const isNamed = named.some(({ sender }) => sender === 'me' || !hasBubbles);
-  const found = isNamed ? named : readSidedChat(read, speech);
-  const messages = found.map(({ sender, text, doubtful }): ReadMessage => {
-    const isOwn = (sender === 'me') !== thread.isMirrored;
-    return { sender: isOwn ? 'me' : 'them', text, ...(doubtful && { doubtful }) };
-  });
-  return { messages, name: thread.name, unread };
+  return { messages: isNamed ? named : readSidedChat(read, speech), name: thread.name, unread };
 }
 
-/** The chat across the pages, oldest first. */
 export function readChat(pages: Page[]): Reading {
   const parts = pages.map(readPage);
   const messages = joinChats(...parts.map(part => part.messages));
@@ -38,9 +32,10 @@ export function readChat(pages: Page[]): Reading {
   return { found: 'chat', messages, ...(name && { name }), ...cause };
 }
 
+const SPACE = 0.45; // In font sizes: the widest gap between the words of one phrase.
 /** An age that stands between icons gets a line of its own, where the age check looks for it. */
 function withLoneAge({ words, text }: Run): string {
-  const isApart = (a: Word) => words.every(b => a === b || gapAcross(a, b) > a.size * 0.45);
+  const isApart = (a: Word) => words.every(b => a === b || gapAcross(a, b) > a.size * SPACE);
   const hasAge = words.some(word => /^\d\d$/.test(word.text) && isApart(word));
   return hasAge ? text.replace(/ ?\b(\d\d)\b ?/, '\n$1\n').trim() : text;
 }

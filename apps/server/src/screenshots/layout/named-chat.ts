@@ -1,14 +1,16 @@
 import { foldText, type ReadMessage } from '@wingline/contracts';
 
-import { enclose, gapDown, intoRows, sharesRow, widthOf } from '../geometry';
-import { textOf } from '../page';
+import { gapDown, intoRows, sharesRow, widthOf } from '../geometry';
+import { offCentre, textOf } from '../page';
 import { median, perCharacter } from '../statistics';
-import { LINE_GAP, runsIn } from './blocks';
+import { LEAN, LINE_GAP, runsIn } from './blocks';
 import { isFainter, isSmaller, isSure, typeOf, type Run } from './runs';
 import type { Thread } from './thread';
 import { isStamp } from './wording';
 
-const isInBubble = ({ isOnPage, surface }: Run) => !isOnPage && widthOf(surface) < 85;
+const WRAPS_AT = 90; // Text that is in no bubble runs up to here.
+const TURNS_EACH = 1.5; // With no field in sight, only names that recur tell a chat from a list.
+const isInBubble = ({ isOnPage, surface }: Run) => !isOnPage && widthOf(surface) < WRAPS_AT;
 
 /** The name on a row that holds nothing else but a grey time. With no time, it must be known. */
 function speakerOn(row: Run[], title: string): string {
@@ -22,34 +24,31 @@ function speakerOn(row: Run[], title: string): string {
 }
 
 /** A line wraps when the next one's first word would not have fitted on it. */
-const wrapsInto = (line: Run, next: Run) =>
-  gapDown(line, next) < next.size * LINE_GAP &&
-  (sharesRow(line, next) || isInBubble(line) || line.right + widthOf(next.words[0] ?? next) > 90);
+const wrapsInto = (a: Run, b: Run) =>
+  gapDown(a, b) < b.size * LINE_GAP &&
+  (sharesRow(a, b) || isInBubble(a) || a.right + widthOf(b.words[0] ?? b) > WRAPS_AT);
 
 /** Reads the layout in which every message is on the left, under its sender's name. */
 export function readNamedChat({ blocks, body, name = '', hasField }: Thread): ReadMessage[] {
-  const prose = blocks.filter(block => !isStamp(block));
-  const column = median(perCharacter(prose, block => block.left));
-  const runs = runsIn(blocks).filter(run => run.text.length > 1 && run.right > column);
-  const rows = intoRows(runs).filter(row => enclose(row).left < column + 8);
+  const column = median(perCharacter(blocks, block => block.left));
+  const runs = runsIn(blocks.filter(block => !isStamp(block) || offCentre(block) > LEAN.centred));
+  const rows = intoRows(runs.filter(run => run.text.length > 1 && run.right > column));
   const speakers = rows.map(row => speakerOn(row, foldText(name)));
   const turns = speakers.filter(Boolean);
   const people = [...new Set(turns)];
-  // With nowhere to write in sight, only names that keep recurring tell a chat from a list.
-  if (turns.length < Math.max(1, people.length) * (hasField ? 1 : 1.5)) return [];
+  if (turns.length < Math.max(1, people.length) * (hasField ? 1 : TURNS_EACH)) return [];
 
   const untitled = people.filter(person => !foldText(name).includes(person));
   const own = name && untitled.length === 1 ? untitled[0] : 'me';
   const messages: ReadMessage[] = [];
-  // What comes before the first name is from the other of the two.
-  let [speaker, previous]: [string?, Run?] = [people[1]];
+  let [speaker, previous]: [string?, Run?] = [people[1]]; // The other spoke before the first name.
   for (const [at, row] of rows.entries()) {
     speaker = speakers[at] || speaker;
     const sender = speaker === own ? 'me' : 'them';
     for (const run of speakers[at] ? [] : row.filter(part => !isSmaller(part, body))) {
       const wrapped = previous && wrapsInto(previous, run) && messages.at(-1);
       if (wrapped) wrapped.text += ` ${run.text}`;
-      else messages.push({ sender, text: run.text, doubtful: !isSure(run) });
+      else messages.push({ sender, text: run.text, ...(!isSure(run) && { doubtful: true }) });
       previous = run;
     }
   }

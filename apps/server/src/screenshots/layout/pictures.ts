@@ -1,34 +1,38 @@
 import { PLACEHOLDERS } from '@wingline/contracts';
 
-import { gapDown, heightOf, overlaps, sharesRow, widthOf, type Box } from '../geometry';
+import { contains, gapDown, heightOf, overlaps, sharesRow, widthOf, type Box } from '../geometry';
 import { offCentre, type Figure } from '../page';
+import { BAR } from './bars';
 import { isSure } from './runs';
 import type { Thread } from './thread';
-import { isStamp, isWordy, VOICE_NOTE_LENGTH } from './wording';
+import { isStamp, isWordy } from './wording';
 
-export const isPhoto = (figure: Figure) =>
-  Math.min(widthOf(figure), heightOf(figure)) > 19 && figure.variety > 0.35 && figure.fill > 0.5;
+const PHOTO = { side: 19, variety: 0.35, fill: 0.5 }; // Larger than an emoji, busier than a bubble.
+const EMOJI = { shortest: 7, tallest: 22, widest: 40, fill: 0.6 }; // A reaction is shorter.
 
-function placeholderFor(figure: Figure, { blocks }: Thread): string | false {
-  const inside = blocks.filter(block => overlaps(figure, block));
-  const words = inside.filter(block => isSure(block) && isWordy(block) && !isStamp(block));
-  // Words over its lower edge make it a card from a profile, which nobody sent.
-  if (isPhoto(figure))
-    return words.every(text => text.bottom < figure.bottom - 2) && PLACEHOLDERS.photo;
-  if (words.length > 0 || heightOf(figure) < 7 || heightOf(figure) > 22) return false;
-  if (widthOf(figure) <= 40) return figure.isColourful && PLACEHOLDERS.emoji;
-  return inside.some(block => VOICE_NOTE_LENGTH.test(block.text)) && PLACEHOLDERS.voiceNote;
+function placeholderFor(figure: Figure, { blocks }: Thread, messages: Box[]): string | false {
+  const [width, height] = [widthOf(figure), heightOf(figure)];
+  const words = blocks.filter(b => overlaps(figure, b) && isSure(b) && isWordy(b) && !isStamp(b));
+  const isLikedCard = words.some(comment => comment.bottom > figure.bottom - comment.size / 2);
+  const isBusy = figure.variety > PHOTO.variety && figure.fill > PHOTO.fill;
+  if (isBusy && Math.min(width, height) > PHOTO.side) return !isLikedCard && PLACEHOLDERS.photo;
+  if (words.length > 0 || height < EMOJI.shortest || height > EMOJI.tallest) return false;
+  if (figure.hasWaveform) return PLACEHOLDERS.voiceNote;
+  // After the last message, a grey shape is a scroll button or the dots of someone typing.
+  const isGreyEmoji = figure.fill > EMOJI.fill && messages.some(({ top }) => top > figure.top);
+  return width <= EMOJI.widest && (figure.isColourful || isGreyEmoji) && PLACEHOLDERS.emoji;
 }
 
 /** Messages with no words: shapes that stand where a bubble would, on a row of their own. */
 export function findPictures(thread: Thread, messages: Box[], isInColumn: (box: Box) => boolean) {
-  // A whole screen ends in a field and its buttons, even if it has no hint to be known by.
-  const bottom = Math.min(thread.bottom, thread.isWhole ? thread.height - 14 : Infinity);
+  const { top, bottom, height, clock, isWhole } = thread;
   const pictures = thread.figures
-    .filter(box => box.top > thread.top && box.bottom < bottom && isInColumn(box))
+    .filter(box => box.top > top && box.bottom < bottom && isInColumn(box))
+    // A header keeps its avatar when the name is blotted out, and an empty field its buttons.
+    .filter(box => box.top > (clock?.bottom ?? 0) + BAR && !(isWhole && box.top > height - 2 * BAR))
     .filter(figure => messages.every(message => gapDown(figure, message) > -1))
-    .map(figure => ({ ...figure, text: placeholderFor(figure, thread) || '' }))
-    .filter(picture => picture.text);
+    .map(figure => ({ ...figure, text: placeholderFor(figure, thread, messages) || '' }))
+    .filter((a, _, all) => a.text && !all.some(b => b !== a && b.text && contains(b, a)));
   // Of two on one row, the outer one is an avatar or a button.
   return pictures.filter(a => !pictures.some(b => sharesRow(a, b) && offCentre(b) < offCentre(a)));
 }

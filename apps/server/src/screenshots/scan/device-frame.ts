@@ -1,6 +1,7 @@
 import type { Box } from '../geometry';
 import type { Pixels } from './raster';
 
+/** The least change in brightness between a bezel and its screen. */
 const EDGE_STEP = 12;
 /** Shares of the image's width or height. */
 const WIDEST_BEZEL = 0.4;

@@ -5,9 +5,13 @@ import type { Strip } from './letters';
 import { spansOf, type Span } from './patches';
 import type { Raster } from './raster';
 
+/** More colour than JPEG smears around plain text. */
 const STRAY_CHROMA = 36;
-/** Shares of the line's height. */
-const EMOJI = { rim: 0.12, narrowest: 0.45, widest: 1.35, solidFill: 0.6, round: 0.92 };
+/** How much less blue than its ground a yellow face has. */
+const YELLOW = 54;
+/** Shares of the line's height. An emoji's `rim` is the least colour in any of its columns. */
+const EMOJI = { rim: 0.12, narrowest: 0.45, widest: 1.35 };
+const SOLID_EMOJI = { fill: 0.6, narrowest: 0.72, widest: 1.12 };
 const THICKEST_STROKE = 0.36;
 const MARGIN_PIXELS = 2;
 
@@ -33,10 +37,12 @@ function colouredSpans(raster: Raster, area: Box, ground: Colour): Span[] {
   const middleRow = Math.floor((area.top + area.bottom) / 2) * raster.width + area.left;
   const isYellow = ([start, end]: Span) =>
     median(raster.blue.subarray(middleRow + start, middleRow + end)) <
-    Math.min(0, ground[1]) - 1.5 * STRAY_CHROMA;
+    Math.min(0, ground[1]) - YELLOW;
   const isSolid = (span: Span) =>
     isYellow(span) ||
-    (mean(shares.slice(...span)) > EMOJI.solidFill && Math.abs(lengthOf(span) - EMOJI.round) < 0.2);
+    (mean(shares.slice(...span)) > SOLID_EMOJI.fill &&
+      lengthOf(span) > SOLID_EMOJI.narrowest &&
+      lengthOf(span) < SOLID_EMOJI.widest);
   const otherColour = sum(spans.filter(span => !isSolid(span)).map(lengthOf));
   const hasColouredWords =
     otherColour > Math.min(2 * EMOJI.widest, lengthOf([0, widthOf(area)]) / 2);

@@ -1,18 +1,24 @@
-import { heightOf, widthOf } from '../geometry';
+import { heightOf, scaled, widthOf } from '../geometry';
 import { chromaOf, colourDistance, type Colour, type Figure } from '../page';
+import { ratio } from '../statistics';
 import { findPatches } from './patches';
 import { medianColour, type Raster } from './raster';
+import { hasWaveform } from './waveform';
 
 /** Pixels. Text, outlines and a wallpaper's doodles are too thin to fill a cell. */
 const CELL = 4;
+/** Pixels. Where the page's colour is sampled, down each edge of the image. */
 const GUTTER = { inset: 3, rows: 9, pitch: 3 };
+/** The least that a shape's colour differs from the page's. */
 const FAINTEST = { luma: 5, chroma: 14 };
 /** A pixel this much closer to the page than the rest of its cell lies between two bubbles. */
 const SEAM = 0.4;
 const SMALLEST_CELLS = 4;
+/** A distance between colours that JPEG noise does not reach. */
 const OTHER_COLOUR = 16;
-/** Its sides are shares of the screen's width. */
-const BADGE = { least: 0.058, most: 0.15, variety: 0.65 };
+/** An avatar or a large emoji. Its sides are shares of the screen's width. */
+const BADGE = { least: 0.058, most: 0.15, squareness: 0.7, variety: 0.65 };
+/** A small emoji gives this many cells a strong colour. */
 const COLOURFUL = { chroma: 28, cells: 3 };
 
 /** The page's colour at one height, on the left and on the right, where no bubble reaches. */
@@ -49,9 +55,10 @@ function coversPage(raster: Raster, corner: number, [luma, blue, red]: Colour): 
   return chromaOf([0, cellBlue - blue, cellRed - red]) >= Math.max(FAINTEST.chroma, most);
 }
 
-/** Small, and of many colours. */
+/** Small, about square, and of many colours. */
 export const isAvatarOrEmoji = (figure: Figure, { width }: Raster) =>
   figure.variety > BADGE.variety &&
+  ratio(widthOf(figure), heightOf(figure)) > BADGE.squareness &&
   [widthOf(figure), heightOf(figure)].every(
     side => side > width * BADGE.least && side < width * BADGE.most
   );
@@ -77,11 +84,10 @@ export function findFigures(raster: Raster): Figure[] {
     );
     const usual = medianColour(raster, corners);
     const colours = corners.map(corner => colourAt(raster, corner));
+    const box = scaled({ left, top, right, bottom }, CELL);
     return {
-      left: left * CELL,
-      top: top * CELL,
-      right: right * CELL,
-      bottom: bottom * CELL,
+      ...box,
+      hasWaveform: hasWaveform(raster, box, usual[0]),
       fill: area / colours.length,
       variety:
         colours.filter(colour => colourDistance(colour, usual) > OTHER_COLOUR).length /

@@ -12,7 +12,13 @@ export interface Ink extends Box {
   fullContrast: number;
 }
 
+/** The share of a strip's pixels that are surely in the middle of a stroke. */
 const DARKEST_SHARE = 0.03;
+/** Of a word's rows. JPEG overshoots in the very darkest. */
+const TRUE_INK_QUANTILE = 0.6;
+/** Shares of the height of "?" or "!", from its top, between which lies the gap above the dot. */
+const DOT_GAP = { from: 0.6, to: 0.9 };
+/** Of the line's contrast. */
 const FAINTEST_WORD = 0.4;
 /** In line heights. */
 const WORD_LENGTH = 2;
@@ -39,7 +45,10 @@ export function liftInk(raster: Raster, strip: Strip): Ink {
   return { ...area, depths, contrast: Math.max(darker, lighter), fullContrast };
 }
 
-/** The rows that hold ink between two columns of the page, and how strong that ink is. */
+/**
+ * The rows that hold ink between two columns of the page, and how strong that ink is.
+ * `standsOnDots` means that a blank row runs above the foot of every character, as in "?!".
+ */
 export function measureInk(ink: Ink, left: number, right: number) {
   const width = widthOf(ink);
   const peaks = Array.from({ length: heightOf(ink) }, (_, y) =>
@@ -47,11 +56,13 @@ export function measureInk(ink: Ink, left: number, right: number) {
   );
   const contrast = Math.max(...peaks);
   const isInked = (peak: number) => peak >= contrast / 2;
+  const [first, end] = [peaks.findIndex(isInked), peaks.findLastIndex(isInked) + 1];
+  const rows = peaks.slice(first, end);
   return {
-    top: ink.top + peaks.findIndex(isInked),
-    bottom: ink.top + peaks.findLastIndex(isInked) + 1,
-    // Not the very darkest pixel, which JPEG overshoots.
-    strength: quantile(peaks.filter(isInked), 0.6) / ink.fullContrast,
+    top: ink.top + first,
+    bottom: ink.top + end,
+    strength: quantile(rows.filter(isInked), TRUE_INK_QUANTILE) / ink.fullContrast,
+    standsOnDots: !rows.slice(rows.length * DOT_GAP.from, rows.length * DOT_GAP.to).every(isInked),
   };
 }
 

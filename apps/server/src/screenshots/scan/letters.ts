@@ -23,6 +23,8 @@ export const AROUND_LINE = { distance: 2, tolerance: 0.18, share: 0.75 };
 const OUTLINE_THICKNESS = 5;
 /** Pixels. Wider than a letter's stroke and narrower than a bubble's padding. */
 const OUTLINE_CLEARANCE = 8;
+/** Of the width inside an outline. A bold word holds marks too, but only the insides of an "o". */
+const LEAST_CONTENT = 0.25;
 
 const isRule = (mark: Mark) =>
   mark.sharpness < RULE.sharpness && widthOf(mark) > heightOf(mark) * RULE.aspect;
@@ -31,8 +33,8 @@ function isOutline(mark: Mark, others: Mark[]): boolean {
   if (mark.edgePixels > 2 * (widthOf(mark) + heightOf(mark)) * OUTLINE_THICKNESS) return false;
   const inside = grow(mark, -OUTLINE_CLEARANCE);
   if (heightOf(inside) < LETTER_PIXELS.shortest) return false;
-  // A bold word holds a mark too, the inside of an "o", but that fills little of it.
-  return widthOf(enclose(others.filter(other => contains(inside, other)))) > widthOf(inside) / 4;
+  const content = enclose(others.filter(other => contains(inside, other)));
+  return widthOf(content) > widthOf(inside) * LEAST_CONTENT;
 }
 
 /** Empty for a scrap of a photo, or of the edge between two colours. */

@@ -9,10 +9,15 @@ export interface Mark extends Box {
   edgePixels: number;
 }
 
+/** Steps in colour. Below the first is JPEG noise, and below the second a pale bubble's edge. */
 const FAINTEST_EDGE = 22;
+const SHARP_EDGE = 60;
 // JPEG rings around strong edges, so an edge counts only beside ones of similar strength.
 const SHARE_OF_NEARBY_EDGE = 0.33;
+/** Pixels. Nearby means within one tile of this side. */
 const TILE = 4;
+
+export const isSharp = ({ sharpness }: Pick<Mark, 'sharpness'>) => sharpness > SHARP_EDGE;
 
 /** High for text, low for the outline of something. */
 export const densityOf = (mark: Mark) => mark.edgePixels / (widthOf(mark) * heightOf(mark));

@@ -8,7 +8,9 @@ import { createRecogniser, type Recogniser } from './recogniser';
 
 export type LinesReader = (inks: Ink[]) => Promise<Word[][]>;
 
+/** How many lines another language is tried on before the rest are read in it. */
 const SAMPLE_LINES = 3;
+/** The strength below which text is an app's label. */
 const GREY_TEXT = 0.68;
 const WORD = /\p{L}{2}/u;
 const ACCENT = /[\p{M}ßæøł¿¡]/u;
@@ -35,7 +37,7 @@ export async function createLinesReader([first, ...others]: [
     return latest.read;
   }
 
-  /** Each line votes, but not the grey ones: the app's labels are often in another language than the chat. */
+  /** Each line votes, but not the app's labels, which are often in another language. */
   function byWording(lines: Word[][]) {
     const only = [first, ...others].map(({ code }) => toISO2(code));
     const phrases = lines

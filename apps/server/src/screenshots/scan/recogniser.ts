@@ -29,6 +29,7 @@ const WIDE_LINE: Attempt = { ...FITTED_LINE, stretch: 1.35 };
 /** One wrong word spoils a short line, and reading it again costs little. */
 const CRAMPED = { mostWords: 4, word: /\p{L}{4}/u, confidence: 0.92 };
 const FEW_WORDS = 2;
+/** Below this confidence, a line is read again as a raw one. */
 const SURE = { ofFew: 0.8, ofMany: 0.6 };
 /** Ink fainter than this share of the text's contrast is JPEG noise. */
 const NOISE_FLOOR = 0.12;
@@ -80,6 +81,12 @@ const mayBeCramped = (words: Word[]) =>
   words.length <= CRAMPED.mostWords &&
   words.some(word => CRAMPED.word.test(word.text) && word.confidence < CRAMPED.confidence);
 
+/** With no words around them, Tesseract takes "?" for a digit and "!" for a letter. */
+const asPunctuation = (text: string) =>
+  /^[27?1lI|!]\P{L}*$|^[lI|!]+$/u.test(text)
+    ? text.replace(/[1lI|]/g, '!').replace(/[^!]/g, '?')
+    : text;
+
 const surer = (a: Word[], b: Word[]) => (confidenceOf(b) > confidenceOf(a) ? b : a);
 
 /** Loads Tesseract with one language's `.traineddata` file, gzipped or not. */
@@ -100,8 +107,10 @@ export async function createRecogniser(modelFile: string): Promise<Recogniser> {
     engine.clearImage();
     return found.map(({ text, confidence, rect }) => {
       const [left, right] = [image.onPage(rect.left), image.onPage(rect.right)];
-      const word = { text, confidence, left, right, ...measureInk(ink, left, right) };
-      return { ...word, size: heightOf(word) / extentOf(text) };
+      const { standsOnDots, ...measures } = measureInk(ink, left, right);
+      const word = { confidence, left, right, ...measures };
+      const size = heightOf(word) / extentOf(text);
+      return { ...word, size, text: standsOnDots ? asPunctuation(text) : text };
     });
   }
 

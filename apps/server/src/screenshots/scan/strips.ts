@@ -22,6 +22,7 @@ const PUNCTUATION = { tallest: 0.5, reachAcross: 0.5, reachDown: 0.15 };
 const LOWER_BASELINE = 0.08;
 const SHORTEST_WORD = 1.3;
 const SHORTEST_CAPTION = 4;
+/** A descender makes a line up to this many times taller. */
 const MOST_GROWTH = 1.45;
 /** Between a line and its next letter. */
 const LEAST_RATIO = {
@@ -30,7 +31,12 @@ const LEAST_RATIO = {
   sharpnessOfNewWord: 0.72,
   sharpnessOfLowerWord: 0.82,
 };
+/** Of the text's sharpness. A larger change in the colour behind it is another surface. */
 const GROUND_TOLERANCE = 0.25;
+/** Pixels by which a mark may miss another and still hold it, or touch it. */
+const SLACK = { holding: 2, touching: 3 };
+/** Of the width of an outline. A line of text also surrounds an emoji, but is far longer. */
+const LEAST_OUTLINED = 1 / 3;
 /** A mark this much taller than most letters may be a descender touching the line below. */
 const TWO_LINES = { times: 1.6, mostLetters: 0.8 };
 
@@ -85,10 +91,10 @@ function slicesOf(tall: Strip, strips: Strip[]): Strip[] {
       sharesRow(strip, tall) &&
       gapAcross(strip, tall) < heightOf(strip) * SPACE.usual &&
       ratio(strip.sharpness, tall.sharpness) > LEAST_RATIO.sharpness &&
-      !contains(grow(tall, 2), strip)
+      !contains(grow(tall, SLACK.holding), strip)
   );
   const touchesNextLine = strips.some(
-    strip => isLong(strip) && !sharesRow(strip, tall) && overlaps(grow(strip, 3), tall)
+    strip => isLong(strip) && !sharesRow(strip, tall) && overlaps(grow(strip, SLACK.touching), tall)
   );
   const isLargeType =
     !touchesNextLine && beside.some(strip => heightOf(tall) < heightOf(strip) * MOST_GROWTH);
@@ -108,9 +114,9 @@ function yieldsTo(strip: Strip, other: Strip): boolean {
   if (!contains(grow(outer, heightOf(inner) * SPACE.narrowest), inner)) return false;
   const isFaint = outer.sharpness < inner.sharpness * LEAST_RATIO.sharpnessOfNewWord;
   const surrounds = contains(outer, grow(inner, heightOf(inner) * SPACE.narrowest));
-  // A line of text also surrounds a sharper emoji, but is far longer.
   const fits =
-    widthOf(inner) > heightOf(inner) * SHORTEST_WORD && widthOf(inner) > widthOf(outer) / 3;
+    widthOf(inner) > heightOf(inner) * SHORTEST_WORD &&
+    widthOf(inner) > widthOf(outer) * LEAST_OUTLINED;
   return strip === (isFaint && surrounds && fits ? outer : inner);
 }
 

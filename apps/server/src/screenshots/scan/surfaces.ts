@@ -8,10 +8,12 @@ const RAYS = 15;
 const STRIDE = { luma: 3, chroma: 6 };
 /** How much a gradient may change in each pixel that a ray passes over. */
 const STEEPEST_GRADIENT = 0.3;
+/** The least change that is an edge. */
 const LUMA_STEP = 4;
 const CHROMA_STEP = 7;
 /** JPEG is noisier on strong colours and close to ink, so a step must be larger there. */
 const NOISE = { lumaPerChroma: 0.07, chromaPerChroma: 0.2, nearInk: 4, inkReach: 6 };
+/** Pixels around ink that a ray does not look at. */
 const INK_CLEARANCE = 2;
 
 type Heading = keyof Box;

@@ -1,3 +1,5 @@
+import type { Word } from '../page';
+
 /** In sans-serif type a capital I, a small L and a bar are one shape, and spaces are narrow. */
 const LOOK_ALIKES: [RegExp, string][] = [
   [/(?<=^|\s)[|lI1[]?['’][lI|1]{1,3}(?=\s|$)/g, "I'll"],
@@ -11,5 +13,10 @@ const LOOK_ALIKES: [RegExp, string][] = [
   [/[‘’]/g, "'"],
 ];
 
-export const mendLookAlikes = (text: string) =>
-  LOOK_ALIKES.reduce((mended, [pattern, letter]) => mended.replace(pattern, letter), text);
+/** Corrects the characters that Tesseract confuses, in the words of one line. */
+export function mendLookAlikes(words: Word[]): Word[] {
+  // Not joined by spaces, since a correction may add one.
+  const line = words.map(word => word.text).join('\n');
+  const texts = LOOK_ALIKES.reduce((text, mend) => text.replace(...mend), line).split('\n');
+  return words.map((word, at) => ({ ...word, text: texts[at] ?? word.text }));
+}
