@@ -176,6 +176,20 @@ it('leaves out a banner with a button under the header', () => {
   expect(rowsOf(readAfterOpening([bare(bubble('Maya', 22, 16)), ...banner]))).toEqual(OPENING_ROWS);
 });
 
+it.each([
+  ['filled', lines => together(...lines)],
+  ['on the page', lines => lines.map(bare)],
+])('keeps only the comment on a long answer whose card is %s', (_, asCard) => {
+  const label = bubble('I go crazy for', 10, 30, { all: { size: 3.2 } });
+  const answer = [37, 43, 49, 55, 61, 67, 73, 79].map(top =>
+    bubble('long walks and warm bread', 10, top, { all: { size: 5.3 } })
+  );
+  const reading = readChat([
+    page([...asCard([label, ...answer]), bubble('Which bakery is the best?', 7, 92)]),
+  ]);
+  expect(rowsOf(reading)).toEqual(['them: Which bakery is the best?']);
+});
+
 it('reads a crop of one short message', () => {
   expect(rowsOf(readChat([page([bubble('Hi', 6, 6)], { height: 16 })]))).toEqual(['them: Hi']);
 });
@@ -192,6 +206,7 @@ describe('the name', () => {
     ['Maya', 'Maya'],
     ['Ana Ruiz', 'Ana Ruiz'],
     ['lsla', 'Isla'],
+    ['lan', 'Ian'],
     ['Chat', undefined],
     ['Online', undefined],
     ['Messages', undefined],

@@ -33,6 +33,7 @@ it.each([
   ["lt's all well", "It's all well"],
   ["I'min, don'tgo", "I'm in, don't go"],
   ["I'mma go", "I'mma go"],
+  ['Imao Imagine', 'lmao Imagine'],
   ["l'hiver", "l'hiver"],
 ])('mends "%s"', (read, mended) => {
   expect(textOf(mendLookAlikes(read.split(' ').map(text => ({ text }))))).toBe(mended);

@@ -8,16 +8,16 @@ import { CLOCK, isStamp, isWordy } from './wording';
 export type Thread = ReturnType<typeof findThread>; // What scrolls between a page's bars.
 
 const BODY = { largest: 5.6, faintest: 0.6 }; // Beyond these, type is a heading or a hint.
-const LEAST_IN_BUBBLES = 1 / 8; // With a smaller share of the lines, bubbles are only buttons.
+const LEAST_IN_BUBBLES = 1 / 8; // Of all lines. Fewer short words in bubbles are buttons.
 const SHORTEST_SCREEN = 170; // A shorter image is a crop.
 
 /** The type that people's words are set in: the darkest that much of the text in bubbles has. */
 function bodyType(blocks: Block[]): Type {
   const all = runsIn(blocks).filter(r => isLegible(r) && countLetters(r.text) > 1 && !isStamp(r));
-  const sided = runsIn(blocks.filter(block => block.isBubble && offCentre(block) > LEAN.any));
-  const isUsual = (run: Run) => run.size < BODY.largest && run.strength > BODY.faintest;
-  const usual = all.filter(run => sided.includes(run) && isUsual(run));
-  const runs = usual.length > all.length * LEAST_IN_BUBBLES ? usual : all;
+  const isCard = (b: Block) => b.size > BODY.largest || isSmaller(b.runs[0] ?? b, b, 'far');
+  const sided = runsIn(blocks.filter(b => b.isBubble && offCentre(b) > LEAN.any && !isCard(b)));
+  const usual = all.filter(run => sided.includes(run) && run.strength > BODY.faintest);
+  const runs = usual.some(isWordy) || usual.length > all.length * LEAST_IN_BUBBLES ? usual : all;
   return typeOf(runs.filter(a => !runs.some(b => isWordy(b) && isFainter(a, b, 'far'))));
 }
 

@@ -34,6 +34,6 @@ export function nameIn({ words, text }: Text & { words: Word[] }): string | unde
   const { usual, ifShort } = NAME_CONFIDENCE;
   const sure = words.filter(w => w.confidence > (/^\p{Lu}../u.test(w.text) ? usual : ifShort));
   const read = textOf(sure.filter(word => /\p{L}{2}/u.test(word.text))).replace(/[,>]$/, '');
-  const name = read.replace(/^l(?![aeiouy])/, 'I').replace(/^.(?=..)/, a => a.toUpperCase());
+  const name = read.replace(/^l/, 'I').replace(/^.(?=..)/, a => a.toUpperCase());
   return NAME.test(name) && !BAR_LABEL.test(name) && !isStamp({ text }) ? name : undefined;
 }
