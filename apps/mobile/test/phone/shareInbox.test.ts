@@ -122,6 +122,12 @@ describe('a link', () => {
     expect(await launchWith({ link })).toEqual([AS_TEXT]);
   });
 
+  test('keeps what follows an equals sign', async () => {
+    expect(await launchWith({ link: 'wingline://share?from=x&text=pizza+=+love' })).toEqual([
+      { text: 'pizza = love', imageUris: [] },
+    ]);
+  });
+
   test.each([
     'wingline://share',
     'wingline://share?image=content://media/external/images/media/7',
