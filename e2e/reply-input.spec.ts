@@ -91,6 +91,15 @@ test('a share opens Reply prefilled, and asks before replacing a draft', async (
   await expect(app.field('Message 2')).toHaveValue('his name is Gerald');
 });
 
+test('a share closes a sheet that was left open', async ({ app, page }) => {
+  await app.goTo('Matches');
+  await app.tap('New match');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await app.usePanel('Share copied text');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(app.field('Message 2')).toHaveValue('his name is Gerald');
+});
+
 test('a bio takes pasted, tapped and unfinished interests, and a prompt', async ({ app }) => {
   await app.open('Profile bio');
   await app.field('Interests').fill('Jazz, jazz; old maps\nsea swimming');

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } fro
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppNavigation } from '../../routes';
 import { useServices } from '../../state';
 import { SheetContext, useSheet } from './sheetContext';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
@@ -33,6 +34,7 @@ function Contents({ title, children }: Omit<SheetProps, 'onClosed'>) {
 
 export function Sheet({ title, onClosed, children }: SheetProps) {
   const { feedback } = useServices();
+  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
   const [unsaved, setUnsaved] = useState(false);
@@ -56,6 +58,11 @@ export function Sheet({ title, onClosed, children }: SheetProps) {
     modal.current?.present();
     return feedback.coverScreen();
   }, [feedback]);
+
+  // A share from another app opens a new screen, which this sheet would go on covering.
+  useEffect(() => {
+    if (!unsaved) return navigation.addListener('blur', controls.close);
+  }, [controls, navigation, unsaved]);
 
   useAndroidBack(leave);
 
