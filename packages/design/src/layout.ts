@@ -10,5 +10,7 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   /** Shares a wrapping row equally with its neighbours, until its text needs more. */
   share: { flexGrow: 1, minWidth: '28%' },
+  /** Starts a wrapping row. With `flexShrink` too, a phone would squeeze it and never wrap. */
+  lead: { flexGrow: 1, maxWidth: '100%' },
   tight: { gap: space.sm },
 });

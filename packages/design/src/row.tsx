@@ -31,7 +31,7 @@ export function Row(props: RowProps) {
       {leading}
       {icon && <Icon name={icon} size="sm" color={destructive ? 'danger' : 'muted'} />}
       <View style={styles.middle}>
-        <View style={styles.words}>
+        <View style={layout.lead}>
           <Text variant="strong" color={destructive ? 'danger' : 'text'}>
             {label}
           </Text>
@@ -107,7 +107,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: radius.panel,
   },
-  words: { flexGrow: 1, flexShrink: 1 },
   // A value with no room beside the label goes under it.
   middle: { ...layout.wrap, ...layout.fill, alignItems: 'center', rowGap: 0 },
   track: {

@@ -38,7 +38,7 @@ export function ListRow({
       {leading}
       <View style={layout.fill}>
         <View style={styles.top}>
-          <Text variant="strong" style={styles.title}>
+          <Text variant="strong" style={layout.lead}>
             {title}
           </Text>
           {trailing}
@@ -62,5 +62,4 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { ...layout.row, gap: space.md, padding: space.md, borderRadius: radius.panel },
   top: { ...layout.wrap, rowGap: 0 },
-  title: { ...layout.shrink, flexGrow: 1 },
 });

@@ -87,6 +87,18 @@ export const app = {
     await app.sees(REPLIES[2]);
   },
 
+  async openScenes() {
+    await userEvent.press(screen.getAllByRole('button', { name: 'Tips' })[0]);
+    await press('Practice');
+  },
+
+  async startPractice() {
+    await app.openScenes();
+    await press(/^One-word answers/);
+    await press('Start');
+    await screen.findByLabelText('Your reply');
+  },
+
   async switchLockOn() {
     await press('Settings');
     await press('App lock', 'switch');

@@ -1,6 +1,6 @@
 import { senderLabel, type Message } from '@wingline/contracts';
 import { space, Text } from '@wingline/design';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, type ViewProps } from 'react-native';
 
 import { Bubble } from './Bubble';
 import { LatestMessages } from './LatestMessages';
@@ -16,6 +16,8 @@ export function MessageBubble({
   style,
   children,
 }: MessageBubbleProps) {
+  // Android cuts selectable text short without an ellipsis.
+  const selectable = !mostLines || Platform.OS !== 'android';
   return (
     <Bubble
       accessible={!children}
@@ -24,7 +26,7 @@ export function MessageBubble({
       sender={sender}
       style={[styles.bubble, style]}
     >
-      <Text selectable numberOfLines={mostLines}>
+      <Text selectable={selectable} numberOfLines={mostLines}>
         {text}
       </Text>
       {children}

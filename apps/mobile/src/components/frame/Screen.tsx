@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  KeyboardEvents,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
@@ -33,7 +34,7 @@ export function TabScreen({ children }: { children: ReactNode }) {
 interface ScreenProps extends Partial<HeaderProps> {
   /** Spaces its children as the lines of a chat. */
   chat?: boolean;
-  /** The screen scrolls to this end each time `when` changes. */
+  /** The screen scrolls to this end each time `when` changes. `end` also follows the keyboard. */
   scrolls?: { to: 'top' | 'end'; when: unknown };
   /** Stays pinned under the header, so that it is seen however far the screen is scrolled. */
   notice?: ReactNode;
@@ -50,8 +51,12 @@ export function Screen(props: ScreenProps) {
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const { to, when } = scrolls ?? {};
   useEffect(() => {
-    if (to === 'end') scroller.current?.scrollToEnd();
     if (to === 'top' && when) scroller.current?.scrollTo({ y: 0 });
+    if (to !== 'end') return;
+    const showEnd = () => scroller.current?.scrollToEnd();
+    showEnd();
+    const keyboard = KeyboardEvents.addListener('keyboardDidShow', showEnd);
+    return () => keyboard.remove();
   }, [to, when]);
 
   return (
@@ -64,7 +69,8 @@ export function Screen(props: ScreenProps) {
         bottomOffset={footerHeight + space.lg}
         keyboardShouldPersistTaps="handled"
         style={layout.fill}
-        contentContainerStyle={styles.scrolled}
+        // A short chat stretched to the screen would scroll out of sight when the keyboard is up.
+        contentContainerStyle={to !== 'end' && styles.scrolled}
       >
         <View
           style={[
