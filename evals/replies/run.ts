@@ -13,6 +13,7 @@ import { runCase, type Result } from './run-case';
 
 const USAGE = `Usage: npm run eval -- [options] [SET or FILE ...]
   Sets: ${SETS.join(', ')}. The default is all, on the configured model.
+  --set SET           the same as naming it
   --only PATTERN      cases whose ID matches
   --deadline SECONDS  in place of the server's, for a slow machine
   --prompts FILE      write the exact prompts that have no answer yet, and call no model
@@ -29,7 +30,13 @@ const { values: options, positionals } = parseArgs({
   allowPositionals: true,
   options: {
     ...{ only: text, deadline: text, prompts: text, answers: text, checkout: text, save: text },
-    ...{ pairs: text, tally: text, show: { type: 'boolean' }, help: { type: 'boolean' } },
+    ...{
+      set: text,
+      pairs: text,
+      tally: text,
+      show: { type: 'boolean' },
+      help: { type: 'boolean' },
+    },
   },
 });
 
@@ -58,7 +65,8 @@ async function run(): Promise<void> {
   const deadlineMs = Number(options.deadline) * 1000 || live?.deadlineMs;
 
   const results: Result[] = [];
-  for (const evalCase of (positionals.length ? positionals : SETS).flatMap(loadCases)) {
+  const chosen = options.set ? [options.set, ...positionals] : positionals;
+  for (const evalCase of (chosen.length ? chosen : SETS).flatMap(loadCases)) {
     if (!new RegExp(options.only ?? '').test(evalCase.id)) continue;
     const model = live?.model ?? replay.modelFor(evalCase.id);
     const generate = createGenerator({ model, reader: createModelReader(), deadlineMs });
