@@ -101,6 +101,10 @@ test('a version 1 phone opens whole', async ({ app, page }) => {
   await expectVersion1History(app);
   await app.open('Reply to a chat');
   await expect(app.field('Message 1')).toHaveValue('Saturday works');
+  await app.tap(/^For Zoë/);
+  await app.chip('ليلى').click();
+  await app.tap('Keep it');
+  await expect(app.field('What you know about them')).toHaveValue('');
   await app.open('Settings');
   await expect(app.toggle('App lock')).toBeChecked();
 });

@@ -1,6 +1,6 @@
 import { readStored } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
-import { bubblesOn, person, restartWith, savedChat, them } from './support/seeding';
+import { answerNextWith, bubblesOn, person, restartWith, savedChat, them } from './support/seeding';
 
 async function openScene(app) {
   await app.goTo('Tips');
@@ -56,10 +56,17 @@ test('a scene and its unsent line survive the limit, a restart and a lost connec
   await expect(app.field('Your reply')).toHaveValue('what colour?');
   await page.route('**/generate', route => route.abort(), { times: 1 });
   await app.tap('Send');
+  await expect(app.button('Retry')).toBeVisible();
+  await app.field('Your reply').fill('which colour?');
   await app.tap('Retry');
   await expect(app.text('2 of 8')).toBeVisible();
   await expect(bubblesOn(app)).toHaveCount(6);
+  await expect(app.group('Me: which colour?')).toBeVisible();
   await expect(app.field('Your reply')).toHaveValue('');
+
+  await answerNextWith(app, { suggestions: ['an example, and no notes'] });
+  await app.tap('Finish');
+  await expect(app.group('One thing to try')).toContainText('an example');
 });
 
 test('a refused line costs no turn and is not stored, but stays in the box', async ({

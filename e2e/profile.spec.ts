@@ -67,6 +67,10 @@ test('a paste survives a restart, as does Undo, and About me waits for consent',
   await app.answer('Close');
   await restart(app);
   await app.tap('Paste my profile');
+  await reviewNextAs(app, GOAL, { entries: [] });
+  await app.answer('Review it');
+  await expect(app.group('Change this first')).toContainText('Say where.');
+  await app.tap('Paste my profile');
   await reviewNextAs(app, GOAL);
   await app.answer('Review it');
   await app.tap('Use this');
@@ -83,6 +87,7 @@ test('a paste survives a restart, as does Undo, and About me waits for consent',
   await expect
     .poll(() => app.requests)
     .toMatchObject([
+      { profileText: GOAL.text },
       { profileText: GOAL.text, aboutMe: '' },
       { currentAnswer: GOAL.text, aboutMe: '' },
       { entries: [GOAL], aboutMe: 'Loves night trains' },
@@ -136,7 +141,7 @@ test('the bio form improves a bio without interests, and takes a pasted list', a
   await app.field('A bio to improve').fill('I write Node.js');
   await app.field('A profile prompt to answer').fill('I geek out on');
   await expect(app.button('Generate')).toBeEnabled();
-  await app.field('Interests').fill('Hobbies: sea swimming, AC/DC and chess.');
+  await app.field('Interests').fill('Hobbies: sea swimming, AC/DC, and chess.');
   await app.field('Interests').pressSequentially('jazz,tea');
   await app.generate();
   expect(app.requests[0]).toMatchObject({

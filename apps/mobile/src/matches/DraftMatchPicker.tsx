@@ -1,5 +1,6 @@
 import { blankDraft, hasText, useDraft, type DraftForm, type Screenshots } from '../forms';
 import { useMatch, useServices } from '../state';
+import { withoutNotes } from '../storage';
 import { MatchPicker } from './MatchPicker';
 
 interface DraftMatchPickerProps {
@@ -13,13 +14,17 @@ export function DraftMatchPicker({ form, screenshots }: DraftMatchPickerProps) {
   const theirName = useDraft(form, draft => draft.theirName);
 
   async function choose(matchId: string | null) {
-    form.update({ matchId });
+    const left = previous?.id === matchId ? undefined : previous;
+    form.update(({ context }) => ({
+      matchId,
+      context: left ? withoutNotes(context, left) : context,
+    }));
     const draft = form.state.getState();
     const holdsChat = screenshots.items.length > 0 || hasText({ ...draft, context: null });
-    if (!holdsChat || !previous || !matchId || previous.id === matchId) return;
+    if (!holdsChat || !left || !matchId) return;
     const clears = await feedback.ask({
       title: 'Start afresh?',
-      detail: `This form still holds the chat that you added for ${previous.name}.`,
+      detail: `This form still holds the chat that you added for ${left.name}.`,
       answers: ['Clear it'],
       decline: 'Keep it',
     });

@@ -4,6 +4,7 @@ import { changeLine, sessionsWith } from '../sessions';
 import type { Services } from '../state';
 import { wordingOf, type Match, type Session } from '../storage';
 import { matchIdIn, matchIdsIn, type Recognition } from './recognise';
+import { awaitsDateNews } from './standing';
 
 export function changeMatch(
   { store, feedback }: Services,
@@ -54,15 +55,19 @@ function settledBy(earlier: Session, { messages }: Pick<Session, 'messages'>): S
   return sentAnother ? { ...earlier, copiedLineId: null } : earlier;
 }
 
-/** Answers "Did you send this?" wherever a new session shows what happened. */
-export async function settleSentLines(
-  { store, feedback }: Services,
-  session: Session
-): Promise<void> {
-  if (!session.matchId) return;
-  const { sessions } = store.state.getState();
-  for (const { id, copiedLineId } of sessionsWith(sessions, session.matchId)) {
+export const settleDate = (services: Services, id: string) =>
+  changeMatch(services, id, ({ date }) => ({ date: date && { ...date, followedUp: true } }));
+
+/** Answers "Did you send this?" and "How did it go?" wherever a new session shows what happened. */
+export async function settleQuestions(services: Services, session: Session): Promise<void> {
+  const { store, feedback, now } = services;
+  const { sessions, matches } = store.state.getState();
+  const match = matches.find(({ id }) => id === session.matchId);
+  if (!match) return;
+  for (const { id, copiedLineId } of sessionsWith(sessions, match.id)) {
     if (!copiedLineId || id === session.id) continue;
     await store.updateSession(id, earlier => settledBy(earlier, session)).catch(feedback.report);
   }
+  const followsUp = session.batches.some(({ goal }) => goal === 'afterDate' || goal === 'letDown');
+  if (followsUp && awaitsDateNews(match, now())) await settleDate(services, match.id);
 }

@@ -74,7 +74,9 @@ export function PracticeChat({ practice, call }: { practice: Practice; call: Cal
       ))}
       {feedback && (
         <>
-          <Callout icon="checkmark-circle-outline" title="What worked" detail={feedback.worked} />
+          {!!feedback.worked && (
+            <Callout icon="checkmark-circle-outline" title="What worked" detail={feedback.worked} />
+          )}
           <Callout
             color="line"
             icon="bulb-outline"

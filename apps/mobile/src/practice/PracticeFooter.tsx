@@ -1,11 +1,11 @@
-import { fitsIn, LIMITS } from '@wingline/contracts';
+import { LIMITS } from '@wingline/contracts';
 import { Button, RoundButton } from '@wingline/design';
 
 import { MessageBox } from '../components/form/MessageBox';
 import type { useKeptText } from '../forms';
 import { useServices } from '../state';
 import type { Practice } from '../storage';
-import { changePractice, turnsLeft, type PracticeAsk } from './practise';
+import { canSay, changePractice, turnsLeft, type PracticeAsk } from './practise';
 
 interface PracticeFooterProps {
   practice: Practice;
@@ -28,7 +28,6 @@ export function PracticeFooter({ practice, box, canAsk, onAsk }: PracticeFooterP
   if (turnsLeft(practice) <= 0)
     return <Button large label="Get my feedback" {...asking('feedback')} />;
 
-  const hasText = box.text.trim() !== '';
   return (
     <MessageBox
       label="Your reply"
@@ -37,11 +36,11 @@ export function PracticeFooter({ practice, box, canAsk, onAsk }: PracticeFooterP
       value={box.text}
       onChangeText={box.type}
     >
-      {!hasText && <Button look="link" label="Stuck" {...asking('ideas')} />}
+      {!box.text.trim() && <Button look="link" label="Stuck" {...asking('ideas')} />}
       <RoundButton
         label="Send"
         icon="arrow-up"
-        disabled={!canAsk || !hasText || !fitsIn(box.text, LIMITS.messageChars)}
+        disabled={!canAsk || !canSay(box.text)}
         onPress={() => void box.submit(text => onAsk({ step: 'turn', text }))}
       />
     </MessageBox>

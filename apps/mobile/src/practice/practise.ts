@@ -1,4 +1,5 @@
 import {
+  fitsIn,
   LIMITS,
   SCENE_TIPS,
   type GenerationResponse,
@@ -23,6 +24,8 @@ export const turnsTaken = ({ turns }: Practice) =>
   turns.filter(({ sender }) => sender === 'me').length;
 
 export const turnsLeft = (practice: Practice) => LIMITS.practiceTurns - turnsTaken(practice);
+
+export const canSay = (text: string) => text.trim() !== '' && fitsIn(text, LIMITS.messageChars);
 
 export function changePractice(
   { store, feedback }: Services,
@@ -85,7 +88,6 @@ export async function practise(services: Services, scene: Scene, ask: PracticeAs
     },
     () => changePractice(services, scene, latest => ({ ...latest, pendingText: '' }))
   );
-  if (ask.step === 'feedback' && !response.coach) throw new GenerationFailure('server');
   const saved = await changePractice(services, scene, latest => withAnswer(latest, ask, response));
   if (!saved) throw new GenerationFailure('server');
 }

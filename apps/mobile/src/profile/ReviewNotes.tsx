@@ -8,7 +8,7 @@ import type { Profile } from '../storage';
 import { changeProfile } from './reviewing';
 
 /** What a review says beyond the entries: the photos, and what it could add to About me. */
-export function ReviewNotes({ profile: { app, review } }: { profile: Profile }) {
+export function ReviewNotes({ profile: { app, entries, review } }: { profile: Profile }) {
   const services = useServices();
   const known = foldText(useStored(state => state.settings.aboutMe));
   if (!review) return null;
@@ -29,7 +29,9 @@ export function ReviewNotes({ profile: { app, review } }: { profile: Profile }) 
       )}
       <Text variant="detail" color="muted">
         {review.wordsOnly && 'Only the words were read, not your photos. '}
-        Tap an entry to correct or copy it.
+        {entries[0]
+          ? 'Tap an entry to correct or copy it.'
+          : 'Add a bio or an answer to get rewrites.'}
       </Text>
       {facts.length > 0 && (
         <Callout

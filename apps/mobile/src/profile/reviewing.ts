@@ -70,14 +70,14 @@ export async function reviewProfile(services: Services, ask: ReviewAsk, send: Se
         from === 'answers' ? { answers: [] } : { pastedText: unsentPaste(profile) }
       )
   );
-  if (!review || review.entries.length + review.photoNotes.length === 0)
+  if (!review || (from === 'answers' && review.entries.length === 0))
     throw new GenerationFailure('server');
 
   await changeProfile(services, app, profile => {
     // Only screenshots show the photos, so a review of words alone leaves their notes.
     const { photoNotes, wordsOnly } = (from !== 'screenshots' && profile.review) || review;
     return {
-      pastedText: unsentPaste(profile),
+      pastedText: review.entries[0] ? unsentPaste(profile) : profile.pastedText,
       entries: withAdvice(profile.entries, review.entries, services.newId),
       review: { first: suggestions[0] ?? '', photoNotes, wordsOnly, facts: review.facts },
     };

@@ -16,6 +16,8 @@ const LESSER_SEPARATORS: [RegExp, number][] = [
 // A bullet is any sign that is no emoji. Numbers, letters and tick boxes mark items too.
 const LIST_MARK =
   /^(?:(?:[-*+–—>‣\u2190-\u21ff\u25a0-\u25ff☐☑✓✔➤★]\uFE0F?|\[[ x]\]|\(?(?:\d{1,2}|[a-z])\)|\d{1,2}(?:\.(?!\d)| [-–](?= ))) ?){1,2}/u;
+// The last "and" of a list may be that of "fish and chips". After an activity, it is not.
+const PARTING_AND = /(?<=\p{L}{3}ing) and /u;
 const CONJUNCTION = /^(?:and|&)(?: |$)/;
 // Any other words before a colon may belong to the item, as in "Star Wars: Andor".
 const HEADING =
@@ -29,13 +31,7 @@ const partsOf = (text: string, separator: RegExp) =>
 function itemsIn(line: string): string[] {
   const parts = partsOf(line.startsWith('#') ? line.replaceAll('#', ' #') : line, PUNCTUATION);
   const last = parts.at(-1) ?? '';
-  if (parts.length > 1) {
-    // The "and" of "a, b and c" parts two items. In "a, and fish and chips", the second does not.
-    const joinsLast = line.includes(',') && !CONJUNCTION.test(last.trim());
-    return joinsLast
-      ? [...parts.slice(0, -1), ...partsOf(last.replace(' and ', '\n'), /\n/)]
-      : parts;
-  }
+  if (parts.length > 1) return [...parts.slice(0, -1), ...partsOf(last, PARTING_AND)];
   for (const [separator, fewest] of LESSER_SEPARATORS) {
     const items = partsOf(last, separator);
     if (items.length >= fewest) return items;

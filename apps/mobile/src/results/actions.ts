@@ -2,7 +2,7 @@ import type { Caution, ReportReason } from '@wingline/contracts';
 
 import type { Work } from '../calls';
 import { retireDraft } from '../forms/drafts';
-import { matchFor, settleSentLines, type Recognition } from '../matches';
+import { matchFor, settleQuestions, type Recognition } from '../matches';
 import {
   changeLine,
   choicesOf,
@@ -94,7 +94,7 @@ export function withActions(results: Results, start: (ask: Ask) => Promise<boole
       dispatch({ type: 'recognised', recognition });
       await change(latest => withInput(latest, { matchId }));
       const filed = session();
-      if (filed) await settleSentLines(services, filed);
+      if (filed) await settleQuestions(services, filed);
     },
 
     async saveAgain() {

@@ -2,7 +2,7 @@ import type { GenerationResponse } from '@wingline/contracts';
 
 import { refusalIn, type Send } from '../calls';
 import { retireDraft } from '../forms/drafts';
-import { matchFor, matchIdIn, settleSentLines } from '../matches';
+import { matchFor, matchIdIn, settleQuestions } from '../matches';
 import { isUnread, readingIn, tidyReading, withInput, type Choices } from '../sessions';
 import type { Session, SessionInput } from '../storage';
 import { buildRequest } from './askModel';
@@ -61,7 +61,7 @@ async function tidyUp({ services, submission }: Results, session: Session): Prom
   for (const { id } of matchId ? replacedBy(services, session, matchId) : []) {
     await feedback.saved(store.updateSession(id, old => withInput(old, { matchId: null })));
   }
-  await settleSentLines(services, session);
+  await settleQuestions(services, session);
 }
 
 /** The one path from an input to a saved set of cards, the first time and every time after. */

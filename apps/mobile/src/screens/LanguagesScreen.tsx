@@ -16,6 +16,8 @@ export function LanguagesScreen() {
   const nameOf = (tag: string | null) =>
     tag ? languageName(tag) : `${languageName(services.device.language())}, as the phone`;
   const setSpoken = (spokenLanguages: string[]) => void saveSettings(services, { spokenLanguages });
+  const listed = [language ?? services.device.language(), ...spoken].map(languageName);
+  const unlisted = LANGUAGES.filter(tag => !listed.includes(languageName(tag)));
   const isOwn = choosing === 'My language';
 
   return (
@@ -56,14 +58,14 @@ export function LanguagesScreen() {
         <Sheet title={choosing} onClosed={() => setChoosing(null)}>
           {close => (
             <View style={layout.wrap}>
-              {(isOwn ? [null, ...LANGUAGES] : LANGUAGES).map(tag => (
+              {(isOwn ? [null, ...LANGUAGES] : unlisted).map(tag => (
                 <Chip
                   key={tag}
                   label={nameOf(tag)}
-                  selected={isOwn ? tag === language : !!tag && spoken.includes(tag)}
+                  selected={tag === language}
                   onPress={() => {
                     if (isOwn) void saveSettings(services, { language: tag });
-                    else if (tag && !spoken.includes(tag)) setSpoken([...spoken, tag]);
+                    else if (tag) setSpoken([...spoken, tag]);
                     close();
                   }}
                 />

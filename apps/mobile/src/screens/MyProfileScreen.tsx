@@ -36,9 +36,7 @@ export function MyProfileScreen() {
   const canAsk = useCanAsk(call);
   const profile = profiles[app] ?? blankProfile(app);
   const running = call.status === 'running';
-  const first = running
-    ? (call.arrived.suggestions[0] ?? 'Reading your profile…')
-    : profile.review?.first;
+  const first = running ? call.arrived.suggestions[0] : profile.review?.first;
   const problem = reviewProblem(profile.entries);
 
   const footer = (
@@ -64,7 +62,10 @@ export function MyProfileScreen() {
       />
       {!source && <FailureNotice call={call} onRetry={start} />}
       {!!first && <Callout title="Change this first" detail={first} />}
-      {!first && profile.entries.length === 0 && (
+      {!first && running && (
+        <Callout color="line" icon="sparkles-outline" title="Reading your profile…" />
+      )}
+      {!first && !running && profile.entries.length === 0 && (
         <EmptyState
           icon="person-circle-outline"
           title="Get a second opinion"

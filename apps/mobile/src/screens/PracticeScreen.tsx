@@ -10,7 +10,13 @@ import { PracticeAim, PracticeChat } from '../practice/PracticeChat';
 import { PracticeFooter } from '../practice/PracticeFooter';
 import { PracticeIdeas } from '../practice/PracticeIdeas';
 import { PracticeIntro } from '../practice/PracticeIntro';
-import { changePractice, practise, turnsLeft, type PracticeAsk } from '../practice/practise';
+import {
+  canSay,
+  changePractice,
+  practise,
+  turnsLeft,
+  type PracticeAsk,
+} from '../practice/practise';
 import { SCENE_SETUPS } from '../practice/scenes';
 import type { ScreenProps } from '../routes';
 import { useServices, useStored } from '../state';
@@ -37,6 +43,10 @@ function Playing({ practice }: { practice: Practice }) {
     if (succeeded && step.text && turnsLeft(practice) === 1) finish();
     return succeeded;
   }
+
+  // A line that failed is back in the box, where it may have been changed since.
+  const retry = (step: PracticeAsk) =>
+    step.text && canSay(box.text) ? box.submit(text => ask({ ...step, text })) : ask(step);
 
   const footer = (
     <>
@@ -67,7 +77,7 @@ function Playing({ practice }: { practice: Practice }) {
     >
       <PracticeChat practice={practice} call={call} />
       {!busy && !box.text && <PracticeIdeas ideas={practice.ideas} onChoose={box.type} />}
-      <FailureNotice call={call} onRetry={ask} />
+      <FailureNotice call={call} onRetry={retry} />
     </Screen>
   );
 }

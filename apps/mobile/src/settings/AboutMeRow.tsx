@@ -4,6 +4,8 @@ import { useState } from 'react';
 
 import { TextEditor } from '../components/form/TextEditor';
 import { Sheet } from '../components/frame/Sheet';
+import { DETAIL_CHARS } from '../components/ListRow';
+import { excerpt } from '../sessions';
 import { useServices, useStored } from '../state';
 import { saveSettings } from './preferences';
 
@@ -16,7 +18,7 @@ export function AboutMeRow() {
       <Row
         icon="person-outline"
         label="About me"
-        detail={aboutMe || 'Real details for suggestions to draw on'}
+        detail={excerpt(aboutMe, DETAIL_CHARS) || 'Real details for suggestions to draw on'}
         onPress={() => setEditing(true)}
       />
       {editing && (

@@ -5,7 +5,7 @@ export { editFacts, factsOf } from './filing/facts';
 export { openStore } from './openStore';
 export { blankPractice, blankProfile } from './records/coaching';
 export type { Practice, Profile } from './records/coaching';
-export { BY_USER } from './records/match';
+export { BY_USER, withoutNotes } from './records/match';
 export type { Match, PlannedDate } from './records/match';
 export { inputSchema, reportKey, wordingOf } from './records/session';
 export type {

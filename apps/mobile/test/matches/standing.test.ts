@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { chat, SENTENCES } from '../../../../packages/contracts/test/chat-windows';
 import { parseTime, whenLabel } from '../../src/matches/date/plannedDate';
 import { longWaitOffer } from '../../src/matches/followUp';
-import { byStanding } from '../../src/matches/standing';
+import { awaitsDateNews, byStanding } from '../../src/matches/standing';
 import { phoneWith, round, stateOf } from '../storage/helpers';
 import { buildBatch, buildMatch, TEST_TIME } from '../support';
 
@@ -66,4 +66,14 @@ test.each([
   ['2026-03-21', null, 'Sat 21 Mar'],
 ])('a date on %s at %s reads "%s"', (date, time, label) => {
   expect(whenLabel({ day: date, time }, new Date('2026-03-14T09:00'))).toBe(label);
+});
+
+test('a late date is not asked about until it must be over', () => {
+  const date = { day: '2026-03-14', time: '22:00', place: '', followedUp: false };
+  const [during, after] = [new Date('2026-03-15T00:20'), new Date('2026-03-15T07:00')];
+  expect(whenLabel(date, during)).toBe('Tonight, 10:00 pm');
+  expect([during, after].map(now => awaitsDateNews(buildMatch({ date }), now))).toEqual([
+    false,
+    true,
+  ]);
 });

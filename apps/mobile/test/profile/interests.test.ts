@@ -7,7 +7,6 @@ const EMPTY = { interests: [], pendingText: '' };
 test.each([
   'hiking, live music, dogs',
   'hiking,live music,dogs,',
-  'hiking, live music and dogs.',
   'I love hiking, live music, and dogs',
   'Interests: hiking; live music; dogs',
   'Things I like:\r\n- hiking\r\n-live music\r\n* dogs\r\n',
@@ -51,6 +50,15 @@ test.each([
   );
   expect(typed.interests).toEqual([interest]);
   expect(typeInterests(EMPTY, `${interest}, tea`).interests).toEqual([interest, 'tea']);
+});
+
+test.each([
+  ['fish and chips', ['fish and chips']],
+  ['playing Dungeons and Dragons', ['playing Dungeons and Dragons']],
+  ['and black and white films', ['black and white films']],
+  ['sea swimming and jazz.', ['sea swimming', 'jazz']],
+])('a list that ends in %j', (end, items) => {
+  expect(typeInterests(EMPTY, `hiking, ${end}`).interests).toEqual(['hiking', ...items]);
 });
 
 test('interests that are too long or too many stay in the field, to be edited', () => {

@@ -55,14 +55,14 @@ describe('auto-delete', () => {
     const { phone, store } = await phoneWith();
     await store.updateSettings({ autoDeleteDays: 7 });
     const people = [
-      ['made by the app', true, '2026-03-15'],
-      ['has a date to come', true, '2026-04-01'],
-      ['made by the user', false, '2026-03-15'],
+      ['made by the app', true, '2026-03-14'],
+      ['has a later date', true, '2026-03-20'],
+      ['made by the user', false, '2026-03-14'],
     ];
     for (const [name, madeByApp, day] of people) {
       const { id } = await store.createMatch({ name, madeByApp, notes: 'Climbs', underage: true });
       await store.createSession(round(['stale'], null, { matchId: id, facts: ['stale'] }), []);
-      const text = day > '2026-03-31' ? 'fresh' : 'stale too';
+      const text = day > '2026-03-14' ? 'fresh' : 'stale too';
       await store.updateMatch(id, match => ({
         ...match,
         chat: editChat(match.chat, [...match.chat, { sender: 'me', text }]),
@@ -84,7 +84,7 @@ describe('auto-delete', () => {
     expect(stateOf(await phone.load())).toMatchObject({
       matches: [
         { name: 'made by the user', notes: 'Climbs', underage: true },
-        { name: 'has a date to come', chat: [{ text: 'fresh' }] },
+        { name: 'has a later date', chat: [{ text: 'fresh' }] },
       ],
       profiles: { tinder: { entries: [{ text: 'My bio' }] } },
     });

@@ -108,13 +108,13 @@ test.each([
 
 test("a chat that moves leaves its match's notes behind, and keeps typed context", async () => {
   const [from, to] = [buildMatch(), buildMatch()];
-  const sessions = [from.notes, 'Met at the quiz'].map(context =>
+  const sessions = [from.notes, 'Met at the quiz', `${from.notes}\nTall`].map(context =>
     inFormat1(round(['hi'], null, { matchId: from.id, context }))
   );
   const { store } = await phoneWith({ sessions, matches: [inFormat1(from), inFormat1(to)] });
   const move = ({ id }) => store.updateSession(id, session => ({ ...session, matchId: to.id }));
   const moved = await Promise.all(sessions.map(move));
-  expect(moved.map(({ context }) => context)).toEqual([null, 'Met at the quiz']);
+  expect(moved.map(({ context }) => context)).toEqual([null, 'Met at the quiz', 'Tall']);
 });
 
 test('a version 1 export imports whole', async () => {

@@ -17,7 +17,7 @@ function Person({ name, detail, onPress }: { name: string } & NonNullable<Header
     <>
       <Avatar name={name} />
       <View style={layout.fill}>
-        <Text role="heading" variant="subheading" numberOfLines={1}>
+        <Text role="heading" variant="subheading" numberOfLines={1} style={styles.name}>
           {name}
         </Text>
         <Text variant="detail" color="muted" numberOfLines={1}>
@@ -98,6 +98,8 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1 },
   room: { flexDirection: 'row' },
   person: { ...layout.row, ...layout.fill, marginEnd: space.sm },
+  // A right-to-left name stays beside its avatar.
+  name: { textAlign: 'left' },
   end: { justifyContent: 'flex-end' },
   hanging: { flexDirection: 'row', marginEnd: -space.md },
 });

@@ -32,6 +32,7 @@ export function DateForm({ match }: { match: Match }) {
   const [week, setWeek] = useState(planned ? Math.floor(daysUntil(planned, now) / WEEK) : 0);
   useUnsavedGuard(typed !== initial);
 
+  const dayFormat = week === 0 ? 'EEE d' : 'EEE d MMM';
   const time = parseTime(typed.time);
   const save = (date: PlannedDate | null) =>
     void changeMatch(services, match.id, ({ archived }) => ({
@@ -56,7 +57,7 @@ export function DateForm({ match }: { match: Match }) {
         <ChipGroup
           label="Day"
           options={Array.from({ length: WEEK }, (_, at) => dayAt(week * WEEK + at))}
-          titleOf={day => (day === dayAt(0) ? 'Today' : format(parseISO(day), 'EEE d'))}
+          titleOf={day => (day === dayAt(0) ? 'Today' : format(parseISO(day), dayFormat))}
           value={typed.day}
           onChange={day => setTyped({ ...typed, day })}
         />

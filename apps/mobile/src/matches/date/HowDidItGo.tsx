@@ -4,24 +4,17 @@ import { View } from 'react-native';
 import { useQuickReply } from '../../forms';
 import { useOnline, useServices } from '../../state';
 import type { Match } from '../../storage';
-import { changeMatch } from '../filing';
+import { settleDate } from '../filing';
 
 export function HowDidItGo({ match }: { match: Match }) {
   const services = useServices();
   const quick = useQuickReply(match.id);
   const online = useOnline();
 
-  const settle = () =>
-    void changeMatch(services, match.id, ({ date }) => ({
-      date: date && { ...date, followedUp: true },
-    }));
   const writing = (goal: 'afterDate' | 'letDown') => ({
     disabled: !online,
     style: layout.share,
-    onPress() {
-      settle();
-      quick.toward(goal, 'We have just been on a date');
-    },
+    onPress: () => quick.toward(goal, 'We have just been on a date'),
   });
 
   return (
@@ -29,7 +22,12 @@ export function HowDidItGo({ match }: { match: Match }) {
       <View style={layout.wrap}>
         <Button label="I'd go again" {...writing('afterDate')} />
         <Button look="secondary" label="Not for me" {...writing('letDown')} />
-        <Button look="quiet" label="Skip" onPress={settle} style={layout.share} />
+        <Button
+          look="quiet"
+          label="Skip"
+          onPress={() => void settleDate(services, match.id)}
+          style={layout.share}
+        />
       </View>
     </Callout>
   );

@@ -8,6 +8,7 @@ import type { Match, PlannedDate } from '../../storage';
 
 const EVENING_HOUR = 17;
 const CHECK_IN_HOURS = 3;
+const LONGEST_HOURS = 6;
 // Without am or pm, "7" is the evening and "10" the morning.
 const EARLIEST_HOUR = 10;
 
@@ -15,7 +16,12 @@ type When = Pick<PlannedDate, 'day' | 'time'>;
 
 export const startOf = ({ day, time }: When) => parseISO(`${day}T${time ?? '00:00'}`);
 
-export const daysUntil = (date: When, now: Date) => differenceInCalendarDays(startOf(date), now);
+/** A date that runs past midnight is still tonight's. */
+export function daysUntil(date: When, now: Date): number {
+  const start = startOf(date);
+  const mayBeOn = start <= now && now < addHours(start, LONGEST_HOURS);
+  return mayBeOn ? 0 : differenceInCalendarDays(start, now);
+}
 
 export const upcomingDate = ({ date }: Match, now: Date) =>
   date && daysUntil(date, now) >= 0 ? date : null;

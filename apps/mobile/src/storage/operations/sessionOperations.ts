@@ -1,6 +1,7 @@
 import { withImageFiles } from '../disk/keptImages';
 import { sessionKey } from '../keys';
 import { checked, type Entry } from '../records/entries';
+import { withoutNotes } from '../records/match';
 import type { Screenshot, Session } from '../records/session';
 import { stamped } from '../records/stamps';
 import type { Store } from '../store';
@@ -30,9 +31,8 @@ export function sessionOperations(parts: StoreParts) {
 
   async function put(entry: Entry<'session'>, before?: Session) {
     const after = { ...entry.record, matchId: await currentMatchId(parts, entry.record.matchId) };
-    // Format 1 copied a match's notes into the context, and they must not pass to another match.
     const left = before?.matchId !== after.matchId && mirror.match(before?.matchId ?? '');
-    if (left && after.context === left.record.notes) after.context = null;
+    if (left) after.context = withoutNotes(after.context, left.record);
     await writer.commit([
       { ...entry, record: after },
       ...(await matchWrites(parts, [{ before, after }])),

@@ -78,3 +78,10 @@ export const isAbandoned = (match: Match) =>
   match.filed.length === 0 &&
   !(match.notes.trim() || match.date || match.underage || isByUser(match.profile)) &&
   ![...match.chat, ...match.facts.filter(fact => !fact.removed)].some(isByUser);
+
+/** Format 1 copied a match's notes into the context, and they must not pass to another match. */
+export function withoutNotes(context: string | null, { notes }: Match): string | null {
+  const noted = new Set(notes.split('\n').flatMap(line => line.trim() || []));
+  const typed = context?.split('\n').filter(line => !noted.has(line.trim()));
+  return typed?.join('\n') || null;
+}
