@@ -1,6 +1,6 @@
 import { foldText, isSameMessage, overlapsClearly, type Message } from '@wingline/contracts';
 
-import type { Match, Session } from '../storage';
+import { wordingOf, type Match, type Session } from '../storage';
 
 export type Recognition =
   /** The user said who it is, or its messages carry on a stored chat. */
@@ -27,8 +27,18 @@ const countTheirsIn = ({ chat }: Match, messages: readonly Message[]) =>
     ({ sender, text }) => sender === 'them' && chat.some(line => isSameMessage(line.text, text))
   ).length;
 
+/** A line that was copied is probably in their chat by now, though the user has yet to say so. */
+const copiedIn = (session: Session): Message[] =>
+  session.suggestions
+    .filter(({ id }) => id === session.copiedLineId)
+    .map(line => ({ sender: 'me', text: wordingOf(session, line) }));
+
 /** Who a chat is with. Only its messages can settle that; a name alone leads to a question. */
-export function recognise(seen: Seen, matches: readonly Match[]): Recognition {
+export function recognise(
+  seen: Seen,
+  matches: readonly Match[],
+  sessions: readonly Session[] = []
+): Recognition {
   const { matchId, theirName: name, messages } = seen;
   /** The names above their earlier chats, which the user's own name for them need not resemble. */
   const headersOf = ({ filed }: Match) =>
@@ -45,7 +55,14 @@ export function recognise(seen: Seen, matches: readonly Match[]): Recognition {
     ((headersOf(match)[0] && !match.underage) || countTheirsIn(match, messages) < 2);
 
   const chosen = matches.find(({ id }) => id === matchId);
-  const overlapping = matches.filter(match => overlapsClearly(match.chat, messages));
+  const unsettled = sessions.filter(({ id, copiedLineId }) => copiedLineId && id !== seen.id);
+  const overlapping = matches.filter(({ id, chat }) => {
+    const last = unsettled.find(session => session.matchId === id);
+    return (
+      overlapsClearly(chat, messages) ||
+      (last && overlapsClearly([...chat, ...copiedIn(last)], messages))
+    );
+  });
   const continued = overlapping.filter(match => !isAnother(match));
   const unsure = (...candidates: Match[]): Recognition => {
     const matchIds = [...new Set(candidates.map(({ id }) => id))];

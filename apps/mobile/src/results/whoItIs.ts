@@ -24,7 +24,8 @@ async function whoIsIn({ services, state }: Results, session: Session): Promise<
   // A chat always overlaps what it has put there itself.
   return recognise(
     session,
-    matches.map(match => withoutSessions(match, [session]))
+    matches.map(match => withoutSessions(match, [session])),
+    store.state.getState().sessions
   );
 }
 

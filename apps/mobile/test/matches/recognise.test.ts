@@ -44,3 +44,16 @@ test('a marked chat is recognised under another name', async () => {
   const renamed = round(lines, null, { theirName: 'Jo' });
   expect(recognise(renamed, stateOf(store).matches)).toEqual({ is: 'continued', matchId: id });
 });
+
+test('a line that was copied helps to recognise the next screenshot', async () => {
+  const { store } = await phoneWith();
+  const { id } = await store.createMatch({ name: 'Sam' });
+  const first = round([USUAL[0]], null, { matchId: id });
+  const line = Object.assign(first.suggestions[0], { text: USUAL[1].slice(1), copied: true });
+  await store.createSession({ ...first, copiedLineId: line.id }, []);
+  const { matches, sessions } = stateOf(store);
+  const next = theirName => round([...USUAL, D], null, { theirName });
+  expect(recognise(next('Sam'), matches).is).toBe('unsure');
+  expect(recognise(next('Sam'), matches, sessions).is).toBe('continued');
+  expect(recognise(next('Priya'), matches, sessions).is).toBe('unsure');
+});

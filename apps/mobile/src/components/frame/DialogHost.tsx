@@ -20,7 +20,8 @@ export function DialogHost() {
       aria-label={title}
       onRequestClose={() => settle(null)}
     >
-      <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.centre}>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]} />
+      <ScrollView contentContainerStyle={styles.centre}>
         <Appear style={styles.dialog}>
           <Panel style={styles.panel}>
             <Text role="heading" variant="heading">

@@ -25,8 +25,8 @@ Make it easy to say no, without turning yourself down on their behalf. Then put 
 
 ## Read the answer kindly
 
-- **"Can't do Thursday, how about Monday?"** is a yes.
-- **"I'd like to talk a bit more first"** means what it says. A video call may help.
-- **"This week's mad"**, with no other day, leaves it with them. Say that the offer stands.
-- **"No, thanks"** is complete. Wish them well.`,
+- **“Can't do Thursday, how about Monday?”** is a yes.
+- **“I'd like to talk a bit more first”** means what it says. A video call may help.
+- **“This week's mad”**, with no other day, leaves it with them. Say that the offer stands.
+- **“No, thanks”** is complete. Wish them well.`,
 };

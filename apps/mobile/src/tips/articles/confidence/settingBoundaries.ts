@@ -26,7 +26,7 @@ There is no shame in having laughed it off, but plain words are harder to mistak
 
 ## Watch what happens next
 
-- **"Sorry, understood"** is a good answer, if it doesn't happen again.
+- **“Sorry, understood”** is a good answer, if it doesn't happen again.
 - **Sulking or asking again** shows how they would take a bigger no.
 - **If they keep pushing or threaten you,** take screenshots and report them to the app.
 - **Threats are also for the police,** including threats to share pictures.`,

@@ -24,7 +24,7 @@ Cheekbones just happen to a person. A coat or a joke was a choice, and choices c
 
 ## What to leave out
 
-- **"Actually" and "for a".** Both say that you expected less.
+- **“Actually” and “for a”.** Both say that you expected less.
 - **Running others down,** as in "finally, someone normal on here".
 - **Their race, size, disability or being trans.** It says that you saw a category first.
 - **Three more compliments.** They will wonder what you are selling.
