@@ -8,8 +8,10 @@ test("requests carry the phone's language until Settings says otherwise", async 
   await app.tap('Languages, German');
   await app.tap('My language');
   await app.answer('French');
-  for (const name of ['Danish', 'Danish', 'Dutch']) {
+  for (const name of ['Danish', 'Dutch']) {
     await app.tap('Add a language');
+    await expect(app.dialog).toContainText(name);
+    await expect(app.dialog).not.toContainText('French');
     await app.answer(name);
   }
   await app.tap('Remove Dutch');

@@ -68,6 +68,7 @@ export async function settleQuestions(services: Services, session: Session): Pro
     if (!copiedLineId || id === session.id) continue;
     await store.updateSession(id, earlier => settledBy(earlier, session)).catch(feedback.report);
   }
-  const followsUp = session.batches.some(({ goal }) => goal === 'afterDate' || goal === 'letDown');
+  const { batches } = sessions.find(({ id }) => id === session.id) ?? session;
+  const followsUp = batches.some(({ goal }) => goal === 'afterDate' || goal === 'letDown');
   if (followsUp && awaitsDateNews(match, now())) await settleDate(services, match.id);
 }

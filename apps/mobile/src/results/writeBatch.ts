@@ -53,7 +53,7 @@ async function chooseMatch(results: Results, seen: Session): Promise<Partial<Ses
   return { matchId };
 }
 
-/** After a save: drops the draft, unfiles what this chat replaces, and settles "Did you send this?". */
+/** After a save: drops the draft, unfiles what this chat replaces, and settles open questions. */
 async function tidyUp({ services, submission }: Results, session: Session): Promise<void> {
   const { store, feedback } = services;
   await retireDraft(services, submission);
