@@ -98,14 +98,16 @@ test('namesakes are told apart by their last line, and merge only when asked', a
   await expect(app.sessions).toHaveCount(2);
 });
 
-test('a saved chat moves to another match with its facts', async ({ app }) => {
+test('a saved chat moves to another match, without the facts noted of the first', async ({
+  app,
+}) => {
   await restartWith(app, noor, bartek, savedChat(noor, [them('hives!')], { facts: ['Has hives'] }));
   await app.openLatestSession();
   await app.tap(/^For Noor/);
   await app.chip('Bartek').click();
   await app.openMatch('Bartek');
-  await expect(app.button('Has hives')).toBeVisible();
   await expect(bubblesOn(app)).toHaveText(['hives!']);
+  await expect(app.button('Has hives')).toBeHidden();
   await app.openMatch('Noor');
   await expect(app.text('Nothing yet.')).toBeVisible();
   await expect(app.button('Has hives')).toBeHidden();
