@@ -1,4 +1,4 @@
-import { readStored } from './support/browser-storage';
+import { rowsInStorage } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 import { messagesIn, rowsShown } from './support/reading';
 
@@ -50,8 +50,8 @@ test('acceptance 3: a screenshot is read, and not kept', async ({ app, page }) =
   await app.openLatestSession();
   await expect(app.text('Sounds like a fair deal')).toBeVisible();
   await expect(page.getByRole('img', { name: /screenshot/ })).toHaveCount(0);
-  expect(await readStored(page, 'wingline-images')).toEqual([]);
-  expect(String(await readStored(page, 'wingline'))).not.toContain('/9j/');
+  expect(await rowsInStorage(page, 'wingline-images')).toEqual([]);
+  expect(String(await rowsInStorage(page, 'wingline'))).not.toContain('/9j/');
 });
 
 test('acceptance 4: a landscape switches to Type mode and saves nothing', async ({ app }) => {
@@ -177,12 +177,12 @@ test('acceptance 12: Clear all empties History and deletes stored images', async
   await app.generate();
   await app.openLatestSession();
   await expect(page.getByRole('img', { name: /screenshot/ })).toHaveCount(1);
-  expect(await readStored(page, 'wingline-images')).toHaveLength(1);
+  expect(await rowsInStorage(page, 'wingline-images')).toHaveLength(1);
 
   await app.open('Settings');
   await app.tap('Clear all history');
   await app.answer('Clear all');
   await app.goTo('History');
   await expect(app.text(EMPTY)).toBeVisible();
-  await expect.poll(() => readStored(page, 'wingline-images')).toEqual([]);
+  await expect.poll(() => rowsInStorage(page, 'wingline-images')).toEqual([]);
 });

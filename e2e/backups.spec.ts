@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { readStored, uninstall, writeStored } from './support/browser-storage';
+import { rowsInStorage, uninstall, writeStored } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 import { bubblesOn, person, restartWith, savedChat, starred, them } from './support/seeding';
 
@@ -90,7 +90,7 @@ test('a cut file changes nothing, and a version 1 export outlasts auto-delete', 
   await expect(app.text('Imported: 2 updated')).toBeVisible();
   await page.reload();
   await expectVersion1History(app);
-  expect(await readStored(page, 'wingline-images')).not.toEqual([]);
+  expect(await rowsInStorage(page, 'wingline-images')).not.toEqual([]);
 });
 
 test('a version 1 phone opens whole', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import { readStored } from './support/browser-storage';
+import { rowsInStorage } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 
 const MESSAGE = 'how was the gig?';
@@ -97,5 +97,5 @@ test('a late response does not bring back a deleted session', async ({ app, page
   await route.fulfill({ json: { suggestions: ['too late'], transcript: null, requestId: 'r' } });
   await expect(app.text(/Nothing saved yet/)).toBeVisible();
   await page.reload();
-  expect(String(await readStored(page, 'wingline'))).not.toContain(MESSAGE);
+  expect(String(await rowsInStorage(page, 'wingline'))).not.toContain(MESSAGE);
 });

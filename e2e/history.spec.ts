@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { readStored, writeStored } from './support/browser-storage';
+import { rowsInStorage, writeStored } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 import { doubleTap, person, restartWith, savedChat, starred, them } from './support/seeding';
 
@@ -109,7 +109,7 @@ test('a damaged record is reported, left alone and hides nothing', async ({ app,
   await openHistoryWith(app, saved('hello'));
   await expect(app.text("1 saved item couldn't be opened")).toBeVisible();
   await expect(app.sessions).toHaveCount(1);
-  expect(await readStored(page, 'wingline')).toContain('{"title":"half a rec');
+  expect(await rowsInStorage(page, 'wingline')).toContain('{"title":"half a rec');
 });
 
 test('a blank that was left open is filled in History', async ({ app }) => {

@@ -1,4 +1,4 @@
-import { readStored } from './support/browser-storage';
+import { rowsInStorage } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 import { bubblesOn, doubleTap, me, person, restartWith, savedChat, them } from './support/seeding';
 
@@ -129,7 +129,7 @@ for (const [answer, left] of [
     await expect(app.field('Message 1')).toHaveValue('');
     await app.goTo('History');
     await expect(app.sessions).toHaveCount(left);
-    const stored = await readStored(page, 'wingline');
+    const stored = await rowsInStorage(page, 'wingline');
     expect(stored.filter(row => /do you climb|ferrets/.test(row))).toHaveLength(left);
   });
 }

@@ -1,6 +1,6 @@
 import { zipSync } from 'fflate';
 
-import { readStored } from './support/browser-storage';
+import { rowsInStorage } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 import { me, rowsShown, them } from './support/reading';
 
@@ -90,7 +90,7 @@ for (const lines of [
 
 test('labels that are not names can still be put back after a restart', async ({ app, page }) => {
   await app.paste('Dune: loved it\nBarbie: cried twice');
-  await expect.poll(async () => String(await readStored(page, 'wingline'))).toContain('Barbie');
+  await expect.poll(async () => String(await rowsInStorage(page, 'wingline'))).toContain('Barbie');
   await page.reload();
   await app.open('Reply to a chat');
   await app.tap("These aren't names");
@@ -118,7 +118,7 @@ test('an age under 18 before 120 lines is refused, though that part is cut', asy
   await app.tap('Generate');
   await expect(app.text("This request can't be helped with")).toBeVisible();
   expect(app.requests).toEqual([]);
-  expect(String(await readStored(page, 'wingline'))).not.toContain('16 btw');
+  expect(String(await rowsInStorage(page, 'wingline'))).not.toContain('16 btw');
 });
 
 test('an export opens as a .zip, and one that is too large names the limit', async ({ app }) => {

@@ -1,4 +1,4 @@
-import { readStored } from './support/browser-storage';
+import { rowsInStorage } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 import { answerNextWith, bubblesOn, person, restartWith, savedChat, them } from './support/seeding';
 
@@ -80,7 +80,7 @@ test('a refused line costs no turn and is not stored, but stays in the box', asy
   await expect(app.text("This request can't be helped with")).toBeVisible();
   await expect(app.field('Your reply')).toHaveValue('something vile');
   await expect(app.text('0 of 8')).toBeVisible();
-  expect(String(await readStored(page, 'wingline'))).not.toContain('vile');
+  expect(String(await rowsInStorage(page, 'wingline'))).not.toContain('vile');
 });
 
 test('Stuck fills the box with an idea, and starting over asks first', async ({ app }) => {

@@ -1,4 +1,4 @@
-import { readStored, writeStored } from './support/browser-storage';
+import { rowsInStorage, writeStored } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 import { person, restartWith, savedChat, starred, them } from './support/seeding';
 
@@ -58,7 +58,7 @@ test('auto-delete asks first, takes the matches that the app made and spares fav
   await expect(app.sessions).toHaveText([/new/, /loved/]);
   await app.goTo('Matches');
   await expect(app.matches).toHaveText([/NoorNo messages yet/]);
-  expect(String(await readStored(page, 'wingline'))).not.toMatch(
+  expect(String(await rowsInStorage(page, 'wingline'))).not.toMatch(
     /Bartek|hives|honey|ferrets|Climbs/
   );
 });
@@ -79,7 +79,7 @@ test('Clear all leaves no chat, match, draft, practice or profile', async ({ app
   await app.field('Your reply').fill('secret');
 
   const secrets = async () =>
-    (await readStored(page, 'wingline')).filter(row => row.includes('secret'));
+    (await rowsInStorage(page, 'wingline')).filter(row => row.includes('secret'));
   await app.open('Settings');
   expect(await secrets()).toHaveLength(5);
   await app.tap('Clear all history');

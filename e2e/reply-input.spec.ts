@@ -1,4 +1,4 @@
-import { readStored } from './support/browser-storage';
+import { rowsInStorage } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 import { me, rowsShown, them } from './support/reading';
 
@@ -49,10 +49,12 @@ test('refused input stays on screen and out of storage, until it is edited', asy
   await expect(app.text("This request can't be helped with")).toBeVisible();
   await app.tap('Edit input');
   await expect(app.field('Message 1')).toHaveValue("I'm 15 years old btw");
-  expect(String(await readStored(page, 'wingline'))).not.toContain('years old');
+  expect(String(await rowsInStorage(page, 'wingline'))).not.toContain('years old');
 
   await app.field('Message 1').fill("I'm 35 years old btw");
-  await expect.poll(async () => String(await readStored(page, 'wingline'))).toContain('35 years');
+  await expect
+    .poll(async () => String(await rowsInStorage(page, 'wingline')))
+    .toContain('35 years');
 });
 
 test('changing the match keeps the typed context, and Home then starts with no match', async ({

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { sample } from './support/app';
-import { readStored } from './support/browser-storage';
+import { rowsInStorage } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 import { messagesIn, rowsShown } from './support/reading';
 
@@ -103,7 +103,7 @@ test('a kept screenshot is reused, and switching keeping off offers to delete it
   await app.open('Settings');
   await app.toggle('Keep screenshots in history').click();
   await app.answer('Delete screenshots');
-  await expect.poll(() => readStored(page, 'wingline-images')).toEqual([]);
+  await expect.poll(() => rowsInStorage(page, 'wingline-images')).toEqual([]);
   await app.goTo('History');
   await expect(app.sessions).toHaveCount(1);
 });

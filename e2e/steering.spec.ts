@@ -1,5 +1,5 @@
 import { SAMPLE_DRAFTS } from '../apps/mobile/dev/samples/chats.mjs';
-import { readStored } from './support/browser-storage';
+import { rowsInStorage } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 import { answerNextWith } from './support/seeding';
 
@@ -84,7 +84,7 @@ test('a refused message leaves no cards, and returns to the box but not to stora
   await expect(app.text("This request can't be helped with")).toBeVisible();
   await expect(app.cards).toHaveCount(0);
   await expect(app.field(BOX)).toHaveValue('answer me or else');
-  expect(String(await readStored(page, 'wingline'))).not.toContain('or else');
+  expect(String(await rowsInStorage(page, 'wingline'))).not.toContain('or else');
 });
 
 test('a warning quotes its reason and can be dismissed, and offers no new topic', async ({

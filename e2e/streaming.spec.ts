@@ -1,4 +1,4 @@
-import { readStored } from './support/browser-storage';
+import { rowsInStorage } from './support/browser-storage';
 import { expect, test } from './support/fixtures';
 import { rowsShown, SAMS_CHAT, sendScreenshot, them } from './support/reading';
 import { CARDS, READERS } from './support/scripted-server';
@@ -121,7 +121,7 @@ test('cards are withdrawn when their stream ends refused', async ({ app, page, s
   await expect(app.text("This request can't be helped with")).toBeVisible();
   await expect(app.text('They are in year 10.')).toBeVisible();
   await expect(app.cards).toHaveCount(0);
-  expect(String(await readStored(page, 'wingline'))).not.toMatch(/Lexington|loud, in/);
+  expect(String(await rowsInStorage(page, 'wingline'))).not.toMatch(/Lexington|loud, in/);
 });
 
 test('the box opens with the first card, and its text outlasts going back', async ({

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 // async-storage keeps each named store in an IndexedDB database with one table, `entries`.
 
 /** Every stored value: the app's records, or the preview's image folder. */
-export function readStored(page: Page, database: 'wingline' | 'wingline-images') {
+export function rowsInStorage(page: Page, database: 'wingline' | 'wingline-images') {
   return page.evaluate(async name => {
     if (!(await indexedDB.databases()).some(found => found.name === name)) return [];
     const open = indexedDB.open(name);

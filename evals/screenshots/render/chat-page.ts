@@ -119,7 +119,7 @@ function footnote({ tip, them }: ChatStyle, { turns, quickReplies }: Scene) {
   );
 }
 
-export function chatPage(style: ChatStyle, scene: Scene): string {
+export function drawChat(style: ChatStyle, scene: Scene): string {
   const rows = scene.turns.map((turn, index, all) => {
     if (index === 0 && scene.opening) return likedCard(scene, turn);
     const time =

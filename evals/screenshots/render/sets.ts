@@ -1,4 +1,4 @@
-import { chatPage, type Scene } from './chat-page';
+import { drawChat, type Scene } from './chat-page';
 import { OTHER_PAGES } from './other-pages';
 import { conversation, inDeviceFrame, landscape, MATCH_NAME, type Topic } from './parts';
 import { createRandom, type Random } from './random';
@@ -83,7 +83,7 @@ function shotsOf(set: typeof TUNING, seed: string): Shot[] {
       const file = `${look}-${seed}${take}.png`;
       const random = createRandom(file);
       const scene = sceneFor(style, set, random);
-      const html = chatPage(style, scene);
+      const html = drawChat(style, scene);
       const name = scene.name === PHONE_NUMBER ? null : scene.name;
       if (random.chance(0.04)) return { ...FRAMED, file, name, html: inDeviceFrame(html) };
       const isCropped = !scene.rightToLeft && !style.rows && random.chance(0.4);
@@ -108,7 +108,7 @@ function shotsOf(set: typeof TUNING, seed: string): Shot[] {
 function samples(): Shot[] {
   const style = TUNING_STYLES.tinder;
   const chat = conversation('hiking');
-  const page = (turns: Scene['turns']) => chatPage(style, { name: MATCH_NAME, turns });
+  const page = (turns: Scene['turns']) => drawChat(style, { name: MATCH_NAME, turns });
   const phone = { ...PHONE, scale: 1.5 };
   return [
     { ...phone, file: 'chat.png', html: page(chat.slice(0, 10)) },
@@ -129,7 +129,7 @@ const scripts = (): Shot[] =>
   (['russian', 'arabic', 'hindi', 'greek', 'mixed'] as const).map(topic => ({
     ...OLD_PHONE,
     file: `${topic}.png`,
-    html: chatPage(TUNING_STYLES.tinder, { name: MATCH_NAME, turns: conversation(topic) }),
+    html: drawChat(TUNING_STYLES.tinder, { name: MATCH_NAME, turns: conversation(topic) }),
   }));
 
 export const SETS: Record<string, (seed: string) => Shot[]> = {

@@ -54,10 +54,7 @@ const LIMIT_REASONS: Record<LimitName, string> = {
 };
 
 /** `wait` is the seconds that are left of the failure's `retryAfter`. */
-export function describeFailure(
-  { reason, details }: GenerationFailure,
-  wait: number
-): FailureMessage {
+export function wordFailure({ reason, details }: GenerationFailure, wait: number): FailureMessage {
   const { title, detail, retries } = MESSAGES[reason];
   const time = wait > MOST_SECONDS_SHOWN ? `${Math.ceil(wait / 60)} min` : `${wait} s`;
   const isOver = reason === 'rateLimited' && wait === 0;

@@ -1,7 +1,7 @@
 import { Banner, Button, EmptyState } from '@wingline/design';
 import type { ReactNode } from 'react';
 
-import { describeFailure, useWait, type Call } from '../calls';
+import { wordFailure, useWait, type Call } from '../calls';
 import { useOnline } from '../state';
 
 interface FailureNoticeProps<Ask> {
@@ -18,9 +18,9 @@ export function FailureNotice<Ask>({ call, onRetry, alone, children }: FailureNo
   const wait = useWait(call);
   if (call.status !== 'failed') return null;
 
-  const { title, detail, retries } = describeFailure(call.failure, wait);
+  const { title, detail, retries } = wordFailure(call.failure, wait);
   // A countdown is announced once, not every second.
-  const spoken = describeFailure(call.failure, call.failure.details.retryAfter ?? 0).title;
+  const spoken = wordFailure(call.failure, call.failure.details.retryAfter ?? 0).title;
   const actions = (retries || children) && (
     <>
       {retries && (

@@ -1,7 +1,7 @@
 import { layout, space, Text } from '@wingline/design';
 import { StyleSheet, View } from 'react-native';
 
-import { CopyButton } from '../components/suggestions/CopyButton';
+import { CopyControl } from '../components/suggestions/CopyControl';
 import { useAppNavigation } from '../routes';
 import { timeLabel } from '../sessions';
 import { useServices } from '../state';
@@ -38,7 +38,7 @@ export function HistoryItem({ session, query, showsFavourites }: HistoryItemProp
           {favourites.map(line => (
             <View key={line.id} style={styles.favourite}>
               <Text style={layout.fill}>{wordingOf(session, line)}</Text>
-              <CopyButton
+              <CopyControl
                 text={wordingOf(session, line)}
                 onCopied={() => void saveLineChange(services, line, { copied: true })}
               />

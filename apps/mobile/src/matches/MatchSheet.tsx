@@ -28,7 +28,10 @@ function MergeChoices({ match, onDone }: { match: Match; onDone: () => void }) {
   const others = useStoredList(state => state.matches.filter(({ id }) => id !== match.id));
 
   async function merge(other: Match) {
-    const twoDates = match.date && other.date ? ' The earlier date moves into the notes.' : '';
+    const twoDates =
+      match.date && other.date
+        ? ' The earlier date moves into the notes, which go with requests for them.'
+        : '';
     const answer = await feedback.ask({
       title: `Is ${other.name} the same person?`,
       detail: `Both chats and all that you know will be kept under ${match.name}.${twoDates} This can't be undone.`,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCall, useCanAsk } from '../calls';
 import { FailureNotice } from '../components/FailureNotice';
-import { copyLine } from '../components/suggestions/CopyButton';
+import { copyLine } from '../components/suggestions/CopyControl';
 import { useServices } from '../state';
 import type { Profile } from '../storage';
 import { isBio, lengthProblem, rewritten, undone, type Entry } from './entries';

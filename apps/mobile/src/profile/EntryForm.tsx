@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { LimitedField } from '../components/form/LimitedField';
 import { useSheet, useUnsavedGuard } from '../components/frame/sheetContext';
-import { copyLine } from '../components/suggestions/CopyButton';
+import { copyLine } from '../components/suggestions/CopyControl';
 import { useServices } from '../state';
 import { edited, isBio, lengthProblem, type Entry } from './entries';
 import { changeEntry, changeProfile } from './reviewing';

@@ -7,7 +7,7 @@ import { useCall, useCanAsk } from '../calls';
 import { FailureNotice } from '../components/FailureNotice';
 import { FooterNotes } from '../components/form/FooterNotes';
 import { TextEditor } from '../components/form/TextEditor';
-import { copyLine } from '../components/suggestions/CopyButton';
+import { copyLine } from '../components/suggestions/CopyControl';
 import { capitalise, rewordedTo, type Card, type Choices } from '../sessions';
 import type { ResultsHandle } from './actions';
 import { askForLine } from './askModel';

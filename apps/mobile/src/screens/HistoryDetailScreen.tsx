@@ -6,7 +6,7 @@ import { Screen } from '../components/frame/Screen';
 import { useOpenForm, useQuickReply } from '../forms';
 import { prefillForReuse, saveSessionChange, shownTitle, useKeptScreenshots } from '../history';
 import { SavedBatch } from '../history/SavedBatch';
-import { SessionActions } from '../history/SessionActions';
+import { SavedChatTools } from '../history/SavedChatTools';
 import { SessionInputPanel } from '../history/SessionInputPanel';
 import { AgeMark } from '../matches/AgeMark';
 import { MatchPicker } from '../matches/MatchPicker';
@@ -46,7 +46,7 @@ function SessionPage({ session }: { session: Session }) {
   return (
     <Screen
       title={`Saved ${kindLabel(session).toLowerCase()}`}
-      actions={<SessionActions session={session} />}
+      actions={<SavedChatTools session={session} />}
       footer={footer}
     >
       <View style={layout.tight}>

@@ -2,7 +2,7 @@ import { Button, IconButton, layout, Panel, Text } from '@wingline/design';
 import { StyleSheet, View } from 'react-native';
 
 import { Brand } from '../components/frame/Brand';
-import { TitleBar } from '../components/frame/Header';
+import { HeadingLine } from '../components/frame/Header';
 import { TabScreen } from '../components/frame/Screen';
 import { SessionGroup } from '../history/SessionGroup';
 import { HomeCards } from '../home/HomeCards';
@@ -29,9 +29,9 @@ export function HomeScreen() {
   return (
     <TabScreen>
       <View>
-        <TitleBar actions={actions}>
+        <HeadingLine actions={actions}>
           <Brand />
-        </TitleBar>
+        </HeadingLine>
         <Text role="heading" variant="title" style={styles.question}>
           What do you want to&nbsp;say?
         </Text>
@@ -42,7 +42,7 @@ export function HomeScreen() {
           <HomeCards />
           <Today />
         </View>
-        <TitleBar>
+        <HeadingLine>
           <Text role="heading" variant="heading" style={layout.fill}>
             Recent
           </Text>
@@ -55,7 +55,7 @@ export function HomeScreen() {
               }
             />
           )}
-        </TitleBar>
+        </HeadingLine>
         {recent.length > 0 ? (
           <SessionGroup sessions={recent} />
         ) : (

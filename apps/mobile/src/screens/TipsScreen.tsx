@@ -1,7 +1,7 @@
 import { IconTile, layout, Panel, Row, Text, usePaints, type IconName } from '@wingline/design';
 import { View } from 'react-native';
 
-import { TitleBar } from '../components/frame/Header';
+import { HeadingLine } from '../components/frame/Header';
 import { TabScreen } from '../components/frame/Screen';
 import { useAppNavigation } from '../routes';
 import { TIP_CATEGORIES, type TipCategory } from '../tips';
@@ -19,11 +19,11 @@ export function TipsScreen() {
   return (
     <TabScreen>
       <View>
-        <TitleBar>
+        <HeadingLine>
           <Text role="heading" variant="title">
             Tips
           </Text>
-        </TitleBar>
+        </HeadingLine>
         <Text color="muted">Short reads with examples. They work offline.</Text>
       </View>
       <View style={layout.tight}>

@@ -1,7 +1,7 @@
 import { Button, Text } from '@wingline/design';
 
 import { Brand } from '../components/frame/Brand';
-import { TitleBar } from '../components/frame/Header';
+import { HeadingLine } from '../components/frame/Header';
 import { Screen } from '../components/frame/Screen';
 import { NoticePoints } from '../settings/NoticePoints';
 import { WorkedExample } from '../settings/WorkedExample';
@@ -13,9 +13,9 @@ export function WelcomeScreen() {
   const accept = () => void saveSettings(services, { acceptedNotice: true });
   return (
     <Screen footer={<Button large label="Accept" onPress={accept} />}>
-      <TitleBar>
+      <HeadingLine>
         <Brand />
-      </TitleBar>
+      </HeadingLine>
       <Text role="heading" variant="title">
         Show it a chat. Get replies that sound like you.
       </Text>

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { StoredState } from '../storage';
+import type { SavedRecords } from '../storage';
 import type { Services } from './services';
 
 export const ServicesContext = createContext<Services | null>(null);
@@ -13,12 +13,12 @@ export function useServices(): Services {
   return services;
 }
 
-export function useStored<Slice>(select: (state: StoredState) => Slice): Slice {
+export function useStored<Slice>(select: (state: SavedRecords) => Slice): Slice {
   return useStore(useServices().store.state, select);
 }
 
 /** For a selector that builds a short list: it renders again only when an item changes. */
-export function useStoredList<Item>(select: (state: StoredState) => Item[]): Item[] {
+export function useStoredList<Item>(select: (state: SavedRecords) => Item[]): Item[] {
   return useStored(useShallow(select));
 }
 

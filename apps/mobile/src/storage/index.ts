@@ -17,4 +17,4 @@ export type {
   Suggestion,
 } from './records/session';
 export type { Settings } from './records/settings';
-export type { Store, StoredState, StoreOptions } from './store';
+export type { Store, SavedRecords, StoreOptions } from './store';

@@ -16,7 +16,7 @@ export interface StoreOptions {
 }
 
 /** What is known to be on the phone. An unchanged record or list keeps its identity. */
-export interface StoredState {
+export interface SavedRecords {
   settings: Settings;
   /** Newest first by `createdAt`. At launch, those of the newest three that have not expired. */
   sessions: readonly Session[];
@@ -30,19 +30,19 @@ export interface StoredState {
   damagedRecords: number;
 }
 
-export interface ExportOptions {
+export interface ExportChoices {
   /** Is given the file a piece at a time. */
   append(text: string): Promise<void>;
   onProgress?(share: number): void;
 }
 
-export interface ImportOptions {
+export interface ImportChoices {
   /** Asked only if the file is good, it holds screenshots, and Keep screenshots is off. */
   keepScreenshots(): Promise<boolean>;
   onProgress?(share: number): void;
 }
 
-export type ImportResult =
+export type ImportOutcome =
   /** Counts records of every kind. If both are 0, nothing changed. */
   | { status: 'imported'; added: number; updated: number }
   /** `reason` is a sentence for the user. */
@@ -54,7 +54,7 @@ export type ImportResult =
  * files each session under its match.
  */
 export interface Store {
-  state: Pick<StoreApi<StoredState>, 'getState' | 'getInitialState' | 'subscribe'>;
+  state: Pick<StoreApi<SavedRecords>, 'getState' | 'getInitialState' | 'subscribe'>;
   /** Reads the rest of history beside the screen and writes, then tidies up. Never rejects. */
   loadHistory(): Promise<void>;
   /** Applies auto-delete. */
@@ -86,6 +86,6 @@ export interface Store {
 
   /** Removes everything but settings. */
   clearAll(): Promise<void>;
-  exportHistory(options: ExportOptions): Promise<{ screenshotsLeftOut: number }>;
-  importHistory(text: string, options: ImportOptions): Promise<ImportResult>;
+  exportHistory(options: ExportChoices): Promise<{ screenshotsLeftOut: number }>;
+  importHistory(text: string, options: ImportChoices): Promise<ImportOutcome>;
 }

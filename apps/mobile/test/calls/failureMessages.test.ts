@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { failureFrom } from '../../src/api';
-import { describeFailure } from '../../src/calls';
+import { wordFailure } from '../../src/calls';
 
 it.each([
   [1800, 'Slow down — try again in 30 min'],
@@ -9,7 +9,7 @@ it.each([
   [90, 'Slow down — try again in 90 s'],
   [0, 'You can try again now'],
 ])('with %i s left, a limit reads "%s"', (wait, title) => {
-  expect(describeFailure(failureFrom(429, { retryAfter: 1800 }), wait).title).toBe(title);
+  expect(wordFailure(failureFrom(429, { retryAfter: 1800 }), wait).title).toBe(title);
 });
 
 it.each([
@@ -18,5 +18,5 @@ it.each([
   ['total', /^Wingline has reached its own limit/],
   [undefined, /^Everything you entered/],
 ])('the %s limit gives its own reason', (limit, reason) => {
-  expect(describeFailure(failureFrom(429, { retryAfter: 40, limit }), 40).detail).toMatch(reason);
+  expect(wordFailure(failureFrom(429, { retryAfter: 40, limit }), 40).detail).toMatch(reason);
 });

@@ -64,7 +64,7 @@ export function Header({ title, person, actions }: HeaderProps) {
 export const headerButton = { marginEnd: space.md };
 
 /** A heading inside the gutter, with any icon buttons lined up on its edge. */
-export function TitleBar({ actions, children }: { actions?: ReactNode; children: ReactNode }) {
+export function HeadingLine({ actions, children }: { actions?: ReactNode; children: ReactNode }) {
   return (
     <View style={styles.bar}>
       {children}
@@ -81,11 +81,11 @@ export function TabTitle({
 }: Omit<HeaderProps, 'person'> & { children?: ReactNode }) {
   return (
     <View style={styles.tab}>
-      <TitleBar actions={actions}>
+      <HeadingLine actions={actions}>
         <Text role="heading" variant="title" style={layout.fill}>
           {title}
         </Text>
-      </TitleBar>
+      </HeadingLine>
       {children}
     </View>
   );

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../state';
-import type { StoredState } from '../../storage';
+import type { SavedRecords } from '../../storage';
 
 /** For a tab. While hidden it keeps what it last showed, so a save elsewhere doesn't redraw it. */
-export function useStoredOnScreen<Part extends keyof StoredState>(part: Part): StoredState[Part] {
+export function useStoredOnScreen<Part extends keyof SavedRecords>(part: Part): SavedRecords[Part] {
   const { state } = useServices().store;
   const navigation = useNavigation();
   const [shown, setShown] = useState(() => state.getState()[part]);

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Card, LineChange } from '../../sessions';
 import { useServices } from '../../state';
 import { CardFrame } from './CardFrame';
-import { CopyButton } from './CopyButton';
+import { CopyControl } from './CopyControl';
 
 // A meaning can run longer than its original, and one character of these scripts becomes a short word.
 const MEANING_GROWTH = 1.25;
@@ -62,7 +62,7 @@ export function SuggestionCard(props: SuggestionCardProps) {
         !!card.meaning && meaning
       )}
       <View style={styles.actions}>
-        <CopyButton
+        <CopyControl
           text={before + filling + after}
           prominent={prominent}
           onCopied={() => onChange({ copied: true })}

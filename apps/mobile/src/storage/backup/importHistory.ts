@@ -3,7 +3,7 @@ import { findMatch } from '../operations/matchLinks';
 import type { StoreParts } from '../operations/storeParts';
 import { keyOf } from '../records/entries';
 import { isEqual } from '../records/stamps';
-import type { ImportOptions, ImportResult } from '../store';
+import type { ImportChoices, ImportOutcome } from '../store';
 import { type ExportFile, readExport } from './exportFile';
 import { planImport } from './importPlan';
 import { mergePreferences } from './mergeForms';
@@ -45,7 +45,7 @@ async function merge(
   file: ExportFile,
   wantsImages: boolean,
   progress: (share: number) => void
-): Promise<ImportResult> {
+): Promise<ImportOutcome> {
   const { mirror, reader, writer, images, now, pace } = parts;
   await reader.readAll();
   const keepScreenshots = wantsImages || mirror.settings().keepScreenshots;
@@ -81,8 +81,8 @@ async function merge(
 export async function importHistory(
   parts: StoreParts,
   text: string,
-  options: ImportOptions
-): Promise<ImportResult> {
+  options: ImportChoices
+): Promise<ImportOutcome> {
   const { mirror, writer, reconciled, inTurn, pace } = parts;
   const progress = createProgress(options.onProgress);
   const file = await readExport(text, pace, share => progress(0.4 * share));

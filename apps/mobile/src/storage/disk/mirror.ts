@@ -6,11 +6,11 @@ import { isExpired } from '../records/expiry';
 import type { Match } from '../records/match';
 import type { Session } from '../records/session';
 import type { Settings } from '../records/settings';
-import type { StoredState } from '../store';
+import type { SavedRecords } from '../store';
 import { createNewestFirst } from './newestFirst';
 import { REMOVED, type Slot } from './slots';
 
-type Forms = Pick<StoredState, 'drafts' | 'practices' | 'profiles'>;
+type Forms = Pick<SavedRecords, 'drafts' | 'practices' | 'profiles'>;
 const FORMS: Partial<Record<string, keyof Forms>> = {
   draft: 'drafts',
   practice: 'practices',
@@ -56,7 +56,7 @@ export function createMirror(initialSettings: Settings, now: () => Date) {
   }
 
   // Auto-delete runs as loading ends. Until then, the sessions that it will delete are hidden.
-  function shownSessions(history: StoredState['history']) {
+  function shownSessions(history: SavedRecords['history']) {
     if (history === 'loaded' || settings.autoDeleteDays === null) return sessions.list();
     const time = now();
     const isDue = ({ id }: Session) =>
@@ -64,7 +64,7 @@ export function createMirror(initialSettings: Settings, now: () => Date) {
     return sessions.list().filter(session => !isDue(session));
   }
 
-  const view = (history: StoredState['history']): StoredState => ({
+  const view = (history: SavedRecords['history']): SavedRecords => ({
     settings,
     sessions: shownSessions(history),
     history,

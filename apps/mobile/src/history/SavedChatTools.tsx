@@ -8,7 +8,7 @@ import { useServices } from '../state';
 import type { Session } from '../storage';
 import { confirmDeleteSession, saveSessionChange } from './sessionActions';
 
-export function SessionActions({ session }: { session: Session }) {
+export function SavedChatTools({ session }: { session: Session }) {
   const services = useServices();
   const [renaming, setRenaming] = useState(false);
   return (

@@ -17,7 +17,7 @@ interface CopyButtonProps {
   onCopied?: () => void;
 }
 
-export function CopyButton({ text, prominent, onCopied }: CopyButtonProps) {
+export function CopyControl({ text, prominent, onCopied }: CopyButtonProps) {
   const services = useServices();
   const [copiedText, setCopiedText] = useState<string | null>(null);
   const copied = copiedText === text;
