@@ -30,13 +30,13 @@ export interface SavedRecords {
   damagedRecords: number;
 }
 
-export interface ExportChoices {
+export interface ExportHooks {
   /** Is given the file a piece at a time. */
   append(text: string): Promise<void>;
   onProgress?(share: number): void;
 }
 
-export interface ImportChoices {
+export interface ImportHooks {
   /** Asked only if the file is good, it holds screenshots, and Keep screenshots is off. */
   keepScreenshots(): Promise<boolean>;
   onProgress?(share: number): void;
@@ -86,6 +86,6 @@ export interface Store {
 
   /** Removes everything but settings. */
   clearAll(): Promise<void>;
-  exportHistory(options: ExportChoices): Promise<{ screenshotsLeftOut: number }>;
-  importHistory(text: string, options: ImportChoices): Promise<ImportOutcome>;
+  exportHistory(options: ExportHooks): Promise<{ screenshotsLeftOut: number }>;
+  importHistory(text: string, options: ImportHooks): Promise<ImportOutcome>;
 }

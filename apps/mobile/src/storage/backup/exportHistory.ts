@@ -5,7 +5,7 @@ import type { StoreParts } from '../operations/storeParts';
 import { type Entry, MAX_ROW_CHARS, toText } from '../records/entries';
 import type { Session } from '../records/session';
 import { preferencesSchema } from '../records/settings';
-import type { ExportChoices } from '../store';
+import type { ExportHooks } from '../store';
 import { FILE_HEADER, FILE_LISTS, MAX_FILE_CHARS, screenshotsSchema } from './exportFile';
 import { createProgress } from './progress';
 
@@ -40,7 +40,7 @@ function piecesOf(stored: Entry): Piece[] {
 }
 
 /** Writes a snapshot, so other writes need not wait. Screenshots get the room that the text leaves. */
-export async function exportHistory(parts: StoreParts, { append, onProgress }: ExportChoices) {
+export async function exportHistory(parts: StoreParts, { append, onProgress }: ExportHooks) {
   const { mirror, images, inTurn, now, pace } = parts;
   const progress = createProgress(onProgress);
   const entries = await inTurn(() => takeSnapshot(parts));

@@ -3,7 +3,7 @@ import { findMatch } from '../operations/matchLinks';
 import type { StoreParts } from '../operations/storeParts';
 import { keyOf } from '../records/entries';
 import { isEqual } from '../records/stamps';
-import type { ImportChoices, ImportOutcome } from '../store';
+import type { ImportHooks, ImportOutcome } from '../store';
 import { type ExportFile, readExport } from './exportFile';
 import { planImport } from './importPlan';
 import { mergePreferences } from './mergeForms';
@@ -81,7 +81,7 @@ async function merge(
 export async function importHistory(
   parts: StoreParts,
   text: string,
-  options: ImportChoices
+  options: ImportHooks
 ): Promise<ImportOutcome> {
   const { mirror, writer, reconciled, inTurn, pace } = parts;
   const progress = createProgress(options.onProgress);
