@@ -41,7 +41,7 @@ const foldedTexts = new WeakMap<Session, string>();
 export function searchableText(session: Session): string {
   let text = foldedTexts.get(session);
   if (text === undefined) {
-    text = foldText(textsOf(session).join('\n'));
+    text = foldText([...textsOf(session), session.matchId ? '' : session.theirName].join('\n'));
     foldedTexts.set(session, text);
   }
   return text;
@@ -61,13 +61,13 @@ export function filterSessions(
 ): Session[] {
   const words = wordsOf(query);
   const names = new Map<string | null, string>(matches.map(({ id, name }) => [id, foldText(name)]));
-  const nameOf = (session: Session) =>
-    names.get(session.matchId) ?? foldText(session.theirName ?? '');
   return sessions.filter(
     session =>
       isOnShelf(session, shelf) &&
       (!matchId || session.matchId === matchId) &&
       (!tone || session.batches.some(batch => batch.tone === tone)) &&
-      words.every(word => searchableText(session).includes(word) || nameOf(session).includes(word))
+      words.every(
+        word => searchableText(session).includes(word) || names.get(session.matchId)?.includes(word)
+      )
   );
 }

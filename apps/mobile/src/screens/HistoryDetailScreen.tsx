@@ -1,4 +1,5 @@
 import { Button, layout, Text } from '@wingline/design';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { Leave } from '../components/frame/Leave';
@@ -22,7 +23,9 @@ function SessionPage({ session }: { session: Session }) {
   const quick = useQuickReply(session.matchId);
   const match = useMatch(session.matchId);
   const screenshots = useKeptScreenshots(session);
-  const batches = [...session.batches].reverse();
+  // Earlier sets are below the fold, so they are drawn once the screen is up.
+  const drawn = useDeferredValue(Infinity, 1);
+  const batches = session.batches.slice(-drawn).reverse();
   const [newest] = batches;
 
   const footer = (

@@ -11,6 +11,7 @@ import { MatchesScreen } from '../screens/MatchesScreen';
 import { TipsScreen } from '../screens/TipsScreen';
 import type { TabRoutes } from '../routes';
 import { useIncomingShares } from './useIncomingShares';
+import { usePreloadedTabs } from './usePreloadedTabs';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -19,6 +20,11 @@ const withIcon = (name: 'home' | 'people' | 'bulb' | 'time'): BottomTabNavigatio
     <Icon name={focused ? name : `${name}-outline`} color={focused ? 'accent' : 'muted'} />
   ),
 });
+
+function HomeTab() {
+  usePreloadedTabs();
+  return <HomeScreen />;
+}
 
 export function Tabs() {
   const colors = useColors();
@@ -35,7 +41,7 @@ export function Tabs() {
         tabBarStyle: { height: size.tabBar + bottom },
       }}
     >
-      <Tab.Screen name="Home" component={HomeScreen} options={withIcon('home')} />
+      <Tab.Screen name="Home" component={HomeTab} options={withIcon('home')} />
       <Tab.Screen name="Matches" component={MatchesScreen} options={withIcon('people')} />
       <Tab.Screen name="Tips" component={TipsScreen} options={withIcon('bulb')} />
       <Tab.Screen name="History" component={HistoryScreen} options={withIcon('time')} />

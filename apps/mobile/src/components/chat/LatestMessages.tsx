@@ -1,10 +1,11 @@
 import { Button, layout } from '@wingline/design';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { countOf } from '../../sessions';
 
 const REVEALED_PER_TAP = 30;
+const ROWS_IN_FIRST_FRAME = 6;
 
 interface LatestMessagesProps {
   count: number;
@@ -16,6 +17,7 @@ interface LatestMessagesProps {
 export function LatestMessages({ count, shownAtFirst = 12, renderRow }: LatestMessagesProps) {
   const [shown, setShown] = useState(shownAtFirst);
   const hidden = Math.max(0, count - shown);
+  const drawn = Math.min(count - hidden, useDeferredValue(Infinity, ROWS_IN_FIRST_FRAME));
   return (
     <View style={layout.tight}>
       {hidden > 0 && (
@@ -26,7 +28,7 @@ export function LatestMessages({ count, shownAtFirst = 12, renderRow }: LatestMe
           onPress={() => setShown(shown + REVEALED_PER_TAP)}
         />
       )}
-      {Array.from({ length: count - hidden }, (_, offset) => renderRow(hidden + offset))}
+      {Array.from({ length: drawn }, (_, offset) => renderRow(hidden + offset))}
     </View>
   );
 }

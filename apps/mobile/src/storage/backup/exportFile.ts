@@ -63,7 +63,8 @@ function takeItem(file: ExportFile, { name, value, start, end }: Member) {
   }
   const entry = fromJson(type, json);
   if (entry.type === 'session') {
-    entry.record = withImageFiles(entry.record, []);
+    const { imageUri, imageFiles } = entry.record;
+    if (imageUri !== null || imageFiles.length > 0) entry.record = withImageFiles(entry.record, []);
     if (item?.screenshots.flat().length) file.screenshots.set(entry.record.id, item.screenshots);
   }
   file.entries.set(keyOf(entry), entry);

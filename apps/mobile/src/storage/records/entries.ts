@@ -52,13 +52,19 @@ export type Entry<Type extends EntryType = EntryType> = {
 export const MAX_ROW_CHARS = 500_000;
 
 // Compiling the schemas would cost a launch more than it saves on the few records it reads.
-const WITHOUT_COMPILING = { jitless: true };
+const RECORDS_BEFORE_COMPILING = 300;
+let recordsChecked = 0;
+const goodRecords = new WeakSet<object>();
 
 /** Throws for a record that would not open again, and drops a caller's stray fields. */
-export const checked = <Given extends Entry>(entry: Given): Given => ({
-  ...entry,
-  record: SCHEMAS[entry.type].parse(entry.record, WITHOUT_COMPILING),
-});
+export function checked<Given extends Entry>(entry: Given): Given {
+  if (goodRecords.has(entry.record)) return entry;
+  recordsChecked += 1;
+  const jitless = recordsChecked < RECORDS_BEFORE_COMPILING;
+  const record = SCHEMAS[entry.type].parse(entry.record, { jitless });
+  goodRecords.add(record);
+  return { ...entry, record };
+}
 
 /** Fills in the fields that format 1 lacked and that no default can give. */
 function fromFormat1(entry: Entry, continuesChat: unknown): Entry {
@@ -74,7 +80,7 @@ function fromFormat1(entry: Entry, continuesChat: unknown): Entry {
 
 /** Reads a record of either format, from a row or an export. Throws if it is not a good one. */
 export function fromJson<Type extends EntryType>(type: Type, json: unknown): Entry<Type> {
-  const notes = notesSchema.parse(json, WITHOUT_COMPILING);
+  const notes = notesSchema.parse(json, { jitless: true });
   const entry = checked({ ...notes, type, record: json, partial: !!notes.pages?.length } as Entry);
   const { continuesChat } = json as { continuesChat?: unknown };
   return (continuesChat === undefined ? entry : fromFormat1(entry, continuesChat)) as Entry<Type>;
