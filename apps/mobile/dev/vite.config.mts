@@ -73,6 +73,8 @@ export default defineConfig(({ mode }) => {
     define,
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {
+      // The compiler adds this import after Vite's scan, which would then reload the page for it.
+      include: ['react/compiler-runtime'],
       rolldownOptions: {
         plugins: [worklets],
         resolve: { extensions },

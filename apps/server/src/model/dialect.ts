@@ -42,20 +42,29 @@ const tokenCap = (name: string): Field => ({
 
 const UNSTORED = fixed('store', false);
 const LITTLE_THINKING = ['minimal', 'low'].map(effort => fixed('reasoning_effort', effort));
-const STRICT_SCHEMA: Field = {
+
+const strictSchema = (label: string, adapt: (schema: object) => unknown): Field => ({
   name: 'response_format',
-  label: 'response_format: {"type":"json_schema"}',
+  label: `response_format: {"type":"json_schema"}${label}`,
   valueFor: ({ schema }) => ({
     type: 'json_schema',
-    json_schema: { name: 'answer', strict: true, schema },
+    json_schema: { name: 'answer', strict: true, schema: adapt(schema) },
   }),
-};
+});
+const withoutLengths = (schema: object): unknown =>
+  JSON.parse(JSON.stringify(schema), (key, value: unknown) =>
+    key === 'minItems' || key === 'maxItems' ? undefined : value
+  );
 
 const LADDERS: Ladder[] = [
   [tokenCap('max_tokens'), tokenCap('max_completion_tokens')],
   [fixed('reasoning_effort', 'none'), ...LITTLE_THINKING],
   [UNSTORED],
-  [STRICT_SCHEMA, fixed('response_format', { type: 'json_object' })],
+  [
+    strictSchema('', schema => schema),
+    strictSchema(' without list lengths', withoutLengths),
+    fixed('response_format', { type: 'json_object' }),
+  ],
   [fixed('temperature', DEFAULT_TEMPERATURE)],
 ];
 const THINKING_SWITCHES: Ladder = [

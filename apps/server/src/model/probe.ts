@@ -18,16 +18,18 @@ import { RequestRejected } from './upstream-error';
 
 type Ask = (prompt: Prompt, dialect: Dialect, options: CallOptions) => AsyncIterable<Piece>;
 
-// It nests as our own schemas do, since a server may take only simpler ones.
+// It nests and sets a list's length as our own schemas do, since a server may take only simpler ones.
 const { $schema, ...schema } = z.toJSONSchema(
-  z.object({ days: z.array(z.object({ name: z.string(), kind: z.enum(['work', 'rest']) })) })
+  z.object({
+    days: z.array(z.object({ name: z.string(), kind: z.enum(['work', 'rest']) })).length(2),
+  })
 );
 
 /** Hard enough to make a model think if it can, with too few tokens to hide that it did. */
 export const PROBE: Prompt = {
   instructions: 'Answer only in JSON: {"days":[{"name":"...","kind":"work" or "rest"}]}',
   images: [],
-  input: 'Which day of the week comes 19 days after a Monday?',
+  input: 'Which days of the week come 19 and 44 days after a Monday?',
   schema,
   maxTokens: 48,
 };

@@ -126,7 +126,7 @@ describe('contact details', () => {
   });
 
   it('are never kept as a fact about the match', async () => {
-    const facts = ['Number is [phone]', 'Has a dog'];
+    const facts = ['Number is [phone]', '],', 'Has a dog'];
     const messages = [them('ring 212 555 0199, the dog will answer')];
     const { match } = await generate({ messages }, [answer(LINES, {}, { facts })]);
     expect(match.facts).toEqual(['Has a dog']);

@@ -15,8 +15,5 @@ export interface Dated {
   createdAt: string;
 }
 
-const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
-
-// Times are all in UTC, so they sort as text.
 export const oldestFirst = (a: Dated, b: Dated) =>
-  compare(a.createdAt, b.createdAt) || compare(a.id, b.id);
+  Date.parse(a.createdAt) - Date.parse(b.createdAt) || Number(a.id > b.id) - Number(a.id < b.id);

@@ -17,13 +17,15 @@ const MOST_TOKENS = 4000;
 function keysFor({ request, task, reading }: Brief): Keys {
   const isUnread = reading?.found === 'images';
   const translates = task.translates && mayNeedTranslation(request, isUnread);
-  const count = suggestionsWanted(request) === 1 ? 'a list of one string' : 'three strings';
+  const wanted = suggestionsWanted(request);
+  const lines = { ...listOf(TEXT), minItems: wanted, maxItems: wanted };
+  const count = wanted === 1 ? 'a list of one string' : 'three strings';
   return {
     ...(isUnread && AGE_KEYS),
     ...verdictKeys(task, isUnread || reading?.found === 'profile'),
     ...task.before,
     ...(translates && FOREIGN_KEYS),
-    suggestions: [listOf(TEXT), `${count}${task.suggests ? `: ${task.suggests}` : ''}.`],
+    suggestions: [lines, `${count}${task.suggests ? `: ${task.suggests}` : ''}.`],
     ...(translates && MEANING_KEYS),
     ...(isUnread && task.reads?.transcribes && READING_KEYS[task.reads.subject]),
     ...task.after,

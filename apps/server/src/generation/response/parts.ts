@@ -30,7 +30,7 @@ function factsIn({ facts = [] }: Answer, brief: Brief): string[] {
   return facts
     .slice(0, LIMITS.facts)
     .flatMap(fact => remark(fact, brief, LIMITS.factChars) || [])
-    .filter(fact => maskContacts(fact) === fact);
+    .filter(fact => /\p{L}/u.test(fact) && maskContacts(fact) === fact);
 }
 
 export function whatWasRead({ reading, request }: Brief) {
