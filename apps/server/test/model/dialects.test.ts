@@ -193,3 +193,13 @@ describe('a server that caps images', () => {
     expect(calls[1].body.messages.at(-1).content.at(-1).text).toMatch(/left to right.*chat$/s);
   });
 });
+
+it.each([
+  ['Ollama', { type: 'array', minItems: 3, maxItems: 3 }],
+  ['Anthropic', { type: 'array' }],
+])('gives an imitation of %s a list’s length only if it takes one', async (name, sent) => {
+  const { ask, calls } = await start(name);
+
+  await ask({ schema: { type: 'array', minItems: 3, maxItems: 3 } });
+  expect(calls.map(({ body }) => body.response_format.json_schema.schema)).toEqual([sent]);
+});
