@@ -4,9 +4,9 @@ import type { LanguageModel } from '../src/model/model';
 import { ServiceError } from '../src/service-error';
 import { cannedAnswer } from './canned-answer';
 
-export type FakeBehaviour = 'suggestions' | 'no-chat' | 'refusal' | 'rate-limit';
+type FakeBehaviour = 'suggestions' | 'no-chat' | 'refusal' | 'rate-limit';
 
-export interface FakeModel extends LanguageModel {
+interface FakeModel extends LanguageModel {
   /** `no-chat` applies to prompts with an image; `rate-limit` is the model's own 429. */
   behaviour: FakeBehaviour;
   /** The wait before an answer starts. */

@@ -13,7 +13,7 @@ const LOOKS = {
   danger: { ink: 'danger', fill: 'dangerSoft', icon: 'alert-circle' },
 } as const;
 
-export interface BannerProps {
+interface BannerProps {
   look: keyof typeof LOOKS;
   title: string;
   detail?: string;

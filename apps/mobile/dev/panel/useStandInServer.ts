@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const RETRY_MS = 1000;
 
-export interface StandInServer {
+interface StandInServer {
   /** The real model's name, or null while replies are canned. */
   model: string | null;
   database: 'postgres' | 'stand-in';

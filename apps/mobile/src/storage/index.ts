@@ -3,7 +3,7 @@ export { chatUpTo } from './filing/chatUpTo';
 export { editChat, withEdit } from './filing/chatEdits';
 export { editFacts, factsOf } from './filing/facts';
 export { openStore } from './openStore';
-export { blankPractice, blankProfile } from './records/coaching';
+export { blankProfile } from './records/coaching';
 export type { Practice, Profile } from './records/coaching';
 export { BY_USER, withoutNotes } from './records/match';
 export type { Match, PlannedDate } from './records/match';

@@ -5,7 +5,6 @@ import type { ScreenshotReader } from './reader';
 
 export { decodeImages } from './images';
 export type { OcrWorker };
-export type { Reading, ScreenshotReader, ScreenshotSubject } from './reader';
 
 export interface ScreenshotReaderOptions {
   kind: 'model' | 'ocr';

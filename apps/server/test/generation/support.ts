@@ -10,7 +10,7 @@ export const me = text => ({ sender: 'me', text });
 export const answer = (suggestions = LINES, before = {}, after = {}) =>
   JSON.stringify({ verdict: 'ok', ...before, suggestions, ...after });
 
-export const requestWith = (fields = {}) => ({
+const requestWith = (fields = {}) => ({
   installId: '00000000-0000-4000-8000-000000000001',
   kind: 'reply',
   tone: 'funny',

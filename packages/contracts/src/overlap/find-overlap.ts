@@ -3,7 +3,7 @@ import { align, type Alignment } from './alignment';
 import { EXACT_LINE, type Line, weigh } from './lines';
 import { wordingIn } from './wording';
 
-export interface Search<Row extends ReadMessage> {
+interface Search<Row extends ReadMessage> {
   stretches: Line<Row>[][];
   /** The stretch that holds the new part. */
   joined: Line<Row>[];

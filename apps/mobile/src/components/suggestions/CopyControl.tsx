@@ -10,14 +10,14 @@ export function copyLine({ device, feedback }: Services, text: string): void {
   feedback.toast('Copied to clipboard');
 }
 
-interface CopyButtonProps {
+interface CopyControlProps {
   text: string;
   /** It belongs to the first choice. */
   prominent?: boolean;
   onCopied?: () => void;
 }
 
-export function CopyControl({ text, prominent, onCopied }: CopyButtonProps) {
+export function CopyControl({ text, prominent, onCopied }: CopyControlProps) {
   const services = useServices();
   const [copiedText, setCopiedText] = useState<string | null>(null);
   const copied = copiedText === text;

@@ -8,7 +8,7 @@ import { fileMessages, isSent } from './fileMessages';
 import { type OpenChat, openChat, type Placed } from './openChat';
 import { hashOf, lineOf, type Reading, readingsOf } from './readings';
 
-export interface Filing {
+interface Filing {
   /** Sessions that are new to the match, or have changed. */
   file: readonly Session[];
   /** The IDs of sessions that have left it. */
